@@ -1,0 +1,25 @@
+import { z } from 'zod';
+import { idSchema, instantSchema } from '../validation/commonSchemas';
+
+export const ACCESS_ROLES = ['co_rider', 'trainer'] as const;
+export type AccessRole = (typeof ACCESS_ROLES)[number];
+
+const grantShape = {
+  id: idSchema,
+  ownerId: idSchema,
+  /** The rider who was invited. */
+  granteeId: idSchema,
+  /** Null while the invitation is unanswered. */
+  grantedAt: instantSchema.nullable(),
+};
+
+export const horseAccessSchema = z.object({ ...grantShape, horseId: idSchema, role: z.enum(ACCESS_ROLES) });
+export type HorseAccess = z.infer<typeof horseAccessSchema>;
+
+/** Lets a trainer see and write the owner's plans. */
+export const calendarAccessSchema = z.object(grantShape);
+export type CalendarAccess = z.infer<typeof calendarAccessSchema>;
+
+/** The public profile of the signed-in rider or of someone who shares with them. */
+export const riderSchema = z.object({ id: idSchema, handle: z.string(), displayName: z.string() });
+export type Rider = z.infer<typeof riderSchema>;

@@ -1,0 +1,18 @@
+import { z } from 'zod';
+import { idSchema, instantSchema } from '../validation/commonSchemas';
+
+/** The signed-in rider's own record. The handle and the display name are null until onboarding. */
+export const accountSchema = z.object({
+  id: idSchema,
+  email: z.string(),
+  handle: z.string().nullable(),
+  displayName: z.string().nullable(),
+  trialEndsAt: instantSchema,
+  premiumUntil: instantSchema.nullable(),
+  /** The server's time when it sent this record. */
+  checkedAt: instantSchema,
+});
+export type Account = z.infer<typeof accountSchema>;
+
+export const credentialsSchema = z.object({ account: accountSchema, accessToken: z.string() });
+export type Credentials = z.infer<typeof credentialsSchema>;

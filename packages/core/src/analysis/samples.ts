@@ -1,0 +1,44 @@
+// Sensor input. Every offsetSec is monotonic time since the session started, pauses included.
+
+/** Acceleration includes gravity. Rotation is null for CMSensorRecorder samples and files without it. */
+export interface MotionSample {
+  offsetSec: number;
+  accelerationXG: number;
+  accelerationYG: number;
+  accelerationZG: number;
+  rotationXRadPerSec: number | null;
+  rotationYRadPerSec: number | null;
+  rotationZRadPerSec: number | null;
+}
+
+/** As in CLLocation, a negative accuracy, speed or course is invalid. Null means not stated. */
+export interface LocationFix {
+  offsetSec: number;
+  latitude: number;
+  longitude: number;
+  altitudeM: number | null;
+  horizontalAccuracyM: number | null;
+  speedMps: number | null;
+  /** Clockwise from true north. */
+  courseDeg: number | null;
+}
+
+/** Barometric altitude relative to an arbitrary origin. */
+export interface AltitudeSample {
+  offsetSec: number;
+  relativeAltitudeM: number;
+}
+
+export interface HeartRateSample {
+  offsetSec: number;
+  heartRateBpm: number;
+}
+
+/** The samples received since the previous batch, each list in time order. */
+export interface SensorBatch {
+  endOffsetSec: number;
+  motionSamples: MotionSample[];
+  locationFixes: LocationFix[];
+  altitudeSamples: AltitudeSample[];
+  heartRateSamples: HeartRateSample[];
+}

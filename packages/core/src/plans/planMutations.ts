@@ -1,0 +1,1 @@
+export const planMutations = [] as const;
