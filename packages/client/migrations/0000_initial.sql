@@ -1,0 +1,120 @@
+CREATE TABLE `calendar_access` (
+	`id` text PRIMARY KEY NOT NULL,
+	`ownerId` text NOT NULL,
+	`granteeId` text NOT NULL,
+	`grantedAt` text
+);
+--> statement-breakpoint
+CREATE TABLE `horse_access` (
+	`id` text PRIMARY KEY NOT NULL,
+	`ownerId` text NOT NULL,
+	`granteeId` text NOT NULL,
+	`grantedAt` text,
+	`horseId` text NOT NULL,
+	`role` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `riders` (
+	`id` text PRIMARY KEY NOT NULL,
+	`handle` text NOT NULL,
+	`displayName` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `horses` (
+	`id` text PRIMARY KEY NOT NULL,
+	`ownerId` text NOT NULL,
+	`projection` text NOT NULL,
+	`name` text NOT NULL,
+	`breed` text,
+	`birthYear` integer,
+	`photoId` text,
+	`isArchived` integer NOT NULL,
+	`createdAt` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `preferences` (
+	`key` text PRIMARY KEY NOT NULL,
+	`value` text
+);
+--> statement-breakpoint
+CREATE TABLE `session_uploads` (
+	`sessionId` text PRIMARY KEY NOT NULL,
+	`syncState` text NOT NULL,
+	`isAccepted` integer NOT NULL,
+	`nextChunkIndex` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `sessions` (
+	`id` text PRIMARY KEY NOT NULL,
+	`userId` text NOT NULL,
+	`projection` text NOT NULL,
+	`kind` text NOT NULL,
+	`source` text NOT NULL,
+	`horseId` text,
+	`isInHorseHistory` integer NOT NULL,
+	`planId` text,
+	`startedAt` text NOT NULL,
+	`timeZone` text NOT NULL,
+	`localStartDate` text NOT NULL,
+	`durationSec` real NOT NULL,
+	`title` text,
+	`rideType` text,
+	`isPrivate` integer NOT NULL,
+	`isRouteShared` integer NOT NULL,
+	`energyKcal` integer,
+	`elapsedSec` integer NOT NULL,
+	`movingSec` integer NOT NULL,
+	`distanceM` real NOT NULL,
+	`climbM` real NOT NULL,
+	`maxSpeedMps` real,
+	`hasWeakGps` integer NOT NULL,
+	`leftTurnSec` integer NOT NULL,
+	`rightTurnSec` integer NOT NULL,
+	`haltSec` integer NOT NULL,
+	`walkSec` integer NOT NULL,
+	`trotSec` integer NOT NULL,
+	`canterSec` integer NOT NULL,
+	`longestCanterSec` integer NOT NULL,
+	`transitionCount` integer NOT NULL,
+	`averageHeartRateBpm` integer,
+	`maxHeartRateBpm` integer,
+	`trimStartOffsetSec` real NOT NULL,
+	`trimEndOffsetSec` real NOT NULL,
+	`trackRevision` integer NOT NULL,
+	`trackChunkCount` integer NOT NULL,
+	`isTrackStored` integer NOT NULL,
+	`notes` text NOT NULL,
+	`pauses` text NOT NULL,
+	`planStepRanges` text NOT NULL,
+	`gaitSegments` text NOT NULL,
+	`routePreview` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `sessions_by_user` ON `sessions` (`userId`,`localStartDate`,`startedAt`,`id`);--> statement-breakpoint
+CREATE INDEX `sessions_by_horse` ON `sessions` (`horseId`,`isInHorseHistory`,`localStartDate`,`startedAt`,`id`);--> statement-breakpoint
+CREATE INDEX `sessions_by_plan` ON `sessions` (`planId`);--> statement-breakpoint
+CREATE TABLE `track_chunks` (
+	`sessionId` text NOT NULL,
+	`chunkIndex` integer NOT NULL,
+	`trackRevision` integer NOT NULL,
+	`chunk` text NOT NULL,
+	PRIMARY KEY(`sessionId`, `chunkIndex`)
+);
+--> statement-breakpoint
+CREATE TABLE `bucket_hashes` (
+	`bucketIndex` integer PRIMARY KEY NOT NULL,
+	`hash` text NOT NULL,
+	`appVersion` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `rejected_mutations` (
+	`id` text PRIMARY KEY NOT NULL,
+	`type` text NOT NULL,
+	`code` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `sync_queue` (
+	`sequenceNumber` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`id` text NOT NULL,
+	`mutation` text NOT NULL
+);
