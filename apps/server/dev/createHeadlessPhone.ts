@@ -1,0 +1,28 @@
+import { ApiClient, type SendRequest } from '@ride/client/api/ApiClient';
+import { openClientDatabase } from '@ride/client/database/openClientDatabase';
+import { SqlJsConnection } from '@ride/client/dev/SqlJsConnection';
+import { SyncClient } from '@ride/client/sync/SyncClient';
+import initSqlJs from 'sql.js';
+import { signAccessToken } from '../src/features/accounts/accessTokens';
+import type { ServerDependencies } from '../src/ServerDependencies';
+
+export interface ServerAddress {
+  baseUrl: string;
+  dependencies: Pick<ServerDependencies, 'clock' | 'tokenSecret'>;
+}
+
+/** The phone's real data layer without screens, signed in as `userId`. Replace `network.send` to inject faults. */
+export async function createHeadlessPhone(server: ServerAddress, userId: string) {
+  const connection = new SqlJsConnection(new (await initSqlJs()).Database());
+  const database = await openClientDatabase(connection, userId);
+  const network: { send: SendRequest } = { send: fetch };
+  let accessToken = await signAccessToken(server.dependencies, userId);
+  const apiClient = new ApiClient(server.baseUrl, (url, init) => network.send(url, init), {
+    getAccessToken: () => accessToken,
+    refreshAccessToken: async () => (accessToken = await signAccessToken(server.dependencies, userId)),
+  });
+  const syncClient = new SyncClient({ database, apiClient, appVersion: 'headless' });
+  return { userId, connection, database, apiClient, network, sync: () => syncClient.sync() };
+}
+
+export type HeadlessPhone = Awaited<ReturnType<typeof createHeadlessPhone>>;

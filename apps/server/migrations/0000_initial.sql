@@ -1,0 +1,131 @@
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"version" bigint DEFAULT (random() * 9007199254740991)::bigint NOT NULL,
+	"email" text NOT NULL,
+	"handle" text,
+	"display_name" text,
+	"time_zone" text DEFAULT 'UTC' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"trial_ends_at" timestamp (3) with time zone NOT NULL,
+	"premium_until" timestamp (3) with time zone,
+	CONSTRAINT "users_email_unique" UNIQUE("email"),
+	CONSTRAINT "users_handle_unique" UNIQUE("handle")
+);
+--> statement-breakpoint
+CREATE TABLE "horses" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"version" bigint DEFAULT (random() * 9007199254740991)::bigint NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"breed" text,
+	"birth_year" integer,
+	"photo_id" uuid,
+	"is_archived" boolean NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"version" bigint DEFAULT (random() * 9007199254740991)::bigint NOT NULL,
+	"user_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"source" text NOT NULL,
+	"horse_id" uuid,
+	"is_in_horse_history" boolean NOT NULL,
+	"plan_id" uuid,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	"time_zone" text NOT NULL,
+	"local_start_date" date NOT NULL,
+	"duration_sec" double precision NOT NULL,
+	"title" text,
+	"ride_type" text,
+	"is_private" boolean NOT NULL,
+	"is_route_shared" boolean NOT NULL,
+	"energy_kcal" integer,
+	"elapsed_sec" integer NOT NULL,
+	"moving_sec" integer NOT NULL,
+	"distance_m" double precision NOT NULL,
+	"climb_m" double precision NOT NULL,
+	"max_speed_mps" double precision,
+	"has_weak_gps" boolean NOT NULL,
+	"left_turn_sec" integer NOT NULL,
+	"right_turn_sec" integer NOT NULL,
+	"halt_sec" integer NOT NULL,
+	"walk_sec" integer NOT NULL,
+	"trot_sec" integer NOT NULL,
+	"canter_sec" integer NOT NULL,
+	"longest_canter_sec" integer NOT NULL,
+	"transition_count" integer NOT NULL,
+	"average_heart_rate_bpm" integer,
+	"max_heart_rate_bpm" integer,
+	"trim_start_offset_sec" double precision NOT NULL,
+	"trim_end_offset_sec" double precision NOT NULL,
+	"track_revision" integer NOT NULL,
+	"track_chunk_count" integer NOT NULL,
+	"is_track_stored" boolean NOT NULL,
+	"notes" text NOT NULL,
+	"pauses" json NOT NULL,
+	"plan_step_ranges" json NOT NULL,
+	"gait_segments" json NOT NULL,
+	"route_preview" json NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "track_chunks" (
+	"session_id" uuid NOT NULL,
+	"chunk_index" integer NOT NULL,
+	"chunk" json NOT NULL,
+	CONSTRAINT "track_chunks_session_id_chunk_index_pk" PRIMARY KEY("session_id","chunk_index")
+);
+--> statement-breakpoint
+CREATE TABLE "calendar_access" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"version" bigint DEFAULT (random() * 9007199254740991)::bigint NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"grantee_id" uuid NOT NULL,
+	"granted_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "horse_access" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"version" bigint DEFAULT (random() * 9007199254740991)::bigint NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"grantee_id" uuid NOT NULL,
+	"granted_at" timestamp (3) with time zone,
+	"horse_id" uuid NOT NULL,
+	"role" text NOT NULL,
+	"ended_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "mutation_results" (
+	"user_id" uuid NOT NULL,
+	"mutation_id" uuid NOT NULL,
+	"result" jsonb NOT NULL,
+	CONSTRAINT "mutation_results_user_id_mutation_id_pk" PRIMARY KEY("user_id","mutation_id")
+);
+--> statement-breakpoint
+CREATE TABLE "tombstones" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" bigint DEFAULT (random() * 9007199254740991)::bigint NOT NULL,
+	CONSTRAINT "tombstones_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "horses" ADD CONSTRAINT "horses_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "track_chunks" ADD CONSTRAINT "track_chunks_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "calendar_access" ADD CONSTRAINT "calendar_access_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "calendar_access" ADD CONSTRAINT "calendar_access_grantee_id_users_id_fk" FOREIGN KEY ("grantee_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "horse_access" ADD CONSTRAINT "horse_access_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "horse_access" ADD CONSTRAINT "horse_access_grantee_id_users_id_fk" FOREIGN KEY ("grantee_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "horse_access" ADD CONSTRAINT "horse_access_horse_id_horses_id_fk" FOREIGN KEY ("horse_id") REFERENCES "public"."horses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "mutation_results" ADD CONSTRAINT "mutation_results_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tombstones" ADD CONSTRAINT "tombstones_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "horses_owner_id_index" ON "horses" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "sessions_user_id_started_at_index" ON "sessions" USING btree ("user_id","started_at");--> statement-breakpoint
+CREATE INDEX "sessions_horse_id_index" ON "sessions" USING btree ("horse_id");--> statement-breakpoint
+CREATE INDEX "sessions_plan_id_index" ON "sessions" USING btree ("plan_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "calendar_access_owner_id_grantee_id_index" ON "calendar_access" USING btree ("owner_id","grantee_id");--> statement-breakpoint
+CREATE INDEX "calendar_access_grantee_id_index" ON "calendar_access" USING btree ("grantee_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "horse_access_horse_id_grantee_id_role_index" ON "horse_access" USING btree ("horse_id","grantee_id","role") WHERE "horse_access"."ended_at" is null;--> statement-breakpoint
+CREATE INDEX "horse_access_grantee_id_index" ON "horse_access" USING btree ("grantee_id");--> statement-breakpoint
+CREATE INDEX "horse_access_owner_id_index" ON "horse_access" USING btree ("owner_id");

@@ -1,0 +1,2 @@
+export const careMutationHandlers = {};
+export const careSyncSources = [];

@@ -1,0 +1,2 @@
+export const challengeMutationHandlers = {};
+export const challengeSyncSources = [];

@@ -1,0 +1,5 @@
+import type { App } from '../../http/App';
+import type { ServerDependencies } from '../../ServerDependencies';
+
+export const registerLocationShareRoutes: (app: App, dependencies: ServerDependencies) => void = () =>
+  undefined;

@@ -1,0 +1,4 @@
+import type { App } from '../../http/App';
+import type { ServerDependencies } from '../../ServerDependencies';
+
+export const registerPhotoRoutes: (app: App, dependencies: ServerDependencies) => void = () => undefined;

@@ -1,0 +1,2 @@
+export const planMutationHandlers = {};
+export const planSyncSources = [];

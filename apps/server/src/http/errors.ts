@@ -1,0 +1,42 @@
+import { ApiError } from '@ride/core/api/ApiError';
+import { DrizzleQueryError } from 'drizzle-orm';
+import type { FastifyError } from 'fastify';
+import type { App } from './App';
+
+/** Also the response for a row that exists but that the user may not see. */
+export function createNotFoundError(description: string): ApiError {
+  return new ApiError(404, 'not_found', `${description} does not exist`);
+}
+
+export function createForbiddenError(message: string): ApiError {
+  return new ApiError(403, 'forbidden', message);
+}
+
+/** A DrizzleQueryError's message lists the query's parameters, which can be tokens or positions. */
+export function getLoggableError(error: unknown): { name: string; message: string; stack?: string } {
+  const cause = error instanceof DrizzleQueryError ? error.cause : error;
+  return cause instanceof Error
+    ? { name: cause.name, message: cause.message, stack: cause.stack }
+    : { name: 'Error', message: String(cause) };
+}
+
+function toApiError(error: FastifyError): ApiError {
+  if (error instanceof ApiError) return error;
+  const statusCode = error.statusCode ?? 500;
+  if (statusCode < 500) return new ApiError(statusCode, 'invalid_request', error.message);
+  return error.code === 'ENOSPC'
+    ? new ApiError(507, 'storage_full', 'the server has no storage space left')
+    : new ApiError(500, 'internal_error', 'the request failed on the server');
+}
+
+/** Gives every failure the contract's error format. */
+export function registerErrorHandlers(app: App): void {
+  app.setErrorHandler<FastifyError>((error, request, reply) => {
+    const { statusCode, code, message } = toApiError(error);
+    if (statusCode >= 500) request.log.error({ error: getLoggableError(error) }, 'request failed');
+    return reply.status(statusCode).send({ error: { code, message } });
+  });
+  app.setNotFoundHandler(() => {
+    throw createNotFoundError('the route');
+  });
+}
