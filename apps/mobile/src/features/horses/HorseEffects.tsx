@@ -1,0 +1,3 @@
+export function HorseEffects() {
+  return null;
+}

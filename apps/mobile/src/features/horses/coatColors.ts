@@ -1,0 +1,6 @@
+const COAT_COLORS = ['#8A5433', '#64778A', '#A0522D', '#4A3A33', '#96702B', '#7A5C61'] as const;
+
+/** A stable color for a horse without a photo, and for its marks on the calendar. */
+export function getCoatColor(horseId: string): string {
+  return COAT_COLORS[Number.parseInt(horseId.slice(0, 2), 16) % COAT_COLORS.length] ?? COAT_COLORS[0];
+}

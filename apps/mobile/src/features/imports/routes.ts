@@ -1,0 +1,4 @@
+export type ImportRoutes = {
+  Import: undefined;
+  Export: undefined;
+};

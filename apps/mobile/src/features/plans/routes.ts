@@ -1,0 +1,3 @@
+export type PlanRoutes = {
+  PlanDetail: { planId: string };
+};

@@ -1,0 +1,3 @@
+export function RecordingEffects() {
+  return null;
+}

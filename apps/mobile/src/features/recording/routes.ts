@@ -1,0 +1,3 @@
+export type RecordingRoutes = {
+  RecordSetup: { horseId?: string; planId?: string };
+};

@@ -1,0 +1,4 @@
+export type SessionRoutes = {
+  SessionDetail: { sessionId: string };
+  ManualSession: undefined;
+};

@@ -1,0 +1,18 @@
+import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
+import { useColors } from '../ui/theme';
+import { typography } from '../ui/tokens';
+
+/** The look of the native navigation bar. */
+export function useStackScreenOptions(): NativeStackNavigationOptions {
+  const { text } = useColors();
+  const { fontFamily, fontSize } = typography.headline;
+  return {
+    headerTintColor: text,
+    headerTitleAlign: 'center',
+    headerTitleStyle: { fontFamily, fontSize, fontWeight: 'normal' },
+    headerShadowVisible: false,
+    headerBackButtonDisplayMode: 'minimal',
+    // The long-press menu would skip the confirmation that a form with changes asks for.
+    headerBackButtonMenuEnabled: false,
+  };
+}

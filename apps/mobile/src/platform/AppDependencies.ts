@@ -1,0 +1,38 @@
+import type { SendRequest } from '@ride/client/api/ApiClient';
+import { createContext, type ComponentType } from 'react';
+import { useRequiredContext } from '../state/useRequiredContext';
+import type { AppLifecycle } from './AppLifecycle';
+import type { DatabaseStorage } from './DatabaseStorage';
+import type { DatePickerProps } from './DatePicker';
+import type { DeviceClock, DeviceLocale } from './DeviceClock';
+import type { DialogPresenter } from './DialogPresenter';
+import type { LinkService } from './LinkService';
+import type { NetworkMonitor } from './NetworkMonitor';
+import type { TokenStorage } from './TokenStorage';
+
+export type Haptic = 'selection' | 'impact' | 'success' | 'warning';
+
+/** One entry for each device capability. The phone's entry point passes adapters; the preview's and tests pass fakes. */
+export interface AppDependencies {
+  apiBaseUrl: string;
+  appVersion: string;
+  locale: DeviceLocale;
+  clock: DeviceClock;
+  appLifecycle: AppLifecycle;
+  networkMonitor: NetworkMonitor;
+  sendRequest: SendRequest;
+  tokenStorage: TokenStorage;
+  databaseStorage: DatabaseStorage;
+  dialogs: DialogPresenter;
+  links: LinkService;
+  triggerHaptic: (haptic: Haptic) => void;
+  /** Makes the system's own controls follow the rider's appearance setting. */
+  applyAppearance: (appearance: 'system' | 'light' | 'dark') => void;
+  DatePicker: ComponentType<DatePickerProps>;
+}
+
+export const DependenciesContext = createContext<AppDependencies | null>(null);
+
+export function useDependencies(): AppDependencies {
+  return useRequiredContext(DependenciesContext, 'DependenciesContext');
+}

@@ -1,0 +1,5 @@
+export interface NetworkMonitor {
+  isOnline(): boolean;
+  /** Returns the function that unsubscribes. */
+  subscribe(listener: () => void): () => void;
+}

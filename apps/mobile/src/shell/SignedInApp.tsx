@@ -1,0 +1,52 @@
+import type { AccessTokenSource } from '@ride/client/api/ApiClient';
+import type { Account } from '@ride/core/accounts/account';
+import { ErrorBoundary } from 'react-error-boundary';
+import { CareEffects } from '../features/care/CareEffects';
+import { ChallengeEffects } from '../features/challenges/ChallengeEffects';
+import { HealthEffects } from '../features/health/HealthEffects';
+import { HorseEffects } from '../features/horses/HorseEffects';
+import { PlanEffects } from '../features/plans/PlanEffects';
+import { PremiumEffects } from '../features/premium/PremiumEffects';
+import { RecordingEffects } from '../features/recording/RecordingEffects';
+import { RecordingProvider } from '../features/recording/RecordingProvider';
+import { RejectionNotifier } from '../features/sync/RejectionNotifier';
+import { WatchProvider } from '../features/watch/WatchProvider';
+import { AppNavigationContainer } from '../navigation/AppNavigationContainer';
+import { RootNavigator } from '../navigation/RootNavigator';
+import { AccountServicesProvider } from './AccountServicesProvider';
+import { LaunchView } from './LaunchView';
+import { RiderProvider } from './RiderProvider';
+
+/** The recorder lives above the error boundary, so a screen that fails to render does not stop a ride. */
+export function SignedInApp({ account, tokenSource }: { account: Account; tokenSource: AccessTokenSource }) {
+  return (
+    <AccountServicesProvider key={account.id} accountId={account.id} tokenSource={tokenSource}>
+      <RiderProvider account={account}>
+        <RecordingProvider>
+          <WatchProvider>
+            <ErrorBoundary
+              fallbackRender={({ resetErrorBoundary }) => <LaunchView onRetry={resetErrorBoundary} />}
+            >
+              <AppNavigationContainer
+                effects={
+                  <>
+                    <RejectionNotifier />
+                    <RecordingEffects />
+                    <PlanEffects />
+                    <HorseEffects />
+                    <CareEffects />
+                    <HealthEffects />
+                    <ChallengeEffects />
+                    <PremiumEffects />
+                  </>
+                }
+              >
+                <RootNavigator />
+              </AppNavigationContainer>
+            </ErrorBoundary>
+          </WatchProvider>
+        </RecordingProvider>
+      </RiderProvider>
+    </AccountServicesProvider>
+  );
+}

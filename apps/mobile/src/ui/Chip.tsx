@@ -1,0 +1,96 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Text } from './Text';
+import { createThemedStyles } from './theme';
+import { radius, sizes, spacing } from './tokens';
+import { Touchable } from './Touchable';
+
+interface ChipProps {
+  label: string;
+  isSelected: boolean;
+  onPress: () => void;
+  leading?: ReactNode;
+}
+
+/** One choice of several. */
+export function Chip({ label, isSelected, onPress, leading }: ChipProps) {
+  const styles = useStyles();
+  return (
+    <Touchable
+      role="radio"
+      aria-label={label}
+      aria-checked={isSelected}
+      onPress={() => onPress()}
+      style={styles.target}
+    >
+      <View style={[styles.chip, leading !== undefined && styles.withLeading, isSelected && styles.selected]}>
+        {leading}
+        <Text
+          variant="label"
+          color={isSelected ? 'background' : 'text'}
+          numberOfLines={1}
+          style={styles.label}
+        >
+          {label}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+interface ChipGroupProps {
+  label: string;
+  /** `scroll` runs from edge to edge, inside a parent that has the screen margin. */
+  layout?: 'wrap' | 'scroll';
+  children: ReactNode;
+}
+
+export function ChipGroup({ label, layout = 'wrap', children }: ChipGroupProps) {
+  const styles = useStyles();
+  const group = (
+    <View role="radiogroup" aria-label={label} style={[styles.group, layout === 'wrap' && styles.wrap]}>
+      {children}
+    </View>
+  );
+  if (layout === 'wrap') return group;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroll}
+      contentContainerStyle={styles.scrollContent}
+    >
+      {group}
+    </ScrollView>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  target: {
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    paddingVertical: spacing.xs,
+    justifyContent: 'center',
+  },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    minHeight: 36,
+    maxWidth: 260,
+    paddingHorizontal: 14,
+    borderRadius: radius.full,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  withLeading: { paddingLeft: 6 },
+  selected: { backgroundColor: colors.text, borderColor: colors.text },
+  label: { flexShrink: 1 },
+  group: { flexDirection: 'row', columnGap: spacing.sm },
+  wrap: { flexWrap: 'wrap' },
+  scroll: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.screen },
+  scrollContent: { paddingHorizontal: spacing.screen },
+}));
