@@ -1,0 +1,12 @@
+export class Emitter<Value = void> {
+  private readonly listeners = new Set<(value: Value) => void>();
+
+  subscribe(listener: (value: Value) => void): () => void {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  }
+
+  emit(value: Value): void {
+    this.listeners.forEach((listener) => listener(value));
+  }
+}

@@ -1,0 +1,3 @@
+import type { PanelProps } from './controls';
+
+export const AccountSection: (props: PanelProps) => null = () => null;

@@ -1,0 +1,3 @@
+import type { PanelProps } from './controls';
+
+export const NotificationSection: (props: PanelProps) => null = () => null;

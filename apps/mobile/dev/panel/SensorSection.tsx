@@ -1,0 +1,3 @@
+import type { PanelProps } from './controls';
+
+export const SensorSection: (props: PanelProps) => null = () => null;

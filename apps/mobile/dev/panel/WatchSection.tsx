@@ -1,0 +1,3 @@
+import type { PanelProps } from './controls';
+
+export const WatchSection: (props: PanelProps) => null = () => null;

@@ -1,0 +1,27 @@
+import { createFakeDevice } from '../fakes/createFakeDevice';
+import { BrowserDatabaseStorage } from './BrowserDatabaseStorage';
+import { BrowserDatePicker } from './BrowserDatePicker';
+
+export function createPreviewDevice(apiBaseUrl: string) {
+  return {
+    ...createFakeDevice({
+      apiBaseUrl,
+      storage: localStorage,
+      getNowMs: Date.now,
+      timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+      send: (url, init) => fetch(url, init),
+    }),
+    locale: { languageTag: navigator.language, usesMetricSystem: navigator.language !== 'en-US' },
+    databaseStorage: new BrowserDatabaseStorage(),
+    DatePicker: BrowserDatePicker,
+  };
+}
+
+export type PreviewDevice = ReturnType<typeof createPreviewDevice>;
+
+declare global {
+  interface Window {
+    /** The fakes, for end-to-end tests and the browser's console. */
+    device: PreviewDevice;
+  }
+}

@@ -1,0 +1,169 @@
+@font-face {
+  font-family: Inter-Regular;
+  src: url('../../assets/fonts/Inter-Regular.ttf');
+}
+@font-face {
+  font-family: Inter-SemiBold;
+  src: url('../../assets/fonts/Inter-SemiBold.ttf');
+}
+@font-face {
+  font-family: Fraunces-SemiBold;
+  src: url('../../assets/fonts/Fraunces-SemiBold.ttf');
+}
+
+:root {
+  --page: #dadfd8;
+  --card: #f5f6f2;
+  --text: #14211b;
+  --line: #c3cbc1;
+  --primary: #1b5e42;
+}
+@media (prefers-color-scheme: dark) {
+  :root {
+    --page: #232b27;
+    --card: #18221d;
+    --text: #eef3ef;
+    --line: #3a4a41;
+    --primary: #74cfa0;
+  }
+}
+
+body {
+  margin: 0;
+  background: var(--page);
+}
+#root {
+  display: flex;
+  align-items: flex-start;
+  justify-content: center;
+  gap: 32px;
+  padding: 24px;
+}
+
+#phone {
+  position: sticky;
+  top: 24px;
+  display: flex;
+  flex: none;
+  flex-direction: column;
+  overflow: hidden;
+  border-radius: 36px;
+  box-shadow: 0 12px 40px #0003;
+}
+#phone * {
+  scrollbar-width: none;
+}
+#phone :is(input, textarea):focus {
+  outline: none;
+}
+#phone .date-picker {
+  min-height: 44px;
+  box-sizing: border-box;
+  padding: 0 10px;
+  border: 0;
+  border-radius: 10px;
+  font: 16px Inter-Regular;
+}
+
+.status-bar,
+.home-indicator {
+  position: absolute;
+  mix-blend-mode: difference;
+  pointer-events: none;
+}
+.status-bar {
+  inset: 0 0 auto;
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  padding: 0 36px;
+  color: #fff;
+  font: 15px Inter-SemiBold;
+}
+.status-bar::before {
+  content: '9:41';
+}
+.status-bar::after {
+  content: '';
+  width: 24px;
+  height: 11px;
+  border-radius: 4px;
+  background: #fff;
+}
+.home-indicator {
+  inset: auto 33% 8px;
+  height: 5px;
+  border-radius: 3px;
+  background: #fff;
+}
+
+#device-panel {
+  flex: 0 1 760px;
+  columns: 300px 2;
+  column-gap: 12px;
+  color: var(--text);
+  font: 13px/1.4 Inter-Regular;
+  accent-color: var(--primary);
+  color-scheme: light dark;
+}
+#device-panel h1 {
+  column-span: all;
+  margin: 0 0 12px;
+  font: 24px Fraunces-SemiBold;
+}
+#device-panel h2 {
+  flex-basis: 100%;
+  margin: 0;
+  font: 15px Inter-SemiBold;
+}
+#device-panel section {
+  margin-bottom: 12px;
+  padding: 14px;
+  border-radius: 16px;
+  background: var(--card);
+  break-inside: avoid;
+}
+#device-panel :is(section, section > div) {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 8px;
+}
+#device-panel section > :is(div, p, ul) {
+  flex-basis: 100%;
+  min-width: 0;
+  margin: 0;
+  padding: 0;
+  list-style: none;
+  overflow-wrap: anywhere;
+}
+#device-panel li {
+  padding: 6px 0;
+  border-top: 1px solid var(--line);
+}
+#device-panel label {
+  display: inline-flex;
+  align-items: center;
+  gap: 4px;
+  max-width: 100%;
+}
+#device-panel :is(button, select, input:not([type='checkbox'], [type='radio'])) {
+  min-width: 0;
+  padding: 6px 10px;
+  border: 1px solid var(--line);
+  border-radius: 10px;
+  background: none;
+  color: inherit;
+  font: inherit;
+}
+#device-panel button {
+  color: var(--primary);
+  font-family: Inter-SemiBold;
+  cursor: pointer;
+}
+#device-panel button:disabled {
+  opacity: 0.5;
+}
+#device-panel a {
+  color: var(--primary);
+}
