@@ -33,7 +33,7 @@ export default defineConfig({
     actionTimeout: 30_000,
     launchOptions: {
       executablePath: findChromium(),
-      args: ['--enable-unsafe-swiftshader', '--font-render-hinting=none'],
+      args: ['--disable-gpu-compositing', '--enable-unsafe-swiftshader', '--font-render-hinting=none'],
     },
   },
   projects: [

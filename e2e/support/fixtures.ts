@@ -36,7 +36,7 @@ export const test = base.extend<TestFixtures, { server: TestServer }>({
     await use(await createRider(server));
   },
 
-  async openPhone({ browser, server }, use, testInfo) {
+  async openPhone({ browser, server }, use) {
     const contexts: BrowserContext[] = [];
     const consoleMessages: string[] = [];
     await use(async ({ credentials, locale = 'en-GB' } = {}) => {
@@ -52,7 +52,7 @@ export const test = base.extend<TestFixtures, { server: TestServer }>({
         locale,
         timezoneId: 'Europe/London',
         viewport: { width: 1280, height: 1000 },
-        deviceScaleFactor: testInfo.project.name === 'screens' ? 2 : 1,
+        deviceScaleFactor: Number(process.env.SCREEN_SCALE ?? 1),
         storageState: { cookies: [], origins: [{ origin: url.origin, localStorage }] },
       });
       contexts.push(context);

@@ -17,7 +17,8 @@ CREATE TABLE `horse_access` (
 CREATE TABLE `riders` (
 	`id` text PRIMARY KEY NOT NULL,
 	`handle` text NOT NULL,
-	`displayName` text NOT NULL
+	`displayName` text NOT NULL,
+	`premiumEndsAt` text
 );
 --> statement-breakpoint
 CREATE TABLE `horses` (

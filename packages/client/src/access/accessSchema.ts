@@ -21,6 +21,7 @@ export const riders = sqliteTable('riders', {
   id: text().primaryKey(),
   handle: text().notNull(),
   displayName: text().notNull(),
+  premiumEndsAt: text(),
 });
 
 export const accessSyncedTables = [

@@ -3,7 +3,7 @@ export const MIGRATIONS: string[][] = [
   [
     "CREATE TABLE `calendar_access` (\n\t`id` text PRIMARY KEY NOT NULL,\n\t`ownerId` text NOT NULL,\n\t`granteeId` text NOT NULL,\n\t`grantedAt` text\n);",
     "CREATE TABLE `horse_access` (\n\t`id` text PRIMARY KEY NOT NULL,\n\t`ownerId` text NOT NULL,\n\t`granteeId` text NOT NULL,\n\t`grantedAt` text,\n\t`horseId` text NOT NULL,\n\t`role` text NOT NULL\n);",
-    "CREATE TABLE `riders` (\n\t`id` text PRIMARY KEY NOT NULL,\n\t`handle` text NOT NULL,\n\t`displayName` text NOT NULL\n);",
+    "CREATE TABLE `riders` (\n\t`id` text PRIMARY KEY NOT NULL,\n\t`handle` text NOT NULL,\n\t`displayName` text NOT NULL,\n\t`premiumEndsAt` text\n);",
     "CREATE TABLE `horses` (\n\t`id` text PRIMARY KEY NOT NULL,\n\t`ownerId` text NOT NULL,\n\t`projection` text NOT NULL,\n\t`name` text NOT NULL,\n\t`breed` text,\n\t`birthYear` integer,\n\t`photoId` text,\n\t`isArchived` integer NOT NULL,\n\t`createdAt` text NOT NULL\n);",
     "CREATE TABLE `preferences` (\n\t`key` text PRIMARY KEY NOT NULL,\n\t`value` text\n);",
     "CREATE TABLE `session_uploads` (\n\t`sessionId` text PRIMARY KEY NOT NULL,\n\t`syncState` text NOT NULL,\n\t`isAccepted` integer NOT NULL,\n\t`nextChunkIndex` integer NOT NULL\n);",

@@ -21,5 +21,11 @@ export const calendarAccessSchema = z.object(grantShape);
 export type CalendarAccess = z.infer<typeof calendarAccessSchema>;
 
 /** The public profile of the signed-in rider or of someone who shares with them. */
-export const riderSchema = z.object({ id: idSchema, handle: z.string(), displayName: z.string() });
+export const riderSchema = z.object({
+  id: idSchema,
+  handle: z.string(),
+  displayName: z.string(),
+  /** When the trial or subscription ends. Only the trainers of this rider receive it, to know whether they can plan ahead. */
+  premiumEndsAt: instantSchema.nullable(),
+});
 export type Rider = z.infer<typeof riderSchema>;

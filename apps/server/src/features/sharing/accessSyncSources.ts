@@ -3,7 +3,7 @@ import { inArray, sql } from 'drizzle-orm';
 import { users } from '../accounts/accountSchema';
 import { sessions } from '../sessions/sessionSchema';
 import type { SyncSource } from '../sync/SyncSource';
-import { selectAccessibleHorseIds } from './accessQueries';
+import { isActiveHorseGrant, selectAccessibleHorseIds, selectTrainedRiderIds } from './accessQueries';
 import { calendarAccess, horseAccess } from './accessSchema';
 
 const horseAccessSyncSource: SyncSource = {
@@ -33,7 +33,10 @@ const calendarAccessSyncSource: SyncSource = {
 const riderSyncSource: SyncSource = {
   kind: 'rider',
   selectVisibleRows: (userId) => sql`
-    select id, version, 'full' from ${users}
+    select id, version, case when id in (
+      select owner_id from ${horseAccess} where grantee_id = ${userId} and role = 'trainer' and ${isActiveHorseGrant}
+      union ${selectTrainedRiderIds(userId)}) then 'with_entitlement' else 'profile' end
+    from ${users}
     where handle is not null and id in (
       select ${userId}::uuid
       union select unnest(array[owner_id, grantee_id]) from ${calendarAccess}
@@ -45,8 +48,15 @@ const riderSyncSource: SyncSource = {
           and (ended_at is null or exists (
             select from ${sessions}
             where user_id = grants.grantee_id and horse_id = grants.horse_id and is_in_horse_history)))`,
-  async loadRows(transaction, ids) {
-    return riderSchema.array().parse(await transaction.select().from(users).where(inArray(users.id, ids)));
+  async loadRows(transaction, ids, projection) {
+    const rows = await transaction.select().from(users).where(inArray(users.id, ids));
+    return rows.map(({ trialEndsAt, premiumUntil, ...user }) => {
+      const premiumEndsAt = premiumUntil !== null && premiumUntil > trialEndsAt ? premiumUntil : trialEndsAt;
+      return riderSchema.parse({
+        ...user,
+        premiumEndsAt: projection === 'with_entitlement' ? premiumEndsAt : null,
+      });
+    });
   },
 };
 
