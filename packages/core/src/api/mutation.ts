@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { shareMutations } from '../access/shareMutations';
 import { careMutations } from '../care/careMutations';
 import { challengeMutations } from '../challenges/challengeMutations';
 import { horseMutations } from '../horses/horseMutations';
@@ -8,6 +9,7 @@ import { sessionMutations } from '../sessions/sessionMutations';
 export const mutationSchema = z.discriminatedUnion('type', [
   ...horseMutations,
   ...sessionMutations,
+  ...shareMutations,
   ...careMutations,
   ...planMutations,
   ...challengeMutations,

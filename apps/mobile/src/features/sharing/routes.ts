@@ -1,4 +1,5 @@
 export type SharingRoutes = {
-  /** Without horseId it shows the calendar's trainers and every share. */
-  Sharing: { horseId?: string };
+  Sharing: Record<string, never>;
+  /** Without horseId it invites a trainer to the calendar. */
+  ShareInvitation: { horseId?: string };
 };

@@ -4,26 +4,20 @@ import { calendarAccess, horseAccess } from './accessSchema';
 
 type GrantTable = typeof horseAccess | typeof calendarAccess;
 
-/** Ends the invitations and grants that `buildCondition` selects, and returns their count. */
+/** Ends the invitations and grants that `buildCondition` selects. */
 export async function endShares(
   transaction: Database,
   buildCondition: (table: GrantTable) => SQL | undefined,
   now: string,
-): Promise<number> {
-  const invitations = await transaction
+): Promise<void> {
+  await transaction
     .delete(horseAccess)
-    .where(and(buildCondition(horseAccess), isNull(horseAccess.grantedAt)))
-    .returning();
-  const horseGrants = await transaction
+    .where(and(buildCondition(horseAccess), isNull(horseAccess.grantedAt)));
+  await transaction
     .update(horseAccess)
     .set({ endedAt: now })
-    .where(and(buildCondition(horseAccess), isNull(horseAccess.endedAt)))
-    .returning();
-  const calendarGrants = await transaction
-    .delete(calendarAccess)
-    .where(buildCondition(calendarAccess))
-    .returning();
-  return invitations.length + horseGrants.length + calendarGrants.length;
+    .where(and(buildCondition(horseAccess), isNull(horseAccess.endedAt)));
+  await transaction.delete(calendarAccess).where(buildCondition(calendarAccess));
 }
 
 /** Ends every share between two riders, in both directions. */

@@ -7,6 +7,7 @@ import { planMutationHandlers, planSyncSources } from '../plans/planSync';
 import { sessionMutationHandlers } from '../sessions/sessionMutationHandlers';
 import { sessionSyncSource } from '../sessions/sessionSyncSource';
 import { accessSyncSources } from '../sharing/accessSyncSources';
+import { shareMutationHandlers } from '../sharing/shareMutationHandlers';
 import type { MutationHandler } from './MutationHandlers';
 import type { SyncSource } from './SyncSource';
 import { tombstoneSyncSource } from './tombstones';
@@ -14,6 +15,7 @@ import { tombstoneSyncSource } from './tombstones';
 export const MUTATION_HANDLERS: { [Type in MutationType]: MutationHandler<Type> } = {
   ...horseMutationHandlers,
   ...sessionMutationHandlers,
+  ...shareMutationHandlers,
   ...careMutationHandlers,
   ...planMutationHandlers,
   ...challengeMutationHandlers,
