@@ -5,6 +5,9 @@ import { FakeDeviceClock } from './FakeDeviceClock';
 import { FakeDialogPresenter } from './FakeDialogPresenter';
 import { FakeLinkService } from './FakeLinkService';
 import { FakeNetwork } from './FakeNetwork';
+import { FakePermissionService } from './FakePermissionService';
+import { FakeSensorRecorder } from './FakeSensorRecorder';
+import { FakeSpeech } from './FakeSpeech';
 import type { FakeStorage } from './FakeStorage';
 import { FakeTokenStorage } from './FakeTokenStorage';
 
@@ -20,6 +23,7 @@ interface FakeDeviceOptions {
 export function createFakeDevice({ apiBaseUrl, storage, getNowMs, timeZone, send }: FakeDeviceOptions) {
   const networkMonitor = new FakeNetwork(send);
   const clock = new FakeDeviceClock(storage, getNowMs, timeZone);
+  const speech = new FakeSpeech();
   const haptics: Haptic[] = [];
   return {
     apiBaseUrl,
@@ -31,6 +35,10 @@ export function createFakeDevice({ apiBaseUrl, storage, getNowMs, timeZone, send
     tokenStorage: new FakeTokenStorage(storage),
     dialogs: new FakeDialogPresenter(),
     links: new FakeLinkService(),
+    sensorRecorder: new FakeSensorRecorder(clock),
+    permissions: new FakePermissionService(storage),
+    speech,
+    speakText: speech.speakText,
     haptics,
     triggerHaptic: (haptic: Haptic) => void haptics.push(haptic),
     applyAppearance: () => undefined,

@@ -5,6 +5,7 @@ import { LinkSection } from './LinkSection';
 import { NotificationSection } from './NotificationSection';
 import { PhoneSection, type DisplayProps } from './PhoneSection';
 import { SensorSection } from './SensorSection';
+import { SpeechSection } from './SpeechSection';
 import { WatchSection } from './WatchSection';
 
 /** Drives the fakes, and shows what the app has handed to them. */
@@ -17,6 +18,7 @@ export function DevicePanel({ device, ...displayProps }: PanelProps & DisplayPro
       <PhoneSection device={device} {...displayProps} />
       <WatchSection device={device} />
       <NotificationSection device={device} />
+      <SpeechSection device={device} />
       <FileSection device={device} />
       <LinkSection device={device} />
     </aside>

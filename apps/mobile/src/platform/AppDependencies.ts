@@ -8,6 +8,9 @@ import type { DeviceClock, DeviceLocale } from './DeviceClock';
 import type { DialogPresenter } from './DialogPresenter';
 import type { LinkService } from './LinkService';
 import type { NetworkMonitor } from './NetworkMonitor';
+import type { PermissionService } from './PermissionService';
+import type { SensorRecorder } from './SensorRecorder';
+import type { SpeakText } from './SpeakText';
 import type { TokenStorage } from './TokenStorage';
 
 export type Haptic = 'selection' | 'impact' | 'success' | 'warning';
@@ -25,6 +28,9 @@ export interface AppDependencies {
   databaseStorage: DatabaseStorage;
   dialogs: DialogPresenter;
   links: LinkService;
+  sensorRecorder: SensorRecorder;
+  permissions: PermissionService;
+  speakText: SpeakText;
   triggerHaptic: (haptic: Haptic) => void;
   /** Makes the system's own controls follow the rider's appearance setting. */
   applyAppearance: (appearance: 'system' | 'light' | 'dark') => void;

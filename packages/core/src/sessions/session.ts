@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { planStepSchema } from '../plans/planStep';
 import {
   createTextSchema,
   idSchema,
@@ -36,10 +37,11 @@ export const sessionDetailsSchema = z.object({
 });
 export type SessionDetails = z.infer<typeof sessionDetailsSchema>;
 
-/** When each plan step was the current one. */
-export const planStepRangeSchema = offsetRangeSchema.safeExtend({
-  stepIndex: z.int().min(0).max(MAX_PLAN_STEP_COUNT),
-});
+/**
+ * One for each step of the plan, in order. It copies the step as it was ridden, so later edits of the plan
+ * change no result. A step that was not reached has an empty range.
+ */
+export const planStepRangeSchema = offsetRangeSchema.safeExtend({ step: planStepSchema });
 export type PlanStepRange = z.infer<typeof planStepRangeSchema>;
 
 /** Identifies the stored track. Late data replaces the chunks and increments trackRevision. */

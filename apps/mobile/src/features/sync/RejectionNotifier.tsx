@@ -13,6 +13,7 @@ const ENTITY_LABELS: Record<string, string> = {
   session: 'a session',
   careEvent: 'a care entry',
   plan: 'a plan',
+  planTemplate: 'a plan template',
   challenge: 'a challenge',
   challengeEntry: 'a challenge',
 };
