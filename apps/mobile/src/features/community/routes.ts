@@ -1,3 +1,4 @@
 export type CommunityRoutes = {
   Challenges: undefined;
+  BlockedRiders: undefined;
 };
