@@ -14,6 +14,8 @@ export function createDevDependencies(options: DevOptions) {
   const dependencies: ServerDependencies = {
     ...options,
     tokenSecret: new TextEncoder().encode('development secret for signing access tokens'),
+    apple: { teamId: 'DEVTEAM123', bundleId: 'com.example.horseridingtracker' },
+    operator: { name: 'Example Riding Ltd', email: 'support@example.com' },
     trustedProxies: [],
     logLevel: 'warn',
   };

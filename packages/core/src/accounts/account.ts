@@ -7,6 +7,8 @@ export const accountSchema = z.object({
   email: z.string(),
   handle: z.string().nullable(),
   displayName: z.string().nullable(),
+  hasPassword: z.boolean(),
+  isAppleLinked: z.boolean(),
   trialEndsAt: instantSchema,
   premiumUntil: instantSchema.nullable(),
   /** The server's time when it sent this record. */
@@ -14,5 +16,8 @@ export const accountSchema = z.object({
 });
 export type Account = z.infer<typeof accountSchema>;
 
-export const credentialsSchema = z.object({ account: accountSchema, accessToken: z.string() });
+export const tokensSchema = z.object({ accessToken: z.string(), refreshToken: z.string() });
+export type Tokens = z.infer<typeof tokensSchema>;
+
+export const credentialsSchema = tokensSchema.extend({ account: accountSchema });
 export type Credentials = z.infer<typeof credentialsSchema>;
