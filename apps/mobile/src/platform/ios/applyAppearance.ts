@@ -1,0 +1,5 @@
+import { Appearance } from 'react-native';
+
+export function applyAppearance(appearance: 'system' | 'light' | 'dark'): void {
+  Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance);
+}
