@@ -72,6 +72,28 @@ CREATE TABLE "horses" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "plan_templates" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"version" bigint DEFAULT (random() * 9007199254740991)::bigint NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"activity_type" text NOT NULL,
+	"steps" json NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "plans" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"version" bigint DEFAULT (random() * 9007199254740991)::bigint NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"activity_type" text NOT NULL,
+	"steps" json NOT NULL,
+	"author_id" uuid NOT NULL,
+	"horse_id" uuid,
+	"date" date NOT NULL,
+	"status" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"version" bigint DEFAULT (random() * 9007199254740991)::bigint NOT NULL,
@@ -166,6 +188,8 @@ ALTER TABLE "friendships" ADD CONSTRAINT "friendships_addressee_id_users_id_fk" 
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_rider_id_users_id_fk" FOREIGN KEY ("rider_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "horses" ADD CONSTRAINT "horses_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "plan_templates" ADD CONSTRAINT "plan_templates_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "plans" ADD CONSTRAINT "plans_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "track_chunks" ADD CONSTRAINT "track_chunks_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "calendar_access" ADD CONSTRAINT "calendar_access_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -182,6 +206,9 @@ CREATE INDEX "friendships_addressee_id_index" ON "friendships" USING btree ("add
 CREATE INDEX "reports_reporter_id_index" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
 CREATE INDEX "reports_rider_id_index" ON "reports" USING btree ("rider_id");--> statement-breakpoint
 CREATE INDEX "horses_owner_id_index" ON "horses" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "plan_templates_owner_id_index" ON "plan_templates" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "plans_owner_id_index" ON "plans" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "plans_horse_id_index" ON "plans" USING btree ("horse_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_started_at_index" ON "sessions" USING btree ("user_id","started_at");--> statement-breakpoint
 CREATE INDEX "sessions_horse_id_index" ON "sessions" USING btree ("horse_id");--> statement-breakpoint
 CREATE INDEX "sessions_plan_id_index" ON "sessions" USING btree ("plan_id");--> statement-breakpoint

@@ -33,6 +33,27 @@ CREATE TABLE `horses` (
 	`createdAt` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `plan_templates` (
+	`id` text PRIMARY KEY NOT NULL,
+	`title` text NOT NULL,
+	`activityType` text NOT NULL,
+	`steps` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `plans` (
+	`id` text PRIMARY KEY NOT NULL,
+	`ownerId` text NOT NULL,
+	`authorId` text NOT NULL,
+	`horseId` text,
+	`date` text NOT NULL,
+	`status` text NOT NULL,
+	`title` text NOT NULL,
+	`activityType` text NOT NULL,
+	`steps` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `plans_by_date` ON `plans` (`date`);--> statement-breakpoint
+CREATE INDEX `plans_by_horse` ON `plans` (`horseId`,`ownerId`);--> statement-breakpoint
 CREATE TABLE `preferences` (
 	`key` text PRIMARY KEY NOT NULL,
 	`value` text
