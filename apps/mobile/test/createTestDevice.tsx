@@ -7,6 +7,7 @@ import { TextInput } from 'react-native';
 import { createFakeDevice } from '../dev/fakes/createFakeDevice';
 import { createMemoryStorage } from '../dev/fakes/FakeStorage';
 import type { DatePickerProps } from '../src/platform/DatePicker';
+import type { PickPhoto } from '../src/platform/PickPhoto';
 import { buildCredentials } from './buildCredentials';
 
 function createMemoryDatabaseStorage() {
@@ -40,6 +41,7 @@ export function createTestDevice() {
     ...device,
     locale: { languageTag: 'en-GB', usesMetricSystem: true },
     databaseStorage: createMemoryDatabaseStorage(),
+    pickPhoto: (): ReturnType<PickPhoto> => Promise.resolve(null),
     DatePicker: TestDatePicker,
   };
 }

@@ -115,6 +115,16 @@ CREATE TABLE `sessions` (
 CREATE INDEX `sessions_by_user` ON `sessions` (`userId`,`localStartDate`,`startedAt`,`id`);--> statement-breakpoint
 CREATE INDEX `sessions_by_horse` ON `sessions` (`horseId`,`isInHorseHistory`,`localStartDate`,`startedAt`,`id`);--> statement-breakpoint
 CREATE INDEX `sessions_by_plan` ON `sessions` (`planId`);--> statement-breakpoint
+CREATE INDEX `sessions_by_user_distanceM` ON `sessions` (`userId`,`kind`,`distanceM`);--> statement-breakpoint
+CREATE INDEX `sessions_by_horse_distanceM` ON `sessions` (`horseId`,`isInHorseHistory`,`distanceM`);--> statement-breakpoint
+CREATE INDEX `sessions_by_user_maxSpeedMps` ON `sessions` (`userId`,`kind`,`maxSpeedMps`);--> statement-breakpoint
+CREATE INDEX `sessions_by_horse_maxSpeedMps` ON `sessions` (`horseId`,`isInHorseHistory`,`maxSpeedMps`);--> statement-breakpoint
+CREATE INDEX `sessions_by_user_longestCanterSec` ON `sessions` (`userId`,`kind`,`longestCanterSec`);--> statement-breakpoint
+CREATE INDEX `sessions_by_horse_longestCanterSec` ON `sessions` (`horseId`,`isInHorseHistory`,`longestCanterSec`);--> statement-breakpoint
+CREATE INDEX `sessions_by_user_climbM` ON `sessions` (`userId`,`kind`,`climbM`);--> statement-breakpoint
+CREATE INDEX `sessions_by_horse_climbM` ON `sessions` (`horseId`,`isInHorseHistory`,`climbM`);--> statement-breakpoint
+CREATE INDEX `sessions_by_user_movingSec` ON `sessions` (`userId`,`kind`,`movingSec`);--> statement-breakpoint
+CREATE INDEX `sessions_by_horse_movingSec` ON `sessions` (`horseId`,`isInHorseHistory`,`movingSec`);--> statement-breakpoint
 CREATE TABLE `track_chunks` (
 	`sessionId` text NOT NULL,
 	`chunkIndex` integer NOT NULL,

@@ -1,12 +1,15 @@
 import type { SendRequest } from '@ride/client/api/ApiClient';
+import { FakeFileStorage, type BlobStore } from '@ride/client/dev/FakeFileStorage';
 import type { Haptic } from '../../src/platform/AppDependencies';
 import { FakeAppLifecycle } from './FakeAppLifecycle';
 import { FakeDeviceClock } from './FakeDeviceClock';
 import { FakeDialogPresenter } from './FakeDialogPresenter';
 import { FakeLinkService } from './FakeLinkService';
 import { FakeNetwork } from './FakeNetwork';
+import { FakeNotificationScheduler } from './FakeNotificationScheduler';
 import { FakePermissionService } from './FakePermissionService';
 import { FakeSensorRecorder } from './FakeSensorRecorder';
+import { FakeShareSheet } from './FakeShareSheet';
 import { FakeSpeech } from './FakeSpeech';
 import type { FakeStorage } from './FakeStorage';
 import { FakeTokenStorage } from './FakeTokenStorage';
@@ -17,13 +20,24 @@ interface FakeDeviceOptions {
   getNowMs: () => number;
   timeZone: string;
   send: SendRequest;
+  /** Without one, files are kept in memory. */
+  blobStore?: BlobStore;
 }
 
 /** The fakes that the preview and the component tests share. Each adds its own database and native views. */
-export function createFakeDevice({ apiBaseUrl, storage, getNowMs, timeZone, send }: FakeDeviceOptions) {
+export function createFakeDevice({
+  apiBaseUrl,
+  storage,
+  getNowMs,
+  timeZone,
+  send,
+  blobStore,
+}: FakeDeviceOptions) {
   const networkMonitor = new FakeNetwork(send);
   const clock = new FakeDeviceClock(storage, getNowMs, timeZone);
   const speech = new FakeSpeech();
+  const fileStorage = new FakeFileStorage(networkMonitor.sendRequest, blobStore);
+  const shareSheet = new FakeShareSheet(fileStorage);
   const haptics: Haptic[] = [];
   return {
     apiBaseUrl,
@@ -39,6 +53,10 @@ export function createFakeDevice({ apiBaseUrl, storage, getNowMs, timeZone, send
     permissions: new FakePermissionService(storage),
     speech,
     speakText: speech.speakText,
+    fileStorage,
+    shareSheet,
+    shareFile: shareSheet.shareFile,
+    notifications: new FakeNotificationScheduler(storage, clock),
     haptics,
     triggerHaptic: (haptic: Haptic) => void haptics.push(haptic),
     applyAppearance: () => undefined,

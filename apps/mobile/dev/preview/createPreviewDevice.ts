@@ -1,18 +1,22 @@
 import { createFakeDevice } from '../fakes/createFakeDevice';
+import { BrowserBlobStore } from './BrowserBlobStore';
 import { BrowserDatabaseStorage } from './BrowserDatabaseStorage';
 import { BrowserDatePicker } from './BrowserDatePicker';
+import { pickBrowserPhoto } from './pickBrowserPhoto';
 
 export function createPreviewDevice(apiBaseUrl: string) {
   return {
     ...createFakeDevice({
       apiBaseUrl,
       storage: localStorage,
+      blobStore: new BrowserBlobStore(),
       getNowMs: Date.now,
       timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
       send: (url, init) => fetch(url, init),
     }),
     locale: { languageTag: navigator.language, usesMetricSystem: navigator.language !== 'en-US' },
     databaseStorage: new BrowserDatabaseStorage(),
+    pickPhoto: pickBrowserPhoto,
     DatePicker: BrowserDatePicker,
   };
 }

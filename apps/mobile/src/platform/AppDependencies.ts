@@ -1,4 +1,5 @@
 import type { SendRequest } from '@ride/client/api/ApiClient';
+import type { FileStorage } from '@ride/client/files/FileStorage';
 import { createContext, type ComponentType } from 'react';
 import { useRequiredContext } from '../state/useRequiredContext';
 import type { AppLifecycle } from './AppLifecycle';
@@ -8,8 +9,11 @@ import type { DeviceClock, DeviceLocale } from './DeviceClock';
 import type { DialogPresenter } from './DialogPresenter';
 import type { LinkService } from './LinkService';
 import type { NetworkMonitor } from './NetworkMonitor';
+import type { NotificationScheduler } from './NotificationScheduler';
 import type { PermissionService } from './PermissionService';
+import type { PickPhoto } from './PickPhoto';
 import type { SensorRecorder } from './SensorRecorder';
+import type { ShareFile } from './ShareFile';
 import type { SpeakText } from './SpeakText';
 import type { TokenStorage } from './TokenStorage';
 
@@ -31,6 +35,10 @@ export interface AppDependencies {
   sensorRecorder: SensorRecorder;
   permissions: PermissionService;
   speakText: SpeakText;
+  fileStorage: FileStorage;
+  shareFile: ShareFile;
+  pickPhoto: PickPhoto;
+  notifications: NotificationScheduler;
   triggerHaptic: (haptic: Haptic) => void;
   /** Makes the system's own controls follow the rider's appearance setting. */
   applyAppearance: (appearance: 'system' | 'light' | 'dark') => void;

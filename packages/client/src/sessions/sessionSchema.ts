@@ -10,6 +10,7 @@ import {
 } from '@ride/core/sessions/session';
 import type { TrackChunk } from '@ride/core/sessions/trackChunk';
 import type { RoutePoint } from '@ride/core/sessions/trackPoint';
+import { BEST_METRICS } from '@ride/core/training/personalBests';
 import { index, integer, primaryKey, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { defineSyncedTable } from '../sync/SyncedTable';
 
@@ -71,6 +72,11 @@ export const sessions = sqliteTable(
       table.id,
     ),
     index('sessions_by_plan').on(table.planId),
+    // A personal best is the last entry of its index. The movingSec index also covers a horse's level.
+    ...BEST_METRICS.flatMap((metric) => [
+      index(`sessions_by_user_${metric}`).on(table.userId, table.kind, table[metric]),
+      index(`sessions_by_horse_${metric}`).on(table.horseId, table.isInHorseHistory, table[metric]),
+    ]),
   ],
 );
 
