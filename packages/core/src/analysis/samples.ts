@@ -1,6 +1,9 @@
 // Sensor input. Every offsetSec is monotonic time since the session started, pauses included.
 
-/** Acceleration includes gravity. Rotation is null for CMSensorRecorder samples and files without it. */
+/**
+ * As in CoreMotion, acceleration includes gravity and points down at rest (z is -1 when the phone lies
+ * face up), and rotation follows the right-hand rule. Rotation is null for CMSensorRecorder samples.
+ */
 export interface MotionSample {
   offsetSec: number;
   accelerationXG: number;

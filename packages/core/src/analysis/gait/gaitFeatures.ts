@@ -1,0 +1,71 @@
+export const MOTION_SAMPLE_RATE_HZ = 50;
+
+const MIN_PERIOD_SEC = 0.26;
+const MAX_PERIOD_SEC = 0.84;
+/** A peak is strong when it reaches this fraction of the highest one. */
+const STRONG_PEAK_FRACTION = 0.6;
+
+export interface Bounce {
+  periodSec: number;
+  /** The autocorrelation at periodSec: 1 for a signal that repeats exactly. */
+  regularity: number;
+}
+
+// Every `signal` is vertical acceleration in g at MOTION_SAMPLE_RATE_HZ, with its mean removed.
+
+export function computeRms(signal: Float64Array): number {
+  let squareSum = 0;
+  for (let index = 0; index < signal.length; index += 1) squareSum += (signal[index] ?? 0) ** 2;
+  return Math.sqrt(squareSum / signal.length);
+}
+
+function computeAutocorrelation(signal: Float64Array, lag: number): number {
+  let productSum = 0;
+  let squareSum = 0;
+  for (let index = lag; index < signal.length; index += 1) {
+    const value = signal[index] ?? 0;
+    const earlierValue = signal[index - lag] ?? 0;
+    productSum += value * earlierValue;
+    squareSum += value * value + earlierValue * earlierValue;
+  }
+  return squareSum > 0 ? (2 * productSum) / squareSum : 0;
+}
+
+/** The first strong autocorrelation peak, or null when the signal has no positive peak. */
+export function findBounce(signal: Float64Array): Bounce | null {
+  const peaks: Bounce[] = [];
+  const minLag = Math.round(MIN_PERIOD_SEC * MOTION_SAMPLE_RATE_HZ);
+  let previous = computeAutocorrelation(signal, minLag - 1);
+  let current = computeAutocorrelation(signal, minLag);
+  for (let lag = minLag; lag <= MAX_PERIOD_SEC * MOTION_SAMPLE_RATE_HZ; lag += 1) {
+    const next = computeAutocorrelation(signal, lag + 1);
+    if (current > 0 && current > previous && current >= next) {
+      // The vertex of the parabola through the three values locates the peak between two lags.
+      const vertexLag = lag + (previous - next) / (2 * (previous - 2 * current + next));
+      peaks.push({ periodSec: vertexLag / MOTION_SAMPLE_RATE_HZ, regularity: current });
+    }
+    previous = current;
+    current = next;
+  }
+  const maxRegularity = Math.max(...peaks.map((peak) => peak.regularity));
+  return peaks.find((peak) => peak.regularity >= STRONG_PEAK_FRACTION * maxRegularity) ?? null;
+}
+
+/** The power at one frequency, by the Goertzel algorithm. */
+function computePower(signal: Float64Array, frequencyHz: number): number {
+  const coefficient = 2 * Math.cos((2 * Math.PI * frequencyHz) / MOTION_SAMPLE_RATE_HZ);
+  let last = 0;
+  let beforeLast = 0;
+  for (let index = 0; index < signal.length; index += 1) {
+    const current = (signal[index] ?? 0) + coefficient * last - beforeLast;
+    beforeLast = last;
+    last = current;
+  }
+  return last * last + beforeLast * beforeLast - coefficient * last * beforeLast;
+}
+
+/** The amplitude of the second and third harmonics relative to the fundamental: 0 for a sine. */
+export function computeHarmonicRatio(signal: Float64Array, periodSec: number): number {
+  const harmonicPower = computePower(signal, 2 / periodSec) + computePower(signal, 3 / periodSec);
+  return Math.sqrt(harmonicPower / computePower(signal, 1 / periodSec));
+}
