@@ -38,8 +38,12 @@ function layOutRoute(route: Route, size: Size) {
   return { paths, start: project(positions[0]) };
 }
 
+interface RouteThumbnailProps extends Route, Size {
+  hasStartMarker?: boolean;
+}
+
 /** A session's routePreview in its gait colors, for list rows. Decorative. */
-export function RouteThumbnail({ width, height, ...route }: Route & Size) {
+export function RouteThumbnail({ width, height, hasStartMarker = true, ...route }: RouteThumbnailProps) {
   const colors = useColors();
   const { paths, start } = layOutRoute(route, { width, height });
   const strokeWidth = height > 100 ? 4 : 2.5;
@@ -74,7 +78,7 @@ export function RouteThumbnail({ width, height, ...route }: Route & Size) {
             {...lineProps}
           />
         ))}
-        {start && (
+        {start && hasStartMarker && (
           <Circle
             cx={start.x}
             cy={start.y}

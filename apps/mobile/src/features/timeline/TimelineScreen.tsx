@@ -1,3 +1,75 @@
+import { hasAnySession } from '@ride/client/sessions/listSessionPage';
+import type { SessionScope } from '@ride/client/sessions/sessionScope';
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { RefreshControl } from 'react-native';
+import { useAccountServices } from '../../state/AccountServices';
+import { useDatabaseQuery } from '../../state/queries';
+import { QueryView } from '../../ui/QueryView';
+import { TAB_CONTENT_STYLE, TabScreen, TabScrollView } from '../../ui/screens';
+import { ScopeChips } from '../horses/ScopeChips';
+import { useRideableHorses } from '../horses/useRideableHorses';
+import { SessionList } from '../sessions/SessionList';
+import { InvitationCards } from '../sharing/InvitationCards';
+import { SyncBanner } from '../sync/SyncBanner';
+import { EmptyScopeCard } from './EmptyScopeCard';
+import { TimelineActions } from './TimelineActions';
+import { TimelineEmptyState } from './TimelineEmptyState';
+import { WeekCard } from './WeekCard';
+
+const ALL_SCOPE: SessionScope = { type: 'all' };
+
+/** The selected chip. It returns to All when its horse is archived, deleted or no longer shared. */
+function useScope() {
+  const [selectedScope, setScope] = useState(ALL_SCOPE);
+  const { data: horses = [] } = useRideableHorses();
+  const isAvailable = selectedScope.type !== 'horse' || horses.some(({ id }) => id === selectedScope.horseId);
+  return [isAvailable ? selectedScope : ALL_SCOPE, setScope] as const;
+}
+
 export function TimelineScreen() {
-  return null;
+  const { syncStore } = useAccountServices();
+  const [scope, setScope] = useScope();
+  const query = useDatabaseQuery(['hasAnySession'], hasAnySession);
+  const hasSessions = query.data === true;
+  const refresh = useMutation({ mutationFn: () => syncStore.syncNow() });
+  const refreshControl = <RefreshControl refreshing={refresh.isPending} onRefresh={() => refresh.mutate()} />;
+  const notices = (
+    <>
+      <InvitationCards />
+    </>
+  );
+
+  return (
+    <TabScreen
+      title="Timeline"
+      actions={<TimelineActions scope={scope} hasSessions={hasSessions} />}
+      header={
+        <>
+          {hasSessions && <ScopeChips scope={scope} onChange={setScope} />}
+          <SyncBanner />
+        </>
+      }
+    >
+      {hasSessions ? (
+        <SessionList
+          scope={scope}
+          header={
+            <>
+              {notices}
+              <WeekCard scope={scope} />
+            </>
+          }
+          empty={<EmptyScopeCard scope={scope} />}
+          contentContainerStyle={TAB_CONTENT_STYLE}
+          refreshControl={refreshControl}
+        />
+      ) : (
+        <TabScrollView refreshControl={refreshControl}>
+          {notices}
+          <QueryView query={query}>{() => <TimelineEmptyState />}</QueryView>
+        </TabScrollView>
+      )}
+    </TabScreen>
+  );
 }

@@ -1,0 +1,100 @@
+import type { ListedSession } from '@ride/client/sessions/listSessionPage';
+import type { SessionScope } from '@ride/client/sessions/sessionScope';
+import { FREE_HISTORY_DAY_COUNT } from '@ride/core/entitlements/getEntitlement';
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { useMemo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAppNavigation } from '../../navigation/routes';
+import { useRider } from '../../state/RiderContext';
+import { Column } from '../../ui/layout';
+import { QueryView } from '../../ui/QueryView';
+import { Section } from '../../ui/Section';
+import { LockedCard, Skeleton } from '../../ui/states';
+import { spacing } from '../../ui/tokens';
+import { SessionCard } from './SessionCard';
+import { useHiddenSessionCount, useSessionPages } from './useSessionPages';
+
+interface SessionRow {
+  session: ListedSession;
+  isFirstOfDay: boolean;
+}
+
+function SessionListRow({ session, isFirstOfDay }: SessionRow) {
+  const { formatter, today } = useRider();
+  const card = <SessionCard session={session} />;
+  return (
+    <View style={styles.row}>
+      {isFirstOfDay ? (
+        <Section title={formatter.formatRelativeDate(session.localStartDate, today, 'long')}>{card}</Section>
+      ) : (
+        card
+      )}
+    </View>
+  );
+}
+
+function HiddenSessionsCard({ sessionCount }: { sessionCount: number }) {
+  const navigation = useAppNavigation();
+  const { formatter } = useRider();
+  return (
+    <LockedCard
+      title={`${formatter.formatNumber(sessionCount)} older ${sessionCount === 1 ? 'session is' : 'sessions are'} stored`}
+      message={`The free plan lists the last ${FREE_HISTORY_DAY_COUNT} days. Premium shows your whole history.`}
+      onUpgrade={() => navigation.navigate('Premium')}
+    />
+  );
+}
+
+interface SessionListProps extends Pick<
+  FlashListProps<SessionRow>,
+  'contentContainerStyle' | 'refreshControl'
+> {
+  scope: SessionScope;
+  /** Cards that scroll above the sessions. */
+  header?: ReactNode;
+  /** Shown when the scope has no session at all. */
+  empty: ReactNode;
+}
+
+/** A screen's scroll view: the scope's sessions by day, in pages, ending with the free tier's prompt. */
+export function SessionList({ scope, header, empty, ...listProps }: SessionListProps) {
+  const query = useSessionPages(scope);
+  const { data: hiddenSessionCount } = useHiddenSessionCount(scope);
+  const rows = useMemo(() => {
+    const sessions = query.data?.pages.flatMap((page) => page.sessions) ?? [];
+    return sessions.map((session, index) => ({
+      session,
+      isFirstOfDay: session.localStartDate !== sessions[index - 1]?.localStartDate,
+    }));
+  }, [query.data]);
+
+  function renderFooter() {
+    if (query.hasNextPage) return <Skeleton heights={[148]} />;
+    if (hiddenSessionCount) return <HiddenSessionsCard sessionCount={hiddenSessionCount} />;
+    return rows.length === 0 && hiddenSessionCount === 0 ? empty : null;
+  }
+
+  return (
+    <FlashList
+      data={rows}
+      keyExtractor={({ session }) => session.id}
+      getItemType={({ session, isFirstOfDay }) => `${session.kind} ${String(isFirstOfDay)}`}
+      renderItem={({ item }) => <SessionListRow {...item} />}
+      // A newly saved session appears at the top instead of above the viewport.
+      maintainVisibleContentPosition={{ disabled: true }}
+      onEndReached={() => {
+        if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
+      }}
+      onEndReachedThreshold={2}
+      ListHeaderComponent={<Column gap="md">{header}</Column>}
+      ListFooterComponent={
+        <View style={styles.row}>
+          <QueryView query={query}>{renderFooter}</QueryView>
+        </View>
+      }
+      {...listProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ row: { paddingTop: spacing.md } });

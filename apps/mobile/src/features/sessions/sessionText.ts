@@ -1,0 +1,26 @@
+import type { ListedSession } from '@ride/client/sessions/listSessionPage';
+import type { Formatter } from '@ride/core/formatting/Formatter';
+import { toInstant } from '@ride/core/time/Clock';
+import { MS_PER_SECOND } from '@ride/core/time/durations';
+
+/** Null for a fitness session and for a ride without a horse. */
+export function getHorseName({ horse, horseId }: Pick<ListedSession, 'horse' | 'horseId'>): string | null {
+  return horse?.name ?? (horseId === null ? null : 'Deleted horse');
+}
+
+/** The name on another rider's session. Null on the viewer's own. */
+export function getOtherRiderName(
+  { userId, riderName }: Pick<ListedSession, 'userId' | 'riderName'>,
+  accountId: string,
+): string | null {
+  return userId === accountId ? null : (riderName ?? 'Another rider');
+}
+
+/** The time of day at `offsetSec`, where the session took place. */
+export function formatTimeOfDay(
+  formatter: Formatter,
+  { startedAt, timeZone }: Pick<ListedSession, 'startedAt' | 'timeZone'>,
+  offsetSec: number,
+): string {
+  return formatter.formatTime(toInstant(Date.parse(startedAt) + offsetSec * MS_PER_SECOND), timeZone);
+}
