@@ -32,15 +32,15 @@ async function captureElement(page: Page, selector: string, name: string) {
   await page.evaluate(() => document.fonts.ready);
   for (const colorScheme of ['light', 'dark'] as const) {
     await page.emulateMedia({ colorScheme });
+    // The map redraws after a change of color scheme.
+    await expect(page.locator('[data-loading]')).toHaveCount(0);
     expect
       .soft(await listSeriousViolations(page, selector), `accessibility of ${name} in ${colorScheme}`)
       .toEqual([]);
-    await page
-      .locator(selector)
-      .screenshot({
-        path: `${OUTPUT_DIRECTORY}/${name}--${colorScheme}.png`,
-        style: '#phone { border-radius: 0 !important }',
-      });
+    await page.locator(selector).screenshot({
+      path: `${OUTPUT_DIRECTORY}/${name}--${colorScheme}.png`,
+      style: '#phone { border-radius: 0 !important }',
+    });
   }
   await page.emulateMedia({ colorScheme: 'light' });
 }

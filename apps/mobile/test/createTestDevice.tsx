@@ -5,6 +5,7 @@ import type { Account } from '@ride/core/accounts/account';
 import { TEST_INSTANT } from '@ride/core/test/FakeClock';
 import { TextInput } from 'react-native';
 import { createFakeDevice } from '../dev/fakes/createFakeDevice';
+import { FakeRouteMap } from '../dev/fakes/FakeRouteMap';
 import { createMemoryStorage } from '../dev/fakes/FakeStorage';
 import type { DatePickerProps } from '../src/platform/DatePicker';
 import type { PickPhoto } from '../src/platform/PickPhoto';
@@ -42,6 +43,7 @@ export function createTestDevice() {
     locale: { languageTag: 'en-GB', usesMetricSystem: true },
     databaseStorage: createMemoryDatabaseStorage(),
     pickPhoto: (): ReturnType<PickPhoto> => Promise.resolve(null),
+    RouteMap: FakeRouteMap,
     DatePicker: TestDatePicker,
   };
 }

@@ -21,8 +21,10 @@ export async function createHeadlessPhone(server: ServerAddress, userId: string)
     getAccessToken: () => accessToken,
     refreshAccessToken: async () => (accessToken = await signAccessToken(server.dependencies, userId)),
   });
-  const syncClient = new SyncClient({ database, apiClient, appVersion: 'headless' });
-  return { userId, connection, database, apiClient, network, sync: () => syncClient.sync() };
+  /** Starts the sync client afresh on the same database, as a launch of the app does. */
+  const restart = () => new SyncClient({ database, apiClient, appVersion: 'headless' });
+  const syncClient = restart();
+  return { userId, connection, database, apiClient, network, restart, sync: () => syncClient.sync() };
 }
 
 export type HeadlessPhone = Awaited<ReturnType<typeof createHeadlessPhone>>;

@@ -1,9 +1,11 @@
 import type { SendRequest } from '@ride/client/api/ApiClient';
 import { FakeFileStorage, type BlobStore } from '@ride/client/dev/FakeFileStorage';
 import type { Haptic } from '../../src/platform/AppDependencies';
+import { OPEN_FREE_MAP } from '../../src/platform/mapStyle';
 import { FakeAppLifecycle } from './FakeAppLifecycle';
 import { FakeDeviceClock } from './FakeDeviceClock';
 import { FakeDialogPresenter } from './FakeDialogPresenter';
+import { FakeHealthStore } from './FakeHealthStore';
 import { FakeLinkService } from './FakeLinkService';
 import { FakeNetwork } from './FakeNetwork';
 import { FakeNotificationScheduler } from './FakeNotificationScheduler';
@@ -13,6 +15,7 @@ import { FakeShareSheet } from './FakeShareSheet';
 import { FakeSpeech } from './FakeSpeech';
 import type { FakeStorage } from './FakeStorage';
 import { FakeTokenStorage } from './FakeTokenStorage';
+import { FakeWatchSession } from './FakeWatchSession';
 
 interface FakeDeviceOptions {
   apiBaseUrl: string;
@@ -57,6 +60,9 @@ export function createFakeDevice({
     shareSheet,
     shareFile: shareSheet.shareFile,
     notifications: new FakeNotificationScheduler(storage, clock),
+    watchSession: new FakeWatchSession(storage),
+    healthStore: new FakeHealthStore(),
+    detailedMap: OPEN_FREE_MAP,
     haptics,
     triggerHaptic: (haptic: Haptic) => void haptics.push(haptic),
     applyAppearance: () => undefined,

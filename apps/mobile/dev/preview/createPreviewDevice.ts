@@ -2,6 +2,7 @@ import { createFakeDevice } from '../fakes/createFakeDevice';
 import { BrowserBlobStore } from './BrowserBlobStore';
 import { BrowserDatabaseStorage } from './BrowserDatabaseStorage';
 import { BrowserDatePicker } from './BrowserDatePicker';
+import { BrowserRouteMap } from './BrowserRouteMap';
 import { pickBrowserPhoto } from './pickBrowserPhoto';
 
 export function createPreviewDevice(apiBaseUrl: string) {
@@ -17,6 +18,7 @@ export function createPreviewDevice(apiBaseUrl: string) {
     locale: { languageTag: navigator.language, usesMetricSystem: navigator.language !== 'en-US' },
     databaseStorage: new BrowserDatabaseStorage(),
     pickPhoto: pickBrowserPhoto,
+    RouteMap: BrowserRouteMap,
     DatePicker: BrowserDatePicker,
   };
 }

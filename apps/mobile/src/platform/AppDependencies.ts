@@ -1,5 +1,6 @@
 import type { SendRequest } from '@ride/client/api/ApiClient';
 import type { FileStorage } from '@ride/client/files/FileStorage';
+import type { HealthStore } from '@ride/core/health/HealthStore';
 import { createContext, type ComponentType } from 'react';
 import { useRequiredContext } from '../state/useRequiredContext';
 import type { AppLifecycle } from './AppLifecycle';
@@ -12,10 +13,12 @@ import type { NetworkMonitor } from './NetworkMonitor';
 import type { NotificationScheduler } from './NotificationScheduler';
 import type { PermissionService } from './PermissionService';
 import type { PickPhoto } from './PickPhoto';
+import type { DetailedMap, RouteMapProps } from './RouteMap';
 import type { SensorRecorder } from './SensorRecorder';
 import type { ShareFile } from './ShareFile';
 import type { SpeakText } from './SpeakText';
 import type { TokenStorage } from './TokenStorage';
+import type { WatchSession } from './WatchSession';
 
 export type Haptic = 'selection' | 'impact' | 'success' | 'warning';
 
@@ -39,9 +42,13 @@ export interface AppDependencies {
   shareFile: ShareFile;
   pickPhoto: PickPhoto;
   notifications: NotificationScheduler;
+  healthStore: HealthStore;
+  watchSession: WatchSession;
   triggerHaptic: (haptic: Haptic) => void;
   /** Makes the system's own controls follow the rider's appearance setting. */
   applyAppearance: (appearance: 'system' | 'light' | 'dark') => void;
+  detailedMap: DetailedMap;
+  RouteMap: ComponentType<RouteMapProps>;
   DatePicker: ComponentType<DatePickerProps>;
 }
 

@@ -10,14 +10,20 @@ export interface Job {
   run(dependencies: ServerDependencies, payload: unknown): Promise<void>;
 }
 
-/** Inside a transaction, the job exists only if that transaction commits. Jobs of one queue run in turn. */
+interface JobOptions {
+  /** Jobs of one queue run in turn. */
+  queueName?: string;
+  /** Replaces a waiting job with the same key. */
+  jobKey?: string;
+}
+
+/** Inside a transaction, the job exists only if that transaction commits. */
 export async function enqueueJob(
   database: Database,
   jobName: string,
   payload: object,
-  queueName?: string,
+  { queueName, jobKey }: JobOptions = {},
 ): Promise<void> {
-  await database.execute(
-    sql`select graphile_worker.add_job(${jobName}, ${JSON.stringify(payload)}::json, queue_name => ${queueName ?? null})`,
-  );
+  await database.execute(sql`select graphile_worker.add_job(${jobName}, ${JSON.stringify(payload)}::json,
+    queue_name => ${queueName ?? null}, job_key => ${jobKey ?? null})`);
 }

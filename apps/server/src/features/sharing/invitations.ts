@@ -4,6 +4,8 @@ import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { Database } from '../../database/Database';
 import { createNotFoundError } from '../../http/errors';
 import { users } from '../accounts/accountSchema';
+import { hasBlockBetween } from '../friends/friendQueries';
+import { lockUserPair } from '../friends/userPairs';
 import { horses } from '../horses/horseSchema';
 import { calendarAccess, horseAccess } from './accessSchema';
 
@@ -12,11 +14,14 @@ interface Invitation {
   horse: { horseId: string; role: AccessRole } | null;
 }
 
-async function findGranteeId(database: Database, ownerId: string, handle: string): Promise<string> {
-  const [grantee] = await database.select({ id: users.id }).from(users).where(eq(users.handle, handle));
-  if (!grantee) throw new ApiError(404, 'rider_not_found', `no rider has handle "${handle}"`);
+async function findGranteeId(transaction: Database, ownerId: string, handle: string): Promise<string> {
+  const [grantee] = await transaction.select({ id: users.id }).from(users).where(eq(users.handle, handle));
+  const notFoundError = new ApiError(404, 'rider_not_found', `no rider has handle "${handle}"`);
+  if (!grantee) throw notFoundError;
   if (grantee.id === ownerId)
     throw new ApiError(400, 'own_handle', `handle "${handle}" is the inviting user's own`);
+  await lockUserPair(transaction, [ownerId, grantee.id]);
+  if (await hasBlockBetween(transaction, ownerId, grantee.id)) throw notFoundError;
   return grantee.id;
 }
 

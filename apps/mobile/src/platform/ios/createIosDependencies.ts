@@ -1,0 +1,62 @@
+import { openAsync } from '@op-engineering/op-sqlite';
+import NetInfo from '@react-native-community/netinfo';
+import { ActionSheetIOS, Alert, AppState } from 'react-native';
+import * as Keychain from 'react-native-keychain';
+import { check, request } from 'react-native-permissions';
+import type { AppDependencies } from '../AppDependencies';
+import { OPEN_FREE_MAP } from '../mapStyle';
+import { applyAppearance } from './applyAppearance';
+import { createAppLifecycle } from './createAppLifecycle';
+import { createDatabaseStorage } from './createDatabaseStorage';
+import { createDialogPresenter } from './createDialogPresenter';
+import { createHealthStore } from './createHealthStore';
+import { createNetworkMonitor } from './createNetworkMonitor';
+import { createPermissionService } from './createPermissionService';
+import { createSensorRecorder } from './createSensorRecorder';
+import { createTokenStorage } from './createTokenStorage';
+import { createWatchSession } from './createWatchSession';
+import { deviceClock, getDeviceLocale } from './deviceClock';
+import { IosDatePicker } from './IosDatePicker';
+import { IosFileStorage } from './IosFileStorage';
+import { IosNotificationScheduler } from './IosNotificationScheduler';
+import { IosRouteMap } from './IosRouteMap';
+import { linkService } from './linkService';
+import { pickIosPhoto } from './pickIosPhoto';
+import { shareIosFile } from './shareIosFile';
+import { speakText } from './speakText';
+import NativeHealthStore from './specs/NativeHealthStore';
+import NativeSensorRecorder from './specs/NativeSensorRecorder';
+import NativeWatchSession from './specs/NativeWatchSession';
+import { triggerHaptic } from './triggerHaptic';
+
+export type LaunchProperties = Pick<AppDependencies, 'apiBaseUrl' | 'appVersion'>;
+
+export function createIosDependencies({ apiBaseUrl, appVersion }: LaunchProperties): AppDependencies {
+  return {
+    apiBaseUrl,
+    appVersion,
+    locale: getDeviceLocale(),
+    clock: deviceClock,
+    appLifecycle: createAppLifecycle(AppState),
+    networkMonitor: createNetworkMonitor(NetInfo),
+    sendRequest: fetch,
+    tokenStorage: createTokenStorage(Keychain),
+    databaseStorage: createDatabaseStorage(openAsync),
+    dialogs: createDialogPresenter(Alert, ActionSheetIOS),
+    links: linkService,
+    sensorRecorder: createSensorRecorder(NativeSensorRecorder),
+    permissions: createPermissionService({ check, request }),
+    watchSession: createWatchSession(NativeWatchSession),
+    healthStore: createHealthStore(NativeHealthStore),
+    notifications: new IosNotificationScheduler(),
+    fileStorage: new IosFileStorage(),
+    shareFile: shareIosFile,
+    pickPhoto: pickIosPhoto,
+    speakText,
+    triggerHaptic,
+    applyAppearance,
+    detailedMap: OPEN_FREE_MAP,
+    RouteMap: IosRouteMap,
+    DatePicker: IosDatePicker,
+  };
+}

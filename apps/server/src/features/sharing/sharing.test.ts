@@ -1,0 +1,162 @@
+import { endShare, listShares } from '@ride/client/access/shares';
+import { findHorse } from '@ride/client/horses/horseQueries';
+import { deleteHorse } from '@ride/client/horses/horseWrites';
+import { findSession } from '@ride/client/sessions/findSession';
+import { loadTrack } from '@ride/client/sessions/loadTrack';
+import { findLocalTrack } from '@ride/client/sessions/trackStorage';
+import { acceptInvitationRoute, inviteRiderRoute } from '@ride/core/access/sharingRoutes';
+import { buildTrackPoints } from '@ride/core/test/factories';
+import { describe, expect, it } from 'vitest';
+import {
+  createLocalSession,
+  createRider,
+  createSyncedHorse,
+  createSyncedSession,
+  grantAccess,
+  type TestRider,
+} from '../../../test/factories';
+import { setUpTestServer } from '../../../test/setUpTestServer';
+
+const server = await setUpTestServer();
+
+const inviteToCalendar = (owner: TestRider, handle: string) =>
+  owner.apiClient.request(inviteRiderRoute, { body: { handle, horse: null } });
+const acceptInvitation = (rider: TestRider, shareId: string) =>
+  rider.apiClient.request(acceptInvitationRoute, { params: { shareId } });
+
+describe('an invitation', () => {
+  it('reaches a rider whose handle is typed with @ and capitals', async () => {
+    const [owner, trainer] = [await createRider(server), await createRider(server)];
+
+    await inviteToCalendar(owner, ` @${trainer.handle.toUpperCase()} `);
+    await trainer.sync();
+
+    expect(await listShares(trainer.database)).toMatchObject([
+      { direction: 'incoming', isAccepted: false, otherRider: { handle: owner.handle } },
+    ]);
+  });
+
+  it('is refused for an unknown handle', async () => {
+    await expect(inviteToCalendar(await createRider(server), 'nobody')).rejects.toMatchObject({
+      code: 'rider_not_found',
+    });
+  });
+
+  it('is refused for the rider’s own handle', async () => {
+    const owner = await createRider(server);
+
+    await expect(inviteToCalendar(owner, owner.handle)).rejects.toMatchObject({ code: 'own_handle' });
+  });
+
+  it('is refused a second time', async () => {
+    const [owner, trainer] = [await createRider(server), await createRider(server)];
+    await inviteToCalendar(owner, trainer.handle);
+
+    await expect(inviteToCalendar(owner, trainer.handle)).rejects.toMatchObject({ code: 'already_shared' });
+  });
+
+  it('cannot be accepted by its sender', async () => {
+    const [owner, trainer] = [await createRider(server), await createRider(server)];
+    const { shareId } = await inviteToCalendar(owner, trainer.handle);
+
+    await expect(acceptInvitation(owner, shareId)).rejects.toMatchObject({ code: 'not_found' });
+  });
+
+  it('disappears for its sender when it is declined', async () => {
+    const [owner, trainer] = [await createRider(server), await createRider(server)];
+    const { shareId } = await inviteToCalendar(owner, trainer.handle);
+    await endShare(trainer.database, shareId);
+
+    await trainer.sync();
+    await owner.sync();
+
+    expect(await listShares(owner.database)).toEqual([]);
+  });
+});
+
+async function createSharedHorse() {
+  const [owner, coRider] = [await createRider(server), await createRider(server)];
+  const horseId = await createSyncedHorse(owner, { breed: 'Connemara' });
+  const shareId = await grantAccess(server, owner, coRider, { horseId, role: 'co_rider' });
+  await coRider.sync();
+  async function revokeShare() {
+    await endShare(owner.database, shareId);
+    await owner.sync();
+  }
+  return { owner, coRider, horseId, shareId, revokeShare };
+}
+
+it('lets one rider hold both roles on a horse', async () => {
+  const { owner, coRider, horseId } = await createSharedHorse();
+  await grantAccess(server, owner, coRider, { horseId, role: 'trainer' });
+
+  await coRider.sync();
+
+  expect((await findHorse(coRider.database, horseId))?.roles.sort()).toEqual(['co_rider', 'trainer']);
+});
+
+it('ignores a third rider who ends the share', async () => {
+  const { owner, shareId } = await createSharedHorse();
+  const stranger = await createRider(server);
+  await endShare(stranger.database, shareId);
+
+  await stranger.sync();
+  await owner.sync();
+
+  expect(await listShares(owner.database)).toHaveLength(1);
+});
+
+it('keeps a co-rider’s ride when the owner deletes the horse', async () => {
+  const { owner, coRider, horseId } = await createSharedHorse();
+  const sessionId = await createSyncedSession(coRider, { horseId });
+  await deleteHorse(owner.database, horseId);
+
+  await owner.sync();
+  await coRider.sync();
+
+  expect(await findSession(coRider.database, sessionId)).toMatchObject({ horseId });
+});
+
+describe('after a revocation', () => {
+  it('removes the cached track of the owner’s ride', async () => {
+    const { owner, coRider, horseId, revokeShare } = await createSharedHorse();
+    const track = {
+      id: await createSyncedSession(owner, { horseId }, buildTrackPoints(3)),
+      trackRevision: 0,
+      trackChunkCount: 1,
+    };
+    await coRider.sync();
+    await loadTrack(coRider.database, coRider.apiClient, track);
+
+    await revokeShare();
+    await coRider.sync();
+
+    expect(await findLocalTrack(coRider.database, track)).toBeNull();
+  });
+
+  it('adds a ride that was waiting offline to the horse’s history', async () => {
+    const { owner, coRider, horseId, revokeShare } = await createSharedHorse();
+    const sessionId = await createLocalSession(coRider, { horseId });
+
+    await revokeShare();
+    await coRider.sync();
+    await owner.sync();
+
+    expect(await findSession(owner.database, sessionId)).toMatchObject({ userId: coRider.userId });
+  });
+
+  it('leaves the former co-rider their ride and only the horse’s name', async () => {
+    const { coRider, horseId, revokeShare } = await createSharedHorse();
+    const sessionId = await createLocalSession(coRider, { horseId });
+
+    await revokeShare();
+    await coRider.sync();
+
+    expect(await findSession(coRider.database, sessionId)).toMatchObject({ horseId });
+    expect(await findHorse(coRider.database, horseId)).toMatchObject({
+      name: 'Juniper',
+      breed: null,
+      roles: [],
+    });
+  });
+});

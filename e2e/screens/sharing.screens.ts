@@ -1,0 +1,47 @@
+import { inviteRiderRoute } from '@ride/core/access/sharingRoutes';
+import { createRider, createSyncedHorse, grantAccess } from '@ride/server/test/factories';
+import { captureScreen } from '../support/captureScreen';
+import { test } from '../support/fixtures';
+import type { Phone } from '../support/Phone';
+
+async function openSharing(phone: Phone) {
+  await phone.pressControl('Settings');
+  await phone.pressControl(/^Sharing/);
+  await phone.getText('Your calendar').waitFor();
+}
+
+test('sharing with nobody yet, and the invitation form', async ({ rider, openPhone }) => {
+  await createSyncedHorse(rider);
+  const phone = await openPhone(rider);
+  await openSharing(phone);
+  await phone.getControl('Invite someone to Juniper').waitFor();
+  await captureScreen(phone, 'sharing', 'empty');
+
+  await phone.pressControl('Invite someone to Juniper');
+  await phone.pressControl('Send invitation');
+  await phone.getText('Enter their handle.').waitFor();
+  await captureScreen(phone, 'share-invitation', 'invalid');
+
+  await phone.goBack();
+  await phone.pressControl('Invite someone to your calendar');
+  await phone.setAirplaneMode(true);
+  await phone.getText('Share your calendar').waitFor();
+  await captureScreen(phone, 'share-invitation', 'calendar-offline');
+});
+
+test('sharing with grants and an invitation', async ({ server, rider, openPhone }) => {
+  const sam = await createRider(server, { displayName: 'Sam Okafor', handle: 'sam_rides' });
+  const ingrid = await createRider(server, { displayName: 'Ingrid Holm', handle: 'holm_dressage' });
+  await grantAccess(server, rider, sam, { horseId: await createSyncedHorse(rider), role: 'co_rider' });
+  await grantAccess(server, rider, ingrid);
+  const horse = { horseId: await createSyncedHorse(sam, { name: 'Pepper' }), role: 'co_rider' } as const;
+  await sam.apiClient.request(inviteRiderRoute, { body: { handle: rider.handle, horse } });
+  const phone = await openPhone(rider);
+  await phone.getControl('Accept').waitFor();
+  await captureScreen(phone, 'timeline', 'invitation');
+
+  await openSharing(phone);
+  await captureScreen(phone, 'sharing', 'populated');
+  await phone.pressControl(/^Remove: Sam Okafor/);
+  await captureScreen(phone, 'sharing', 'confirm-removal');
+});
