@@ -37,6 +37,18 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_appleSubject_unique" UNIQUE("apple_subject")
 );
 --> statement-breakpoint
+CREATE TABLE "care_events" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"version" bigint DEFAULT (random() * 9007199254740991)::bigint NOT NULL,
+	"horse_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"done_on" date NOT NULL,
+	"next_due_date" date,
+	"remind_days_before" integer NOT NULL,
+	"note" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "blocks" (
 	"blocker_id" uuid NOT NULL,
 	"blocked_id" uuid NOT NULL,
@@ -68,6 +80,7 @@ CREATE TABLE "horses" (
 	"breed" text,
 	"birth_year" integer,
 	"photo_id" uuid,
+	"is_photo_stored" boolean DEFAULT false NOT NULL,
 	"is_archived" boolean NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
@@ -190,6 +203,7 @@ CREATE TABLE "tombstones" (
 );
 --> statement-breakpoint
 ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "care_events" ADD CONSTRAINT "care_events_horse_id_horses_id_fk" FOREIGN KEY ("horse_id") REFERENCES "public"."horses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "friendships" ADD CONSTRAINT "friendships_requester_id_users_id_fk" FOREIGN KEY ("requester_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -211,6 +225,7 @@ ALTER TABLE "mutation_results" ADD CONSTRAINT "mutation_results_user_id_users_id
 ALTER TABLE "tombstones" ADD CONSTRAINT "tombstones_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "refresh_tokens_family_id_index" ON "refresh_tokens" USING btree ("family_id");--> statement-breakpoint
 CREATE INDEX "refresh_tokens_user_id_index" ON "refresh_tokens" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "care_events_horse_id_index" ON "care_events" USING btree ("horse_id");--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
 CREATE INDEX "friendships_addressee_id_index" ON "friendships" USING btree ("addressee_id");--> statement-breakpoint
 CREATE INDEX "reports_reporter_id_index" ON "reports" USING btree ("reporter_id");--> statement-breakpoint

@@ -21,6 +21,18 @@ CREATE TABLE `riders` (
 	`premiumEndsAt` text
 );
 --> statement-breakpoint
+CREATE TABLE `care_events` (
+	`id` text PRIMARY KEY NOT NULL,
+	`horseId` text NOT NULL,
+	`type` text NOT NULL,
+	`doneOn` text NOT NULL,
+	`nextDueDate` text,
+	`remindDaysBefore` integer NOT NULL,
+	`createdAt` text NOT NULL,
+	`note` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `care_events_by_horse` ON `care_events` (`horseId`,`type`,`doneOn`,`createdAt`,`id`);--> statement-breakpoint
 CREATE TABLE `horses` (
 	`id` text PRIMARY KEY NOT NULL,
 	`ownerId` text NOT NULL,
@@ -29,6 +41,7 @@ CREATE TABLE `horses` (
 	`breed` text,
 	`birthYear` integer,
 	`photoId` text,
+	`isPhotoStored` integer DEFAULT false NOT NULL,
 	`isArchived` integer NOT NULL,
 	`createdAt` text NOT NULL
 );

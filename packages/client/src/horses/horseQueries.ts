@@ -40,3 +40,8 @@ export function canRideHorse({ roles }: HorseWithRoles): boolean {
 export async function listRideableHorses(database: ClientDatabase): Promise<HorseWithRoles[]> {
   return (await listHorses(database)).filter((horse) => canRideHorse(horse) && !horse.isArchived);
 }
+
+/** False for a horse that the rider knows only by name. */
+export function canViewHorse({ roles }: HorseWithRoles): boolean {
+  return roles.length > 0;
+}

@@ -10,6 +10,7 @@ export const horses = sqliteTable('horses', {
   breed: text(),
   birthYear: integer(),
   photoId: text(),
+  isPhotoStored: integer({ mode: 'boolean' }).notNull().default(false),
   isArchived: integer({ mode: 'boolean' }).notNull(),
   createdAt: text().notNull(),
 });

@@ -21,8 +21,12 @@ export async function updateHorse(
   changes: Partial<HorseDetails>,
 ): Promise<void> {
   if (Object.keys(changes).length === 0) return;
+  const isPhotoStored = changes.photoId === undefined ? undefined : false;
   await writeMutation(database, { type: 'horse.update', rowId: horseId, changes }, ({ orm }) =>
-    orm.update(horses).set(changes).where(eq(horses.id, horseId)),
+    orm
+      .update(horses)
+      .set({ ...changes, isPhotoStored })
+      .where(eq(horses.id, horseId)),
   );
 }
 

@@ -28,5 +28,7 @@ export const horseSchema = horseFieldsSchema.extend({
   id: idSchema,
   ownerId: idSchema,
   projection: z.enum(HORSE_PROJECTIONS),
+  /** True when the server holds the image of photoId. */
+  isPhotoStored: z.boolean(),
 });
 export type Horse = z.infer<typeof horseSchema>;

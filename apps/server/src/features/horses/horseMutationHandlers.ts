@@ -1,5 +1,6 @@
 import { and, eq } from 'drizzle-orm';
 import { createForbiddenError, createNotFoundError } from '../../http/errors';
+import { enqueuePhotoCleanup } from '../photos/photoJobs';
 import { sessions } from '../sessions/sessionSchema';
 import type { MutationContext, MutationHandlers } from '../sync/MutationHandlers';
 import { hasTombstone, insertTombstone } from '../sync/tombstones';
@@ -30,15 +31,18 @@ export const horseMutationHandlers: MutationHandlers<'horse'> = {
 
   async 'horse.update'(context, { rowId, changes }) {
     if (!(await lockOwnHorse(context, rowId))) throw createNotFoundError(`horse ${rowId}`);
+    const isPhotoChanged = changes.photoId !== undefined;
     await context.transaction
       .update(horses)
-      .set({ ...changes, id: rowId })
+      .set({ ...changes, id: rowId, ...(isPhotoChanged && { isPhotoStored: false }) })
       .where(eq(horses.id, rowId));
+    if (isPhotoChanged) await enqueuePhotoCleanup(context.transaction, context.userId);
   },
 
   async 'horse.delete'(context, { rowId }) {
     await lockOwnHorse(context, rowId);
     await context.transaction.delete(horses).where(eq(horses.id, rowId));
     await insertTombstone(context, rowId);
+    await enqueuePhotoCleanup(context.transaction, context.userId);
   },
 };

@@ -14,6 +14,7 @@ export const horses = pgTable(
     breed: text(),
     birthYear: integer(),
     photoId: uuid(),
+    isPhotoStored: boolean().notNull().default(false),
     isArchived: boolean().notNull(),
     createdAt: instant().notNull(),
   },

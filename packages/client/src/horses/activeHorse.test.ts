@@ -1,0 +1,63 @@
+import { buildHorseFields } from '@ride/core/test/factories';
+import { describe, expect, it } from 'vitest';
+import { createTestDatabase } from '../../test/createTestDatabase';
+import { createTestSession } from '../../test/createTestSession';
+import type { ClientDatabase } from '../database/ClientDatabase';
+import { canActivateHorse, listLockableHorses, type HorseLimit } from './activeHorse';
+import { listHorses } from './horseQueries';
+import { createHorse, updateHorse } from './horseWrites';
+
+async function createTwoHorses() {
+  const database = await createTestDatabase();
+  const atlasId = await createHorse(database, buildHorseFields({ name: 'Atlas' }));
+  const juniperId = await createHorse(database, buildHorseFields({ name: 'Juniper' }));
+  return { database, atlasId, juniperId };
+}
+
+async function listLockedNames(database: ClientDatabase, limit: HorseLimit) {
+  return (await listLockableHorses(database, limit))
+    .filter((horse) => horse.isLocked)
+    .map(({ name }) => name);
+}
+
+describe('listLockableHorses', () => {
+  it('locks no horse with Premium', async () => {
+    const { database } = await createTwoHorses();
+    expect(await listLockedNames(database, { hasPremium: true, activeHorseId: null })).toEqual([]);
+  });
+
+  it('keeps the last ridden horse active by default', async () => {
+    const { database, juniperId } = await createTwoHorses();
+    await createTestSession(database, { horseId: juniperId });
+    expect(await listLockedNames(database, { hasPremium: false, activeHorseId: null })).toEqual(['Atlas']);
+  });
+
+  it('prefers the chosen horse to the last ridden one', async () => {
+    const { database, atlasId, juniperId } = await createTwoHorses();
+    await createTestSession(database, { horseId: juniperId });
+    expect(await listLockedNames(database, { hasPremium: false, activeHorseId: atlasId })).toEqual([
+      'Juniper',
+    ]);
+  });
+
+  it('unlocks the other horse when the chosen one is archived', async () => {
+    const { database, atlasId } = await createTwoHorses();
+    await updateHorse(database, atlasId, { isArchived: true });
+    expect(await listLockedNames(database, { hasPremium: false, activeHorseId: atlasId })).toEqual([]);
+  });
+});
+
+describe('canActivateHorse', () => {
+  it.each([
+    [false, false, false],
+    [true, false, true],
+    [false, true, true],
+  ])(
+    'with hasPremium %s and a horse with isArchived %s returns %s',
+    async (hasPremium, isArchived, expected) => {
+      const database = await createTestDatabase();
+      await createHorse(database, buildHorseFields({ isArchived }));
+      expect(canActivateHorse(await listHorses(database), hasPremium)).toBe(expected);
+    },
+  );
+});
