@@ -22,7 +22,7 @@ import { registerSharingRoutes } from './features/sharing/registerSharingRoutes'
 import { registerSubscriptionRoutes } from './features/subscriptions/registerSubscriptionRoutes';
 import { registerSyncRoutes } from './features/sync/registerSyncRoutes';
 import type { App } from './http/App';
-import { registerErrorHandlers } from './http/errors';
+import { createNotFoundError, sendError } from './http/errors';
 import { registerSystemRoutes } from './http/registerSystemRoutes';
 import { registerPageAssetRoutes } from './pages/registerPageAssetRoutes';
 import type { ServerDependencies } from './ServerDependencies';
@@ -37,11 +37,15 @@ const serializeRequest = (request: FastifyRequest) => ({
 export async function createApp(dependencies: ServerDependencies): Promise<App> {
   const app = Fastify({
     logger: { level: dependencies.logLevel, serializers: { req: serializeRequest } },
+    frameworkErrors: sendError,
     trustProxy: dependencies.trustedProxies,
   }).withTypeProvider<ZodTypeProvider>();
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
-  registerErrorHandlers(app);
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler(() => {
+    throw createNotFoundError('the route');
+  });
 
   await app.register(helmet);
   await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
@@ -52,7 +56,11 @@ export async function createApp(dependencies: ServerDependencies): Promise<App> 
         securitySchemes: { accessToken: { type: 'http', scheme: 'bearer', bearerFormat: 'JWT' } },
       },
     },
-    transform: jsonSchemaTransform,
+    transform: (input) =>
+      jsonSchemaTransform({
+        ...input,
+        schema: { ...input.schema, security: input.route.config?.isPublic ? [] : [{ accessToken: [] }] },
+      }),
   });
   registerAuthentication(app, dependencies);
 

@@ -1,7 +1,6 @@
 import { ApiError } from '@ride/core/api/ApiError';
 import { DrizzleQueryError } from 'drizzle-orm';
-import type { FastifyError } from 'fastify';
-import type { App } from './App';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
 /** Also the response for a row that exists but that the user may not see. */
 export function createNotFoundError(description: string): ApiError {
@@ -30,13 +29,8 @@ function toApiError(error: FastifyError): ApiError {
 }
 
 /** Gives every failure the contract's error format. */
-export function registerErrorHandlers(app: App): void {
-  app.setErrorHandler<FastifyError>((error, request, reply) => {
-    const { statusCode, code, message } = toApiError(error);
-    if (statusCode >= 500) request.log.error({ error: getLoggableError(error) }, 'request failed');
-    return reply.status(statusCode).send({ error: { code, message } });
-  });
-  app.setNotFoundHandler(() => {
-    throw createNotFoundError('the route');
-  });
+export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
+  const { statusCode, code, message } = toApiError(error);
+  if (statusCode >= 500) request.log.error({ error: getLoggableError(error) }, 'request failed');
+  void reply.status(statusCode).send({ error: { code, message } });
 }

@@ -3,7 +3,8 @@ import { useWindowDimensions } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from '../../App';
 import { FontScaleContext } from '../../ui/theme';
-import { createIosDependencies, type LaunchProperties } from './createIosDependencies';
+import { createIosDependencies } from './createIosDependencies';
+import type { LaunchProperties } from './LaunchProperties';
 
 /** The app on an iPhone. SceneDelegate passes the props. */
 export function IosRoot(launchProperties: LaunchProperties) {

@@ -20,6 +20,7 @@ import { IosDatePicker } from './IosDatePicker';
 import { IosFileStorage } from './IosFileStorage';
 import { IosNotificationScheduler } from './IosNotificationScheduler';
 import { IosRouteMap } from './IosRouteMap';
+import type { LaunchProperties } from './LaunchProperties';
 import { linkService } from './linkService';
 import { pickIosPhoto } from './pickIosPhoto';
 import { shareIosFile } from './shareIosFile';
@@ -28,8 +29,6 @@ import NativeHealthStore from './specs/NativeHealthStore';
 import NativeSensorRecorder from './specs/NativeSensorRecorder';
 import NativeWatchSession from './specs/NativeWatchSession';
 import { triggerHaptic } from './triggerHaptic';
-
-export type LaunchProperties = Pick<AppDependencies, 'apiBaseUrl' | 'appVersion'>;
 
 export function createIosDependencies({ apiBaseUrl, appVersion }: LaunchProperties): AppDependencies {
   return {
