@@ -10,6 +10,7 @@ import { createMemoryStorage } from '../dev/fakes/FakeStorage';
 import type { DatePickerProps } from '../src/platform/DatePicker';
 import type { PickPhoto } from '../src/platform/PickPhoto';
 import { buildCredentials } from './buildCredentials';
+import { FakeAuthClient } from './FakeAuthClient';
 
 function createMemoryDatabaseStorage() {
   const connections = new Map<string, SqlJsConnection>();
@@ -43,6 +44,8 @@ export function createTestDevice() {
     locale: { languageTag: 'en-GB', usesMetricSystem: true },
     databaseStorage: createMemoryDatabaseStorage(),
     pickPhoto: (): ReturnType<PickPhoto> => Promise.resolve(null),
+    authClient: new FakeAuthClient(),
+    getFontUri: (fontName: string) => `${fontName}.ttf`,
     RouteMap: FakeRouteMap,
     DatePicker: TestDatePicker,
   };

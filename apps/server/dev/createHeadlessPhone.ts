@@ -1,6 +1,8 @@
 import { ApiClient, type SendRequest } from '@ride/client/api/ApiClient';
 import { openClientDatabase } from '@ride/client/database/openClientDatabase';
+import { FakeFileStorage } from '@ride/client/dev/FakeFileStorage';
 import { SqlJsConnection } from '@ride/client/dev/SqlJsConnection';
+import { uploadPhotos } from '@ride/client/photos/uploadPhotos';
 import { SyncClient } from '@ride/client/sync/SyncClient';
 import initSqlJs from 'sql.js';
 import { signAccessToken } from '../src/features/accounts/accessTokens';
@@ -21,10 +23,21 @@ export async function createHeadlessPhone(server: ServerAddress, userId: string)
     getAccessToken: () => accessToken,
     refreshAccessToken: async () => (accessToken = await signAccessToken(server.dependencies, userId)),
   });
+  const fileStorage = new FakeFileStorage((url, init) => network.send(url, init));
+  const uploadFiles = () => uploadPhotos({ database, apiClient, fileStorage });
   /** Starts the sync client afresh on the same database, as a launch of the app does. */
-  const restart = () => new SyncClient({ database, apiClient, appVersion: 'headless' });
+  const restart = () => new SyncClient({ database, apiClient, uploadFiles, appVersion: 'headless' });
   const syncClient = restart();
-  return { userId, connection, database, apiClient, network, restart, sync: () => syncClient.sync() };
+  return {
+    userId,
+    connection,
+    database,
+    apiClient,
+    fileStorage,
+    network,
+    restart,
+    sync: () => syncClient.sync(),
+  };
 }
 
 export type HeadlessPhone = Awaited<ReturnType<typeof createHeadlessPhone>>;

@@ -1,10 +1,13 @@
 import type { SendRequest } from '@ride/client/api/ApiClient';
+import { createAuthClient } from '@ride/client/api/AuthClient';
 import { FakeFileStorage, type BlobStore } from '@ride/client/dev/FakeFileStorage';
 import type { Haptic } from '../../src/platform/AppDependencies';
 import { OPEN_FREE_MAP } from '../../src/platform/mapStyle';
+import { FakeAppleSignIn } from './FakeAppleSignIn';
 import { FakeAppLifecycle } from './FakeAppLifecycle';
 import { FakeDeviceClock } from './FakeDeviceClock';
 import { FakeDialogPresenter } from './FakeDialogPresenter';
+import { FakeEntitlements } from './FakeEntitlements';
 import { FakeHealthStore } from './FakeHealthStore';
 import { FakeLinkService } from './FakeLinkService';
 import { FakeNetwork } from './FakeNetwork';
@@ -63,6 +66,9 @@ export function createFakeDevice({
     watchSession: new FakeWatchSession(storage),
     healthStore: new FakeHealthStore(),
     detailedMap: OPEN_FREE_MAP,
+    authClient: createAuthClient(apiBaseUrl, networkMonitor.sendRequest),
+    appleSignIn: new FakeAppleSignIn(apiBaseUrl, networkMonitor.sendRequest),
+    entitlements: new FakeEntitlements(apiBaseUrl, networkMonitor.sendRequest, storage),
     haptics,
     triggerHaptic: (haptic: Haptic) => void haptics.push(haptic),
     applyAppearance: () => undefined,

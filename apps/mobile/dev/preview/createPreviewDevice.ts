@@ -18,6 +18,7 @@ export function createPreviewDevice(apiBaseUrl: string) {
     locale: { languageTag: navigator.language, usesMetricSystem: navigator.language !== 'en-US' },
     databaseStorage: new BrowserDatabaseStorage(),
     pickPhoto: pickBrowserPhoto,
+    getFontUri: (fontName: string) => new URL(`../../assets/fonts/${fontName}.ttf`, import.meta.url).href,
     RouteMap: BrowserRouteMap,
     DatePicker: BrowserDatePicker,
   };

@@ -1,13 +1,16 @@
 import type { SendRequest } from '@ride/client/api/ApiClient';
+import type { AuthClient } from '@ride/client/api/AuthClient';
 import type { FileStorage } from '@ride/client/files/FileStorage';
 import type { HealthStore } from '@ride/core/health/HealthStore';
 import { createContext, type ComponentType } from 'react';
 import { useRequiredContext } from '../state/useRequiredContext';
+import type { AppleSignIn } from './AppleSignIn';
 import type { AppLifecycle } from './AppLifecycle';
 import type { DatabaseStorage } from './DatabaseStorage';
 import type { DatePickerProps } from './DatePicker';
 import type { DeviceClock, DeviceLocale } from './DeviceClock';
 import type { DialogPresenter } from './DialogPresenter';
+import type { Entitlements } from './Entitlements';
 import type { LinkService } from './LinkService';
 import type { NetworkMonitor } from './NetworkMonitor';
 import type { NotificationScheduler } from './NotificationScheduler';
@@ -44,6 +47,11 @@ export interface AppDependencies {
   notifications: NotificationScheduler;
   healthStore: HealthStore;
   watchSession: WatchSession;
+  authClient: AuthClient;
+  appleSignIn: AppleSignIn;
+  entitlements: Entitlements;
+  /** The file of one of the app's fonts, for drawing text with Skia. */
+  getFontUri: (fontName: string) => string;
   triggerHaptic: (haptic: Haptic) => void;
   /** Makes the system's own controls follow the rider's appearance setting. */
   applyAppearance: (appearance: 'system' | 'light' | 'dark') => void;

@@ -39,11 +39,18 @@ interface AccountServicesProviderProps {
   accountId: string;
   /** Supplies only this account's tokens, and keeps its identity while the account is signed in. */
   tokenSource: AccessTokenSource;
+  /** Called once the database is closed, after which its file can be deleted. */
+  onClosed?: () => void;
   children: ReactNode;
 }
 
 /** Opens the account's database and starts its sync. Give it the account id as its key. */
-export function AccountServicesProvider({ accountId, tokenSource, children }: AccountServicesProviderProps) {
+export function AccountServicesProvider({
+  accountId,
+  tokenSource,
+  onClosed,
+  children,
+}: AccountServicesProviderProps) {
   const dependencies = useDependencies();
   const [state, setState] = useState<OpenState>({ status: 'opening' });
   const [attemptCount, setAttemptCount] = useState(1);
@@ -55,8 +62,10 @@ export function AccountServicesProvider({ accountId, tokenSource, children }: Ac
     );
     void opening.then(setState);
     return () =>
-      void opening.then((result) => (result.status === 'open' ? result.account.close() : undefined));
-  }, [dependencies, accountId, tokenSource, attemptCount]);
+      void opening
+        .then((result) => (result.status === 'open' ? result.account.close() : undefined))
+        .then(onClosed);
+  }, [dependencies, accountId, tokenSource, onClosed, attemptCount]);
 
   if (state.status !== 'open') {
     return (

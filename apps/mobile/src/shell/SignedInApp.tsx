@@ -17,10 +17,21 @@ import { AccountServicesProvider } from './AccountServicesProvider';
 import { LaunchView } from './LaunchView';
 import { RiderProvider } from './RiderProvider';
 
+interface SignedInAppProps {
+  account: Account;
+  tokenSource: AccessTokenSource;
+  onClosed?: () => void;
+}
+
 /** The recorder lives above the error boundary, so a screen that fails to render does not stop a ride. */
-export function SignedInApp({ account, tokenSource }: { account: Account; tokenSource: AccessTokenSource }) {
+export function SignedInApp({ account, tokenSource, onClosed }: SignedInAppProps) {
   return (
-    <AccountServicesProvider key={account.id} accountId={account.id} tokenSource={tokenSource}>
+    <AccountServicesProvider
+      key={account.id}
+      accountId={account.id}
+      tokenSource={tokenSource}
+      onClosed={onClosed}
+    >
       <RiderProvider account={account}>
         <RecordingProvider>
           <WatchProvider>

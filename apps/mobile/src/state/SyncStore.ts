@@ -1,5 +1,6 @@
 import type { ApiClient } from '@ride/client/api/ApiClient';
 import type { OpenClientDatabase } from '@ride/client/database/ClientDatabase';
+import { uploadPhotos } from '@ride/client/photos/uploadPhotos';
 import { SyncClient } from '@ride/client/sync/SyncClient';
 import { getLastSequenceNumber, hasPulledAllBuckets } from '@ride/client/sync/syncQueries';
 import { SyncScheduler } from '@ride/client/sync/SyncScheduler';
@@ -8,7 +9,10 @@ import { makeAutoObservable, runInAction } from 'mobx';
 import type { AppDependencies } from '../platform/AppDependencies';
 import { subscribeToForeground } from '../platform/AppLifecycle';
 
-type SyncDependencies = Pick<AppDependencies, 'appVersion' | 'clock' | 'networkMonitor' | 'appLifecycle'>;
+type SyncDependencies = Pick<
+  AppDependencies,
+  'appVersion' | 'fileStorage' | 'clock' | 'networkMonitor' | 'appLifecycle'
+>;
 
 /** Runs the sync of one account, and holds what screens show of it. */
 export class SyncStore {
@@ -33,6 +37,7 @@ export class SyncStore {
       database,
       apiClient,
       appVersion: dependencies.appVersion,
+      uploadFiles: () => uploadPhotos({ database, apiClient, fileStorage: dependencies.fileStorage }),
       onPullProgress: (fraction) => this.setPullProgress(fraction),
     });
     this.scheduler = new SyncScheduler({

@@ -13,7 +13,6 @@ const preferencesSchema = z.object({
   isHealthExportEnabled: z.boolean().default(true),
   /** The one horse that stays editable on the free tier. Null selects the last ridden. */
   activeHorseId: z.string().nullable().default(null),
-  hasSkippedFirstHorse: z.boolean().default(false),
 });
 export type Preferences = z.infer<typeof preferencesSchema>;
 

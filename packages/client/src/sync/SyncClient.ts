@@ -14,7 +14,7 @@ interface SyncClientOptions {
   apiClient: ApiClient;
   appVersion: string;
   /** Uploads the files that are queued outside the database. */
-  uploadFiles?: () => Promise<void>;
+  uploadFiles: () => Promise<void>;
   /** Called after each pulled page, with the share of buckets that are up to date. */
   onPullProgress?: (fraction: number) => void;
 }
@@ -44,7 +44,7 @@ export class SyncClient {
     await pushMutations(database, apiClient);
     try {
       await uploadTracks(database, apiClient);
-      await uploadFiles?.();
+      await uploadFiles();
     } finally {
       // An upload that the server cannot store must not keep other riders' changes from arriving.
       await this.pullBuckets();

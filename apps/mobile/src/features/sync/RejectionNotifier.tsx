@@ -20,6 +20,7 @@ const ENTITY_LABELS: Record<string, string> = {
 
 const REASONS: Record<string, string> = {
   not_found: 'it was deleted or is no longer shared with you',
+  invalid_photo: 'its photo couldn’t be read',
   forbidden: 'you don’t have access to it any more',
 };
 

@@ -1,5 +1,6 @@
 import { openAsync } from '@op-engineering/op-sqlite';
 import NetInfo from '@react-native-community/netinfo';
+import { createAuthClient } from '@ride/client/api/AuthClient';
 import { ActionSheetIOS, Alert, AppState } from 'react-native';
 import * as Keychain from 'react-native-keychain';
 import { check, request } from 'react-native-permissions';
@@ -16,7 +17,10 @@ import { createSensorRecorder } from './createSensorRecorder';
 import { createTokenStorage } from './createTokenStorage';
 import { createWatchSession } from './createWatchSession';
 import { deviceClock, getDeviceLocale } from './deviceClock';
+import { getBundledFontUri } from './getBundledFontUri';
+import { iosAppleSignIn } from './iosAppleSignIn';
 import { IosDatePicker } from './IosDatePicker';
+import { iosEntitlements } from './iosEntitlements';
 import { IosFileStorage } from './IosFileStorage';
 import { IosNotificationScheduler } from './IosNotificationScheduler';
 import { IosRouteMap } from './IosRouteMap';
@@ -52,6 +56,10 @@ export function createIosDependencies({ apiBaseUrl, appVersion }: LaunchProperti
     shareFile: shareIosFile,
     pickPhoto: pickIosPhoto,
     speakText,
+    authClient: createAuthClient(apiBaseUrl, fetch),
+    appleSignIn: iosAppleSignIn,
+    entitlements: iosEntitlements,
+    getFontUri: getBundledFontUri,
     triggerHaptic,
     applyAppearance,
     detailedMap: OPEN_FREE_MAP,

@@ -7,7 +7,13 @@ import { horseAccess } from '../sharing/accessSchema';
 import type { SyncSource } from '../sync/SyncSource';
 import { horses } from './horseSchema';
 
-const NAME_ONLY_FIELDS = { breed: null, birthYear: null, photoId: null, isArchived: false };
+const NAME_ONLY_FIELDS = {
+  breed: null,
+  birthYear: null,
+  photoId: null,
+  isPhotoStored: false,
+  isArchived: false,
+};
 
 /** The name alone reaches an invited rider, a former co-rider with rides on the horse, and a calendar's trainer. */
 export const horseSyncSource: SyncSource = {
