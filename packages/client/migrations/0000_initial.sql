@@ -72,6 +72,30 @@ CREATE TABLE `preferences` (
 	`value` text
 );
 --> statement-breakpoint
+CREATE TABLE `pending_data` (
+	`sessionId` text NOT NULL,
+	`source` text NOT NULL,
+	`expiresAtMs` real NOT NULL,
+	PRIMARY KEY(`sessionId`, `source`)
+);
+--> statement-breakpoint
+CREATE TABLE `recording_increments` (
+	`sequenceNumber` integer PRIMARY KEY NOT NULL,
+	`points` text NOT NULL,
+	`firstSegmentIndex` integer NOT NULL,
+	`gaitSegments` text NOT NULL,
+	`pauses` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `recordings` (
+	`id` text PRIMARY KEY NOT NULL,
+	`isFinished` integer NOT NULL,
+	`offsetSec` real NOT NULL,
+	`offsetEpochMs` real NOT NULL,
+	`pausedAtOffsetSec` real,
+	`setup` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `session_uploads` (
 	`sessionId` text PRIMARY KEY NOT NULL,
 	`syncState` text NOT NULL,

@@ -1,11 +1,11 @@
+import { MIN_MOVING_SPEED_MPS } from '../analysis/Track';
 import type { Gait } from '../sessions/gait';
 import type { SessionKind } from '../sessions/session';
 import { SECONDS_PER_MINUTE } from '../time/durations';
 
-export const HALT_TIMEOUT_SEC = 15 * SECONDS_PER_MINUTE;
-export const VEHICLE_TIMEOUT_SEC = 2 * SECONDS_PER_MINUTE;
+const HALT_TIMEOUT_SEC = 15 * SECONDS_PER_MINUTE;
+const VEHICLE_TIMEOUT_SEC = 2 * SECONDS_PER_MINUTE;
 
-export const STILL_SPEED_MPS = 0.5;
 /** A shorter movement, such as picking the phone up, does not end a halt. */
 const HALT_RESET_SEC = 30;
 /** A shorter stretch below vehicle speed, such as a traffic light, does not end a drive. */
@@ -60,7 +60,7 @@ export class InactivityDetector {
 
   private updateHalt({ offsetSec, gait, speedMps }: ActivitySample): void {
     // A second with neither gait nor speed is unknown, and so never counts as a halt.
-    const isStill = gait === null ? speedMps !== null && speedMps < STILL_SPEED_MPS : gait === 'halt';
+    const isStill = gait === null ? speedMps !== null && speedMps < MIN_MOVING_SPEED_MPS : gait === 'halt';
     this.movingStreakSec = isStill ? 0 : this.movingStreakSec + 1;
     if (this.movingStreakSec >= HALT_RESET_SEC) this.currentHalt = null;
     if (!isStill) return;

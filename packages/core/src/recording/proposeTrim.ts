@@ -1,3 +1,4 @@
+import { findRangeAt } from '../analysis/offsetRanges';
 import type { GaitSegment } from '../sessions/gait';
 import type { OffsetRange } from '../sessions/offsetRange';
 import type { SessionKind } from '../sessions/session';
@@ -7,7 +8,6 @@ import { InactivityDetector, type ActivitySample, type InactivityEpisode } from 
 
 /** A shorter stretch before a drive is preparation, such as loading the horse, rather than the session. */
 const MIN_SESSION_STRETCH_SEC = 10 * SECONDS_PER_MINUTE;
-const MAX_SPEED_AGE_SEC = 5;
 
 interface RecordedSession {
   kind: SessionKind;
@@ -22,37 +22,15 @@ export interface TrimProposal extends OffsetRange {
   cause: InactivityEpisode['cause'];
 }
 
-/** Returns a function that finds the range at an offset. The offsets passed to it must not decrease. */
-function createRangeCursor<Range extends OffsetRange>(ranges: readonly Range[]) {
-  let index = 0;
-  return (offsetSec: number) => {
-    while ((ranges[index]?.endOffsetSec ?? Infinity) <= offsetSec) index++;
-    const range = ranges[index];
-    return range && range.startOffsetSec <= offsetSec ? range : undefined;
-  };
-}
-
 function listActivitySamples({ durationSec, pauses, points, gaitSegments }: RecordedSession) {
-  const findPause = createRangeCursor(pauses);
-  const findSegment = createRangeCursor(gaitSegments);
-  const findSpeed = createRangeCursor(
-    points.flatMap(({ offsetSec, speedMps }) =>
-      speedMps === null || speedMps < 0
-        ? []
-        : [
-            {
-              startOffsetSec: offsetSec - MAX_SPEED_AGE_SEC,
-              endOffsetSec: Math.floor(offsetSec) + 1,
-              speedMps,
-            },
-          ],
-    ),
-  );
+  const speedsBySecond = new Map(points.map((point) => [Math.floor(point.offsetSec), point.speedMps]));
   const samples: ActivitySample[] = [];
   for (let offsetSec = 0; offsetSec < durationSec; offsetSec++) {
-    if (findPause(offsetSec)) continue;
-    const gait = findSegment(offsetSec)?.gait ?? null;
-    samples.push({ offsetSec, gait, speedMps: findSpeed(offsetSec)?.speedMps ?? null });
+    if (findRangeAt(pauses, offsetSec)) continue;
+    const gait = findRangeAt(gaitSegments, offsetSec)?.gait ?? null;
+    // Jitter in the fixes' timing leaves single seconds without one.
+    const speedMps = speedsBySecond.get(offsetSec) ?? speedsBySecond.get(offsetSec - 1) ?? null;
+    samples.push({ offsetSec, gait, speedMps });
   }
   return samples;
 }

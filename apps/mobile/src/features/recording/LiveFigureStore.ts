@@ -1,0 +1,72 @@
+import type { SessionAnalyzer } from '@ride/core/analysis/SessionAnalyzer';
+import type { Route } from '@ride/core/map/buildRouteLines';
+import type { Gait } from '@ride/core/sessions/gait';
+import type { RoutePoint } from '@ride/core/sessions/trackPoint';
+import { makeAutoObservable, observableRef } from 'mobx';
+
+/** `weak`: no usable fix since the start. `lost`: there was one, but not recently. */
+export type GpsSignal = 'searching' | 'good' | 'weak' | 'lost';
+
+const FIRST_FIX_TIMEOUT_SEC = 60;
+const LOST_FIX_AGE_SEC = 20;
+/** Redrawing costs in proportion to the duration, so it is repeated after this share of the duration. */
+const REDRAW_INTERVAL_SHARE = 1 / 120;
+const MAX_REDRAW_INTERVAL_SEC = 10;
+
+const EMPTY_TRACK: LiveTrack = { points: [], gaitSegments: [], pauses: [], endOffsetSec: 0 };
+
+interface LiveTrack extends Required<Pick<Route, 'points' | 'gaitSegments' | 'pauses'>> {
+  endOffsetSec: number;
+}
+
+function getGpsSignal(fixAgeSec: number | null, elapsedSec: number): GpsSignal {
+  if (fixAgeSec === null) return elapsedSec < FIRST_FIX_TIMEOUT_SEC ? 'searching' : 'weak';
+  return fixAgeSec < LOST_FIX_AGE_SEC ? 'good' : 'lost';
+}
+
+/** Each figure is observable by itself, so that only the components of changed figures render. */
+export class LiveFigureStore {
+  /** Pauses included. */
+  offsetSec = 0;
+  /** Whole seconds without pauses. */
+  elapsedSec = 0;
+  distanceM = 0;
+  speedMps: number | null = null;
+  gait: Gait | null = null;
+  heartRateBpm: number | null = null;
+  gpsSignal: GpsSignal = 'searching';
+  /** For the map and the gait bar. The last point is the rider's position. */
+  track = EMPTY_TRACK;
+
+  constructor() {
+    makeAutoObservable(this, { track: observableRef });
+  }
+
+  update(analyzer: SessionAnalyzer | null): void {
+    const figures = analyzer?.getLiveFigures();
+    this.offsetSec = analyzer?.offsetSec ?? 0;
+    this.elapsedSec = Math.round(figures?.elapsedSec ?? 0);
+    this.distanceM = figures?.distanceM ?? 0;
+    this.speedMps = figures?.speedMps ?? null;
+    this.gait = figures?.gait ?? null;
+    this.heartRateBpm = figures?.heartRateBpm ?? null;
+    this.gpsSignal = getGpsSignal(figures?.fixAgeSec ?? null, this.elapsedSec);
+    this.updateTrack(analyzer, figures?.position ?? null);
+  }
+
+  private updateTrack(analyzer: SessionAnalyzer | null, position: RoutePoint | null): void {
+    if (!analyzer) {
+      this.track = EMPTY_TRACK;
+      return;
+    }
+    const { offsetSec, routePoints, gaitSegments, pauses } = analyzer;
+    const redrawIntervalSec = Math.min(offsetSec * REDRAW_INTERVAL_SHARE, MAX_REDRAW_INTERVAL_SEC);
+    if (offsetSec - this.track.endOffsetSec <= redrawIntervalSec) return;
+    this.track = {
+      points: position ? [...routePoints, position] : [],
+      gaitSegments: [...gaitSegments],
+      pauses: [...pauses],
+      endOffsetSec: offsetSec,
+    };
+  }
+}
