@@ -3,7 +3,8 @@ export const MOTION_SAMPLE_RATE_HZ = 50;
 const MIN_PERIOD_SEC = 0.26;
 const MAX_PERIOD_SEC = 0.84;
 /** A peak is strong when it reaches this fraction of the highest one. */
-const STRONG_PEAK_FRACTION = 0.6;
+const STRONG_PEAK_FRACTION = 0.5;
+const SMOOTHING_SAMPLE_COUNT = 7;
 
 export interface Bounce {
   periodSec: number;
@@ -13,10 +14,29 @@ export interface Bounce {
 
 // Every `signal` is vertical acceleration in g at MOTION_SAMPLE_RATE_HZ, with its mean removed.
 
+/** The root mean square of the deviation from the signal's own mean. */
 export function computeRms(signal: Float64Array): number {
+  let sum = 0;
   let squareSum = 0;
-  for (let index = 0; index < signal.length; index += 1) squareSum += (signal[index] ?? 0) ** 2;
-  return Math.sqrt(squareSum / signal.length);
+  for (let index = 0; index < signal.length; index += 1) {
+    const value = signal[index] ?? 0;
+    sum += value;
+    squareSum += value * value;
+  }
+  return Math.sqrt(Math.max(0, squareSum / signal.length - (sum / signal.length) ** 2));
+}
+
+/** A centered moving average, which passes the bounce and little above 5 Hz. */
+export function smoothSignal(signal: Float64Array): Float64Array {
+  const smoothed = new Float64Array(signal.length);
+  const marginCount = SMOOTHING_SAMPLE_COUNT >> 1;
+  let sum = 0;
+  for (let index = 0; index < signal.length + marginCount; index += 1) {
+    if (index < signal.length) sum += signal[index] ?? 0;
+    if (index >= SMOOTHING_SAMPLE_COUNT) sum -= signal[index - SMOOTHING_SAMPLE_COUNT] ?? 0;
+    if (index >= marginCount) smoothed[index - marginCount] = sum / SMOOTHING_SAMPLE_COUNT;
+  }
+  return smoothed;
 }
 
 function computeAutocorrelation(signal: Float64Array, lag: number): number {

@@ -21,6 +21,11 @@ const MAX_FINAL_STEP_SEC = 5;
 /** This many consecutive rejected fixes that agree with each other start a new section. */
 const RELOCATION_FIX_COUNT = 5;
 
+export function isAtRest({ offsetSec, speedMps }: UsableFix, gaitSegments: Track['gaitSegments']): boolean {
+  if (findRangeAt(gaitSegments, offsetSec)?.gait === 'halt') return (speedMps ?? 0) < MAX_HALT_SPEED_MPS;
+  return speedMps !== null && speedMps < MAX_REST_SPEED_MPS;
+}
+
 /** Selects the fixes that form the route and sums their distance, at a constant cost per fix. */
 export class RouteFilter {
   /** The fix that the next step is measured from. */
@@ -59,7 +64,7 @@ export class RouteFilter {
       const isMoving =
         this.hasSectionStep &&
         latestFix.offsetSec - anchor.offsetSec <= MAX_FINAL_STEP_SEC &&
-        !this.isAtRest(latestFix);
+        !isAtRest(latestFix, this.track.gaitSegments);
       if (isMoving) this.distanceM += computeDistanceM(anchor, latestFix);
       route.push(this.createRoutePoint(isMoving ? latestFix : { ...anchor, offsetSec: latestFix.offsetSec }));
     }
@@ -84,7 +89,7 @@ export class RouteFilter {
     this.latestFix = fix;
     this.rejectedFix = null;
     const stepM = computeDistanceM(anchor, fix);
-    if (stepM < (this.isAtRest(fix) ? MIN_STEP_AT_REST_M : MIN_STEP_M)) return;
+    if (stepM < (isAtRest(fix, this.track.gaitSegments) ? MIN_STEP_AT_REST_M : MIN_STEP_M)) return;
     this.distanceM += stepM;
     this.anchor = fix;
     this.hasSectionStep = true;
@@ -108,12 +113,6 @@ export class RouteFilter {
   private isPlausibleStep(start: UsableFix, end: UsableFix): boolean {
     const maxDistanceM = getMaxPlausibleSpeedMps(this.track.kind) * (end.offsetSec - start.offsetSec);
     return computeDistanceM(start, end) <= maxDistanceM;
-  }
-
-  private isAtRest({ offsetSec, speedMps }: UsableFix): boolean {
-    const gait = findRangeAt(this.track.gaitSegments, offsetSec)?.gait;
-    if (gait === 'halt') return (speedMps ?? 0) < MAX_HALT_SPEED_MPS;
-    return speedMps !== null && speedMps < MAX_REST_SPEED_MPS;
   }
 
   private createRoutePoint({ offsetSec, latitude, longitude }: RoutePoint): MeasuredRoutePoint {

@@ -1,0 +1,62 @@
+import type { SkipReason } from '@ride/core/imports/skipReason';
+import type { SessionKind } from '@ride/core/sessions/session';
+
+/** One record of a file. Null means not stated. */
+export interface ActivityPoint {
+  /** Milliseconds since the Unix epoch. */
+  timeMs: number | null;
+  latitude: number | null;
+  longitude: number | null;
+  altitudeM: number | null;
+  horizontalAccuracyM: number | null;
+  speedMps: number | null;
+  courseDeg: number | null;
+  heartRateBpm: number | null;
+}
+
+/** The contents of a GPX, TCX or FIT file. */
+export interface Activity {
+  name: string | null;
+  /** Null when the file names no sport, or one that is not a session kind. */
+  kind: SessionKind | null;
+  energyKcal: number | null;
+  /** The recording was paused between two segments. */
+  segments: ActivityPoint[][];
+}
+
+export class ActivityFileError extends Error {
+  constructor(
+    readonly reason: SkipReason,
+    message: string,
+  ) {
+    super(message);
+  }
+}
+
+/** 48 hours at more than two points a second. It bounds the memory that one file can take. */
+export const MAX_ACTIVITY_POINT_COUNT = 400_000;
+
+export function createActivityPoint(): ActivityPoint {
+  return {
+    timeMs: null,
+    latitude: null,
+    longitude: null,
+    altitudeM: null,
+    horizontalAccuracyM: null,
+    speedMps: null,
+    courseDeg: null,
+    heartRateBpm: null,
+  };
+}
+
+const SPORT_PATTERNS: [RegExp, SessionKind][] = [
+  [/horse|equestrian/i, 'ride'],
+  [/bik|cycl/i, 'bike'],
+  [/run/i, 'run'],
+  [/walk|hik/i, 'walk'],
+  [/strength/i, 'strength'],
+];
+
+export function parseSport(sport: string): SessionKind | null {
+  return SPORT_PATTERNS.find(([pattern]) => pattern.test(sport))?.[1] ?? null;
+}

@@ -1,0 +1,34 @@
+import { parseSport, type ActivityPoint } from '../Activity';
+import { parseNumber, parseTimeMs, type XmlFormat } from './XmlFormat';
+
+/** The numeric elements of a trkpt, including the extensions of Garmin, Apple Health and phone apps. */
+const POINT_FIELDS = new Map<string, keyof ActivityPoint>([
+  ['ele', 'altitudeM'],
+  ['speed', 'speedMps'],
+  ['course', 'courseDeg'],
+  ['hr', 'heartRateBpm'],
+  ['heartrate', 'heartRateBpm'],
+  ['hAcc', 'horizontalAccuracyM'],
+  ['accuracy', 'horizontalAccuracyM'],
+  ['accuracy_horizontal', 'horizontalAccuracyM'],
+]);
+
+export const gpxFormat: XmlFormat = {
+  segmentName: 'trkseg',
+  pointName: 'trkpt',
+  readAttributes(name, attributes, point) {
+    if (name !== 'trkpt' || !point) return;
+    point.latitude = parseNumber(attributes.lat);
+    point.longitude = parseNumber(attributes.lon);
+  },
+  readPointText({ name, parentName }, text, point) {
+    const field = POINT_FIELDS.get(name);
+    if (field) point[field] = parseNumber(text);
+    else if (name === 'time' && parentName === 'trkpt') point.timeMs = parseTimeMs(text);
+  },
+  readActivityText({ name, parentName }, text, activity) {
+    if (parentName !== 'trk') return;
+    if (name === 'name') activity.name ??= text;
+    if (name === 'type') activity.kind ??= parseSport(text);
+  },
+};

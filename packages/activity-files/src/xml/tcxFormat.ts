@@ -1,0 +1,27 @@
+import { parseSport, type ActivityPoint } from '../Activity';
+import { parseNumber, parseTimeMs, type XmlFormat } from './XmlFormat';
+
+const POINT_FIELDS = new Map<string, keyof ActivityPoint>([
+  ['LatitudeDegrees', 'latitude'],
+  ['LongitudeDegrees', 'longitude'],
+  ['AltitudeMeters', 'altitudeM'],
+  ['Speed', 'speedMps'],
+]);
+
+export const tcxFormat: XmlFormat = {
+  segmentName: 'Track',
+  pointName: 'Trackpoint',
+  readAttributes(name, attributes, _point, activity) {
+    if (name === 'Activity') activity.kind ??= parseSport(attributes.Sport ?? '');
+  },
+  readPointText({ name, parentName }, text, point) {
+    const field = POINT_FIELDS.get(name);
+    if (field) point[field] = parseNumber(text);
+    else if (name === 'Time') point.timeMs = parseTimeMs(text);
+    else if (name === 'Value' && parentName === 'HeartRateBpm') point.heartRateBpm = parseNumber(text);
+  },
+  readActivityText({ name, parentName }, text, activity) {
+    if (name === 'Calories' && parentName === 'Lap')
+      activity.energyKcal = (activity.energyKcal ?? 0) + (parseNumber(text) ?? 0);
+  },
+};

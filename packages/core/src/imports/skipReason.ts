@@ -1,0 +1,34 @@
+import { MAX_ACTIVITY_FILE_MEGABYTES, MAX_ARCHIVE_MEGABYTES } from './importLimits';
+
+export const SKIP_REASONS = [
+  'not_an_activity',
+  'damaged',
+  'xml_entities',
+  'no_points',
+  'no_timestamps',
+  'file_too_large',
+  'too_many_points',
+  'too_long',
+  'encrypted',
+  'archive_too_large',
+  'too_many_files',
+  'no_activity_files',
+  'server_error',
+] as const;
+export type SkipReason = (typeof SKIP_REASONS)[number];
+
+export const SKIP_REASON_LABELS: Record<SkipReason, string> = {
+  not_an_activity: 'This isn’t a GPX, TCX or FIT activity.',
+  damaged: 'The file is cut short or damaged. Export it again.',
+  xml_entities: 'The file defines XML entities, which activity files never use.',
+  no_points: 'The file has no recorded track.',
+  no_timestamps: 'The track has no usable times, so it’s a route rather than a recording.',
+  file_too_large: `The file is over the ${MAX_ACTIVITY_FILE_MEGABYTES} MB limit.`,
+  too_many_points: 'The track has too many points.',
+  too_long: 'The activity is over the 48-hour limit.',
+  encrypted: 'The file is protected by a password.',
+  archive_too_large: `The archive is over the ${MAX_ARCHIVE_MEGABYTES} MB limit. Split it into smaller ones.`,
+  too_many_files: 'The archive is over the limit of 5,000 files. Split it into smaller ones.',
+  no_activity_files: 'The archive has no GPX, TCX or FIT files.',
+  server_error: 'Something went wrong on our side. Import the file again.',
+};
