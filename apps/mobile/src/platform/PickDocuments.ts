@@ -1,0 +1,10 @@
+export interface PickedDocument {
+  /** A temporary copy. */
+  uri: string;
+  name: string;
+  /** Null when the file's provider does not state it. */
+  byteCount: number | null;
+}
+
+/** Presents the Files picker. Resolves to an empty list when the rider cancels. */
+export type PickDocuments = () => Promise<PickedDocument[]>;
