@@ -49,6 +49,65 @@ CREATE TABLE "care_events" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "challenge_entries" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"version" bigint DEFAULT (random() * 9007199254740991)::bigint NOT NULL,
+	"challenge_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"badge_shown" boolean DEFAULT false NOT NULL,
+	"progress" double precision,
+	"completed_at" timestamp (3) with time zone,
+	"outcome" text
+);
+--> statement-breakpoint
+CREATE TABLE "challenges" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"version" bigint DEFAULT (random() * 9007199254740991)::bigint NOT NULL,
+	"kind" text NOT NULL,
+	"title" text NOT NULL,
+	"description" text NOT NULL,
+	"metric" text NOT NULL,
+	"target_value" double precision,
+	"counted_sessions" text NOT NULL,
+	"starts_on" date NOT NULL,
+	"ends_on" date NOT NULL,
+	"join_opens_on" date,
+	"slug" text,
+	"creator_id" uuid,
+	"opponent_id" uuid,
+	"is_closed" boolean NOT NULL,
+	CONSTRAINT "challenges_slug_unique" UNIQUE("slug")
+);
+--> statement-breakpoint
+CREATE TABLE "feed_items" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"occurred_at" timestamp (3) with time zone NOT NULL,
+	"session_id" uuid,
+	"milestone" jsonb,
+	"horse_id" uuid,
+	"challenge_entry_id" uuid
+);
+--> statement-breakpoint
+CREATE TABLE "feed_reactions" (
+	"feed_item_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	CONSTRAINT "feed_reactions_feed_item_id_user_id_pk" PRIMARY KEY("feed_item_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "privacy_offsets" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"north_m" double precision NOT NULL,
+	"east_m" double precision NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "shared_routes" (
+	"session_id" uuid PRIMARY KEY NOT NULL,
+	"session_version" bigint NOT NULL,
+	"route_lines" json NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "blocks" (
 	"blocker_id" uuid NOT NULL,
 	"blocked_id" uuid NOT NULL,
@@ -204,6 +263,18 @@ CREATE TABLE "tombstones" (
 --> statement-breakpoint
 ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "care_events" ADD CONSTRAINT "care_events_horse_id_horses_id_fk" FOREIGN KEY ("horse_id") REFERENCES "public"."horses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "challenge_entries" ADD CONSTRAINT "challenge_entries_challenge_id_challenges_id_fk" FOREIGN KEY ("challenge_id") REFERENCES "public"."challenges"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "challenge_entries" ADD CONSTRAINT "challenge_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "challenges" ADD CONSTRAINT "challenges_creator_id_users_id_fk" FOREIGN KEY ("creator_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "challenges" ADD CONSTRAINT "challenges_opponent_id_users_id_fk" FOREIGN KEY ("opponent_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "feed_items" ADD CONSTRAINT "feed_items_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "feed_items" ADD CONSTRAINT "feed_items_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "feed_items" ADD CONSTRAINT "feed_items_horse_id_horses_id_fk" FOREIGN KEY ("horse_id") REFERENCES "public"."horses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "feed_items" ADD CONSTRAINT "feed_items_challenge_entry_id_challenge_entries_id_fk" FOREIGN KEY ("challenge_entry_id") REFERENCES "public"."challenge_entries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "feed_reactions" ADD CONSTRAINT "feed_reactions_feed_item_id_feed_items_id_fk" FOREIGN KEY ("feed_item_id") REFERENCES "public"."feed_items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "feed_reactions" ADD CONSTRAINT "feed_reactions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "privacy_offsets" ADD CONSTRAINT "privacy_offsets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shared_routes" ADD CONSTRAINT "shared_routes_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "friendships" ADD CONSTRAINT "friendships_requester_id_users_id_fk" FOREIGN KEY ("requester_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -226,6 +297,16 @@ ALTER TABLE "tombstones" ADD CONSTRAINT "tombstones_user_id_users_id_fk" FOREIGN
 CREATE INDEX "refresh_tokens_family_id_index" ON "refresh_tokens" USING btree ("family_id");--> statement-breakpoint
 CREATE INDEX "refresh_tokens_user_id_index" ON "refresh_tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "care_events_horse_id_index" ON "care_events" USING btree ("horse_id");--> statement-breakpoint
+CREATE INDEX "challenge_entries_challenge_id_index" ON "challenge_entries" USING btree ("challenge_id");--> statement-breakpoint
+CREATE INDEX "challenge_entries_user_id_index" ON "challenge_entries" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "challenges_creator_id_index" ON "challenges" USING btree ("creator_id");--> statement-breakpoint
+CREATE INDEX "challenges_opponent_id_index" ON "challenges" USING btree ("opponent_id");--> statement-breakpoint
+CREATE INDEX "challenges_ends_on_index" ON "challenges" USING btree ("ends_on") WHERE not "challenges"."is_closed";--> statement-breakpoint
+CREATE INDEX "feed_items_user_id_occurred_at_id_index" ON "feed_items" USING btree ("user_id","occurred_at","id");--> statement-breakpoint
+CREATE INDEX "feed_items_session_id_index" ON "feed_items" USING btree ("session_id");--> statement-breakpoint
+CREATE INDEX "feed_items_horse_id_index" ON "feed_items" USING btree ("horse_id");--> statement-breakpoint
+CREATE INDEX "feed_items_challenge_entry_id_index" ON "feed_items" USING btree ("challenge_entry_id");--> statement-breakpoint
+CREATE INDEX "feed_reactions_user_id_index" ON "feed_reactions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
 CREATE INDEX "friendships_addressee_id_index" ON "friendships" USING btree ("addressee_id");--> statement-breakpoint
 CREATE INDEX "reports_reporter_id_index" ON "reports" USING btree ("reporter_id");--> statement-breakpoint

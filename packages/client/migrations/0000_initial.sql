@@ -33,6 +33,33 @@ CREATE TABLE `care_events` (
 );
 --> statement-breakpoint
 CREATE INDEX `care_events_by_horse` ON `care_events` (`horseId`,`type`,`doneOn`,`createdAt`,`id`);--> statement-breakpoint
+CREATE TABLE `challenge_entries` (
+	`id` text PRIMARY KEY NOT NULL,
+	`challengeId` text NOT NULL,
+	`userId` text NOT NULL,
+	`badgeShown` integer NOT NULL,
+	`progress` real,
+	`completedAt` text,
+	`outcome` text
+);
+--> statement-breakpoint
+CREATE TABLE `challenges` (
+	`id` text PRIMARY KEY NOT NULL,
+	`kind` text NOT NULL,
+	`title` text NOT NULL,
+	`description` text NOT NULL,
+	`metric` text NOT NULL,
+	`targetValue` real,
+	`countedSessions` text NOT NULL,
+	`startsOn` text NOT NULL,
+	`endsOn` text NOT NULL,
+	`joinOpensOn` text,
+	`slug` text,
+	`creatorId` text,
+	`opponentId` text,
+	`isClosed` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `horses` (
 	`id` text PRIMARY KEY NOT NULL,
 	`ownerId` text NOT NULL,
@@ -94,6 +121,12 @@ CREATE TABLE `recordings` (
 	`offsetEpochMs` real NOT NULL,
 	`pausedAtOffsetSec` real,
 	`setup` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `cached_responses` (
+	`key` text PRIMARY KEY NOT NULL,
+	`fetchedAt` text NOT NULL,
+	`body` text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `session_uploads` (

@@ -1,4 +1,16 @@
+import { getFeedRoute, setReactionRoute } from '@ride/core/feed/feedRoutes';
 import type { App } from '../../http/App';
 import type { ServerDependencies } from '../../ServerDependencies';
+import { getFeedPage } from './feedQueries';
+import { setReaction } from './reactions';
 
-export const registerFeedRoutes: (app: App, dependencies: ServerDependencies) => void = () => undefined;
+export function registerFeedRoutes(app: App, { database }: Pick<ServerDependencies, 'database'>): void {
+  app.route({ ...getFeedRoute, handler: ({ userId, query }) => getFeedPage(database, userId, query) });
+  app.route({
+    ...setReactionRoute,
+    async handler({ userId, params, body }) {
+      await setReaction(database, { userId, ...params, ...body });
+      return {};
+    },
+  });
+}

@@ -1,6 +1,8 @@
 import { and, eq } from 'drizzle-orm';
 import type { Database } from '../../database/Database';
 import { createNotFoundError } from '../../http/errors';
+import { deleteHeadToHeads } from '../challenges/headToHeads';
+import { deleteReactionsBetween } from '../feed/reactions';
 import { endSharesBetween } from '../sharing/endShares';
 import { assertOtherRider, hasBlockBetween } from './friendQueries';
 import { blocks, friendships } from './friendSchema';
@@ -58,6 +60,7 @@ export function endFriendship(database: Database, userId: string, riderId: strin
       await answerRequest(transaction, [riderId, userId], 'declined');
       return;
     }
+    await deleteHeadToHeads(transaction, userPair, 'open');
     await transaction.delete(friendships).where(buildFriendshipCondition(userPair));
   });
 }
@@ -69,6 +72,8 @@ export function blockRider(database: Database, userId: string, riderId: string, 
     await assertOtherRider(transaction, userId, riderId);
     await transaction.insert(blocks).values({ blockerId: userId, blockedId: riderId }).onConflictDoNothing();
     await endSharesBetween(transaction, userId, riderId, now);
+    await deleteHeadToHeads(transaction, userPair, 'all');
+    await deleteReactionsBetween(transaction, userPair);
     await transaction.delete(friendships).where(buildFriendshipCondition(userPair));
   });
 }
