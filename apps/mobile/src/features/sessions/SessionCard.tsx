@@ -1,6 +1,7 @@
 import type { ListedSession } from '@ride/client/sessions/listSessionPage';
 import { formatQuantity } from '@ride/core/formatting/Formatter';
 import { formatDuration, joinDetails } from '@ride/core/formatting/text';
+import { getTrimRange } from '@ride/core/sessions/buildTrack';
 import { getSessionTitle } from '@ride/core/sessions/sessionLabels';
 import { memo } from 'react';
 import { useAppNavigation } from '../../navigation/routes';
@@ -14,9 +15,7 @@ import { useIsLargeText } from '../../ui/theme';
 import { RouteThumbnail } from '../map/RouteThumbnail';
 import { SyncStatePill } from '../sync/SyncStatePill';
 import { SessionAvatar } from './SessionAvatar';
-import { formatTimeOfDay, getHorseName, getOtherRiderName } from './sessionText';
-
-const SOURCE_LABELS = { phone: null, watch: null, manual: 'Added by hand', import: 'Imported' };
+import { formatTimeOfDay, getHorseName, getOtherRiderName, SOURCE_LABELS } from './sessionText';
 
 function RideSummary({ session }: { session: ListedSession }) {
   const { formatter } = useRider();
@@ -25,7 +24,6 @@ function RideSummary({ session }: { session: ListedSession }) {
   const hasGaits = gaitSegments.length > 0 && session.projection !== 'totals_only';
   const hasDistance = distanceM > 0 && !(hasWeakGps && hasGaits);
   const hasRoute = routePreview.length > 1 && !hasWeakGps && !isLargeText;
-  const range = { startOffsetSec: session.trimStartOffsetSec, endOffsetSec: session.trimEndOffsetSec };
   return (
     <Row gap="md" align="flex-end">
       <Column fill gap="md">
@@ -45,7 +43,7 @@ function RideSummary({ session }: { session: ListedSession }) {
             <Figure variant="figureSmall" label="Climb" {...formatter.formatHeight(session.climbM)} />
           )}
         </FigureRow>
-        {hasGaits && <GaitBar segments={gaitSegments} range={range} />}
+        {hasGaits && <GaitBar segments={gaitSegments} range={getTrimRange(session)} />}
       </Column>
       {hasRoute && (
         <RouteThumbnail
@@ -71,7 +69,8 @@ export const SessionCard = memo(function SessionCard({ session }: { session: Lis
         getHorseName(session),
         getOtherRiderName(session, account.id),
         formatTimeOfDay(formatter, session, session.trimStartOffsetSec),
-        SOURCE_LABELS[session.source] ?? (session.hasWeakGps && session.distanceM > 0 && 'Indoors'),
+        SOURCE_LABELS[session.source] ??
+          (session.hasWeakGps && session.distanceM > 0 && 'Indoors or weak GPS'),
       ])
     : joinDetails([
         session.distanceM > 0 && formatQuantity(formatter.formatDistance(session.distanceM)),

@@ -3,6 +3,8 @@ import type { Formatter } from '@ride/core/formatting/Formatter';
 import { toInstant } from '@ride/core/time/Clock';
 import { MS_PER_SECOND } from '@ride/core/time/durations';
 
+export const SOURCE_LABELS = { phone: null, watch: null, manual: 'Added by hand', import: 'Imported' };
+
 /** Null for a fitness session and for a ride without a horse. */
 export function getHorseName({ horse, horseId }: Pick<ListedSession, 'horse' | 'horseId'>): string | null {
   return horse?.name ?? (horseId === null ? null : 'Deleted horse');

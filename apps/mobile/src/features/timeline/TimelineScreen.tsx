@@ -7,6 +7,7 @@ import { useAccountServices } from '../../state/AccountServices';
 import { useDatabaseQuery } from '../../state/queries';
 import { QueryView } from '../../ui/QueryView';
 import { TAB_CONTENT_STYLE, TabScreen, TabScrollView } from '../../ui/screens';
+import { DueCareCard } from '../care/DueCareCard';
 import { ScopeChips } from '../horses/ScopeChips';
 import { useRideableHorses } from '../horses/useRideableHorses';
 import { SessionList } from '../sessions/SessionList';
@@ -37,6 +38,9 @@ export function TimelineScreen() {
   const notices = (
     <>
       <InvitationCards />
+      {scope.type !== 'fitness' && (
+        <DueCareCard horseId={scope.type === 'horse' ? scope.horseId : undefined} />
+      )}
     </>
   );
 

@@ -1,0 +1,46 @@
+import type { SessionWithRelations } from '@ride/client/sessions/listSessionPage';
+import { joinDetails } from '@ride/core/formatting/text';
+import { getSessionTitle, RIDE_TYPE_LABELS } from '@ride/core/sessions/sessionLabels';
+import { LockSimpleIcon } from 'phosphor-react-native/src/icons/LockSimple';
+import { useRider } from '../../../state/RiderContext';
+import { Pill } from '../../../ui/badges';
+import { Column, Row } from '../../../ui/layout';
+import { Text } from '../../../ui/Text';
+import { PersonalBestPills } from '../../stats/PersonalBestPills';
+import { SyncStatePill } from '../../sync/SyncStatePill';
+import { SessionAvatar } from '../SessionAvatar';
+import { formatTimeOfDay, getHorseName, getOtherRiderName, SOURCE_LABELS } from '../sessionText';
+
+export function SessionHeading({ session }: { session: SessionWithRelations }) {
+  const { account, formatter, today } = useRider();
+  const date = formatter.formatRelativeDate(session.localStartDate, today);
+  const time = formatTimeOfDay(formatter, session, session.trimStartOffsetSec);
+  const sourceLabel = SOURCE_LABELS[session.source];
+  const isOwn = session.userId === account.id;
+  return (
+    <Column gap="md">
+      <Row gap="md">
+        <SessionAvatar session={session} size={46} />
+        <Column fill>
+          <Text variant="title" role="heading">
+            {getSessionTitle(session)}
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            {joinDetails([getHorseName(session), getOtherRiderName(session, account.id), `${date}, ${time}`])}
+          </Text>
+        </Column>
+      </Row>
+      <Row gap="sm" wrap>
+        {isOwn && <PersonalBestPills session={session} />}
+        {session.title !== null && session.rideType !== null && (
+          <Pill tone="neutral" label={RIDE_TYPE_LABELS[session.rideType]} />
+        )}
+        {sourceLabel !== null && <Pill tone="neutral" label={sourceLabel} />}
+        {session.isPrivate && session.kind === 'ride' && (
+          <Pill tone="neutral" icon={LockSimpleIcon} label="Private" />
+        )}
+        {isOwn && <SyncStatePill syncState={session.syncState} />}
+      </Row>
+    </Column>
+  );
+}

@@ -1,0 +1,90 @@
+import type { SessionWithRelations } from '@ride/client/sessions/listSessionPage';
+import { requeueSession } from '@ride/client/sync/requeueRows';
+import { CloudArrowDownIcon } from 'phosphor-react-native/src/icons/CloudArrowDown';
+import { CloudWarningIcon } from 'phosphor-react-native/src/icons/CloudWarning';
+import { GpsSlashIcon } from 'phosphor-react-native/src/icons/GpsSlash';
+import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
+import { LockSimpleIcon } from 'phosphor-react-native/src/icons/LockSimple';
+import { useAccountServices } from '../../../state/AccountServices';
+import { useAction } from '../../../state/queries';
+import { Banner } from '../../../ui/Banner';
+import { TRACK_UNAVAILABLE_MESSAGES } from '../TrackLoader';
+import type { TrackState } from '../useTrack';
+import { sumGaitSec } from './GaitsCard';
+
+function RejectedUploadNotice({ sessionId }: { sessionId: string }) {
+  const { database } = useAccountServices();
+  const retry = useAction({
+    errorTitle: 'Couldn’t try again',
+    run: () => requeueSession(database, sessionId),
+  });
+  return (
+    <Banner
+      tone="danger"
+      icon={CloudWarningIcon}
+      title="This session wasn’t uploaded"
+      message="It’s safe on this phone, but isn’t backed up yet."
+      action={{ label: 'Retry', onPress: () => retry.mutate() }}
+    />
+  );
+}
+
+function RouteNotice({ session }: { session: SessionWithRelations }) {
+  if (session.projection === 'totals_only')
+    return (
+      <Banner
+        tone="neutral"
+        icon={LockSimpleIcon}
+        message="This ride is private, so you see its totals only."
+      />
+    );
+  if (!session.hasWeakGps) return null;
+  return session.distanceM > 0 ? (
+    <Banner
+      tone="neutral"
+      icon={GpsSlashIcon}
+      title="Indoors or weak GPS"
+      message="The distance is partial and sets no speed record."
+    />
+  ) : (
+    <Banner
+      tone="neutral"
+      icon={GpsSlashIcon}
+      title="No route"
+      message="Indoors or weak GPS, or location was turned off."
+    />
+  );
+}
+
+function MissingGaitsNotice({ session }: { session: SessionWithRelations }) {
+  if (session.kind !== 'ride' || session.source === 'manual' || sumGaitSec(session) > 0) return null;
+  const message =
+    session.source === 'import'
+      ? 'Imported rides have no gaits, because activity files don’t hold the horse’s movement.'
+      : 'Gaits are measured by your phone, and it sensed no movement of the horse on this ride.';
+  return <Banner tone="neutral" icon={InfoIcon} title="No gaits" message={message} />;
+}
+
+/** Explains whatever this session lacks. */
+export function SessionNotices({
+  session,
+  trackState,
+}: {
+  session: SessionWithRelations;
+  trackState: TrackState;
+}) {
+  return (
+    <>
+      {session.syncState === 'rejected' && <RejectedUploadNotice sessionId={session.id} />}
+      {trackState.status === 'unavailable' && (
+        <Banner
+          icon={CloudArrowDownIcon}
+          message={TRACK_UNAVAILABLE_MESSAGES[trackState.cause]}
+          action={trackState.cause === 'error' ? { label: 'Retry', onPress: trackState.retry } : undefined}
+        />
+      )}
+      <RouteNotice session={session} />
+      <MissingGaitsNotice session={session} />
+    </>
+  );
+}

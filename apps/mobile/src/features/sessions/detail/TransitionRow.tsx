@@ -1,0 +1,37 @@
+import type { Transition } from '@ride/core/analysis/gait/gaitSegments';
+import { formatDuration } from '@ride/core/formatting/text';
+import { GAIT_LABELS } from '@ride/core/sessions/gait';
+import { ArrowRightIcon } from 'phosphor-react-native/src/icons/ArrowRight';
+import { Icon } from '../../../ui/Icon';
+import { Row } from '../../../ui/layout';
+import { Text } from '../../../ui/Text';
+import { sizes } from '../../../ui/tokens';
+import { GaitLabel } from './GaitLabel';
+
+export function TransitionRow({
+  transition,
+  startOffsetSec,
+}: {
+  transition: Transition;
+  startOffsetSec: number;
+}) {
+  const { offsetSec, fromGait, toGait } = transition;
+  const time = formatDuration(offsetSec - startOffsetSec);
+  return (
+    <Row
+      accessible
+      role="group"
+      aria-label={`${GAIT_LABELS[fromGait]} to ${GAIT_LABELS[toGait]} at ${time}`}
+      gap="sm"
+    >
+      <Row fill wrap gap="sm">
+        <GaitLabel gait={fromGait} />
+        <Icon source={ArrowRightIcon} color="textSecondary" size={sizes.smallIcon} />
+        <GaitLabel gait={toGait} />
+      </Row>
+      <Text variant="detail" color="textSecondary" isTabular>
+        {time}
+      </Text>
+    </Row>
+  );
+}
