@@ -247,6 +247,16 @@ CREATE TABLE "horse_access" (
 	"ended_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "app_store_transactions" (
+	"transaction_id" text PRIMARY KEY NOT NULL,
+	"original_transaction_id" text NOT NULL,
+	"user_id" uuid,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"grace_period_ends_at" timestamp (3) with time zone,
+	"is_revoked" boolean NOT NULL,
+	"signed_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "mutation_results" (
 	"user_id" uuid NOT NULL,
 	"mutation_id" uuid NOT NULL,
@@ -292,6 +302,7 @@ ALTER TABLE "calendar_access" ADD CONSTRAINT "calendar_access_grantee_id_users_i
 ALTER TABLE "horse_access" ADD CONSTRAINT "horse_access_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "horse_access" ADD CONSTRAINT "horse_access_grantee_id_users_id_fk" FOREIGN KEY ("grantee_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "horse_access" ADD CONSTRAINT "horse_access_horse_id_horses_id_fk" FOREIGN KEY ("horse_id") REFERENCES "public"."horses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "app_store_transactions" ADD CONSTRAINT "app_store_transactions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mutation_results" ADD CONSTRAINT "mutation_results_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tombstones" ADD CONSTRAINT "tombstones_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "refresh_tokens_family_id_index" ON "refresh_tokens" USING btree ("family_id");--> statement-breakpoint
@@ -323,4 +334,6 @@ CREATE UNIQUE INDEX "calendar_access_owner_id_grantee_id_index" ON "calendar_acc
 CREATE INDEX "calendar_access_grantee_id_index" ON "calendar_access" USING btree ("grantee_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "horse_access_horse_id_grantee_id_role_index" ON "horse_access" USING btree ("horse_id","grantee_id","role") WHERE "horse_access"."ended_at" is null;--> statement-breakpoint
 CREATE INDEX "horse_access_grantee_id_index" ON "horse_access" USING btree ("grantee_id");--> statement-breakpoint
-CREATE INDEX "horse_access_owner_id_index" ON "horse_access" USING btree ("owner_id");
+CREATE INDEX "horse_access_owner_id_index" ON "horse_access" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "app_store_transactions_original_transaction_id_index" ON "app_store_transactions" USING btree ("original_transaction_id");--> statement-breakpoint
+CREATE INDEX "app_store_transactions_user_id_index" ON "app_store_transactions" USING btree ("user_id");

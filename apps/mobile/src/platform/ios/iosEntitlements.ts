@@ -43,7 +43,7 @@ function waitForPurchase(sku: string, appAccountToken: string): Promise<Purchase
   }).finally(() => subscriptions.forEach((subscription) => subscription.remove()));
 }
 
-/** initConnection returns at once when the connection is open, so each call starts with it. */
+/** Each call starts with initConnection, which can be repeated and attaches the library's listeners. */
 export const iosEntitlements: Entitlements = {
   async listOffers() {
     await initConnection();
