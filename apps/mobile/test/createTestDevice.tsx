@@ -8,6 +8,7 @@ import { createFakeDevice } from '../dev/fakes/createFakeDevice';
 import { FakeRouteMap } from '../dev/fakes/FakeRouteMap';
 import { createMemoryStorage } from '../dev/fakes/FakeStorage';
 import type { DatePickerProps } from '../src/platform/DatePicker';
+import type { PickDocuments } from '../src/platform/PickDocuments';
 import type { PickPhoto } from '../src/platform/PickPhoto';
 import { buildCredentials } from './buildCredentials';
 import { FakeAuthClient } from './FakeAuthClient';
@@ -46,6 +47,7 @@ export function createTestDevice() {
     pickPhoto: (): ReturnType<PickPhoto> => Promise.resolve(null),
     authClient: new FakeAuthClient(),
     getFontUri: (fontName: string) => `${fontName}.ttf`,
+    pickDocuments: (): ReturnType<PickDocuments> => Promise.resolve([]),
     RouteMap: FakeRouteMap,
     DatePicker: TestDatePicker,
   };

@@ -3,6 +3,7 @@ import { BrowserBlobStore } from './BrowserBlobStore';
 import { BrowserDatabaseStorage } from './BrowserDatabaseStorage';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { BrowserRouteMap } from './BrowserRouteMap';
+import { pickBrowserDocuments } from './pickBrowserDocuments';
 import { pickBrowserPhoto } from './pickBrowserPhoto';
 
 export function createPreviewDevice(apiBaseUrl: string) {
@@ -19,6 +20,7 @@ export function createPreviewDevice(apiBaseUrl: string) {
     databaseStorage: new BrowserDatabaseStorage(),
     pickPhoto: pickBrowserPhoto,
     getFontUri: (fontName: string) => new URL(`../../assets/fonts/${fontName}.ttf`, import.meta.url).href,
+    pickDocuments: pickBrowserDocuments,
     RouteMap: BrowserRouteMap,
     DatePicker: BrowserDatePicker,
   };

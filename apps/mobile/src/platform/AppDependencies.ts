@@ -15,6 +15,7 @@ import type { LinkService } from './LinkService';
 import type { NetworkMonitor } from './NetworkMonitor';
 import type { NotificationScheduler } from './NotificationScheduler';
 import type { PermissionService } from './PermissionService';
+import type { PickDocuments } from './PickDocuments';
 import type { PickPhoto } from './PickPhoto';
 import type { DetailedMap, RouteMapProps } from './RouteMap';
 import type { SensorRecorder } from './SensorRecorder';
@@ -52,6 +53,7 @@ export interface AppDependencies {
   entitlements: Entitlements;
   /** The file of one of the app's fonts, for drawing text with Skia. */
   getFontUri: (fontName: string) => string;
+  pickDocuments: PickDocuments;
   triggerHaptic: (haptic: Haptic) => void;
   /** Makes the system's own controls follow the rider's appearance setting. */
   applyAppearance: (appearance: 'system' | 'light' | 'dark') => void;

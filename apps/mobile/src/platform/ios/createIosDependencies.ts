@@ -26,6 +26,7 @@ import { IosNotificationScheduler } from './IosNotificationScheduler';
 import { IosRouteMap } from './IosRouteMap';
 import type { LaunchProperties } from './LaunchProperties';
 import { linkService } from './linkService';
+import { pickIosDocuments } from './pickIosDocuments';
 import { pickIosPhoto } from './pickIosPhoto';
 import { shareIosFile } from './shareIosFile';
 import { speakText } from './speakText';
@@ -60,6 +61,7 @@ export function createIosDependencies({ apiBaseUrl, appVersion }: LaunchProperti
     appleSignIn: iosAppleSignIn,
     entitlements: iosEntitlements,
     getFontUri: getBundledFontUri,
+    pickDocuments: pickIosDocuments,
     triggerHaptic,
     applyAppearance,
     detailedMap: OPEN_FREE_MAP,
