@@ -5,6 +5,7 @@ export type AccountRoutes = {
   Profile: undefined;
   Password: undefined;
   Licences: undefined;
+  Licence: { name: string; text: string };
   DeleteAccount: undefined;
   Premium: undefined;
 };

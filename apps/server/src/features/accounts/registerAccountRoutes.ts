@@ -10,6 +10,7 @@ import type { ServerDependencies } from '../../ServerDependencies';
 import { getAccount } from './accountService';
 import { linkApple } from './appleSignIn';
 import { deleteAccount } from './deleteAccount';
+import { registerLegalPageRoutes } from './legal/registerLegalPageRoutes';
 import { setPassword } from './passwordSignIn';
 import { updateProfile, updateTimeZone } from './profileService';
 import { registerAuthRoutes } from './registerAuthRoutes';
@@ -17,6 +18,7 @@ import { registerAuthRoutes } from './registerAuthRoutes';
 export function registerAccountRoutes(app: App, dependencies: ServerDependencies): void {
   const { database } = dependencies;
   registerAuthRoutes(app, dependencies);
+  registerLegalPageRoutes(app, dependencies.operator);
 
   app.route({
     ...refreshAccountRoute,

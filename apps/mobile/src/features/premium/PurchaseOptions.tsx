@@ -1,0 +1,67 @@
+import type { BillingPeriod } from '@ride/core/entitlements/products';
+import { useQuery } from '@tanstack/react-query';
+import { observer } from 'mobx-react-lite';
+import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
+import { useState } from 'react';
+import { useDependencies } from '../../platform/AppDependencies';
+import { useAccountServices } from '../../state/AccountServices';
+import { Banner } from '../../ui/Banner';
+import { Button } from '../../ui/Button';
+import { Skeleton } from '../../ui/states';
+import { Text } from '../../ui/Text';
+import { sizes } from '../../ui/tokens';
+import { OfferPicker } from './OfferPicker';
+import { PurchaseNotice } from './PurchaseNotice';
+import type { Purchase } from './usePurchase';
+
+/** The picker, the button and the renewal terms. */
+const LOADING_HEIGHTS = [90, sizes.button, 36];
+const PERIOD_UNITS = { yearly: 'year', monthly: 'month' };
+
+export const PurchaseOptions = observer(function PurchaseOptions({ purchase }: { purchase: Purchase }) {
+  const { entitlements } = useDependencies();
+  const { isOnline } = useAccountServices().syncStore;
+  const [period, setPeriod] = useState<BillingPeriod>('yearly');
+  const query = useQuery({
+    queryKey: ['subscriptionOffers'],
+    queryFn: () => entitlements.listOffers(),
+    enabled: isOnline,
+  });
+  const offers = query.data ?? [];
+  const offer = offers.find((candidate) => candidate.period === period) ?? offers[0];
+
+  if (!isOnline) {
+    return (
+      <>
+        <Banner icon={CloudSlashIcon} message="You’re offline. Connect to see prices and subscribe." />
+        <PurchaseNotice outcome={purchase.outcome} />
+      </>
+    );
+  }
+  if (!offer && query.isFetching) return <Skeleton heights={LOADING_HEIGHTS} />;
+  if (!offer) {
+    return (
+      <>
+        <Banner
+          message="We couldn’t load prices from the App Store."
+          action={{ label: 'Try again', onPress: () => void query.refetch() }}
+        />
+        <PurchaseNotice outcome={purchase.outcome} />
+      </>
+    );
+  }
+  return (
+    <>
+      <OfferPicker offers={offers} selectedPeriod={offer.period} onSelect={setPeriod} />
+      <PurchaseNotice outcome={purchase.outcome} />
+      <Button
+        label="Subscribe"
+        isLoading={purchase.pendingRequest !== null}
+        onPress={() => purchase.startRequest(offer.period)}
+      />
+      <Text variant="caption" color="textSecondary" align="center">
+        {`${offer.displayPrice} today, then every ${PERIOD_UNITS[offer.period]} until you cancel in the App Store, at least 24 hours before it renews.`}
+      </Text>
+    </>
+  );
+});

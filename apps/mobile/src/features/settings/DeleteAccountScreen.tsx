@@ -1,0 +1,93 @@
+import { countOwnSessions } from '@ride/client/accounts/countOwnSessions';
+import { formatCount } from '@ride/core/formatting/text';
+import { useMutation } from '@tanstack/react-query';
+import { CalendarBlankIcon } from 'phosphor-react-native/src/icons/CalendarBlank';
+import { HorseIcon } from 'phosphor-react-native/src/icons/Horse';
+import { PathIcon } from 'phosphor-react-native/src/icons/Path';
+import { UsersIcon } from 'phosphor-react-native/src/icons/Users';
+import type { ScreenProps } from '../../navigation/routes';
+import { useDependencies } from '../../platform/AppDependencies';
+import { useDatabaseQuery } from '../../state/queries';
+import { useRider } from '../../state/RiderContext';
+import { Banner } from '../../ui/Banner';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { Column } from '../../ui/layout';
+import { ListRow } from '../../ui/ListRow';
+import { FormScreen } from '../../ui/screens';
+import { Text } from '../../ui/Text';
+import { useSignedInAccount } from '../accounts/accountContexts';
+import { AccountErrorBanner } from '../accounts/AccountErrorBanner';
+import { ManageSubscriptionButton } from '../premium/ManageSubscriptionButton';
+import { SettingIcon } from './SettingIcon';
+
+export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>) {
+  const { dialogs } = useDependencies();
+  const { account, entitlement } = useRider();
+  const signedInAccount = useSignedInAccount();
+  const { data: sessionCount } = useDatabaseQuery(['ownSessionCount'], countOwnSessions);
+  const deletion = useMutation({ mutationFn: () => signedInAccount.deleteAccount() });
+
+  async function confirmDeletion() {
+    const isConfirmed = await dialogs.confirm({
+      title: 'Delete your account?',
+      message: `Everything in ${account.email} will be gone for good.`,
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (isConfirmed) deletion.mutate();
+  }
+
+  const deletedItems = [
+    {
+      icon: PathIcon,
+      title: sessionCount ? `Your ${formatCount(sessionCount, 'session')}` : 'Your sessions',
+    },
+    { icon: HorseIcon, title: 'Your horses, photos and care dates' },
+    { icon: CalendarBlankIcon, title: 'Your plans and challenges' },
+    { icon: UsersIcon, title: 'Your profile, friends and shares' },
+  ];
+
+  return (
+    <FormScreen
+      footer={
+        <Column gap="sm">
+          <AccountErrorBanner error={deletion.error} />
+          <Button
+            label="Export your data first"
+            variant="plain"
+            onPress={() => navigation.navigate('Export')}
+          />
+          <Button
+            label="Delete my account"
+            variant="danger"
+            isLoading={deletion.isPending}
+            onPress={() => void confirmDeletion()}
+          />
+        </Column>
+      }
+    >
+      <Column gap="xs">
+        <Text variant="heading" role="heading">
+          This can’t be undone
+        </Text>
+        <Text color="textSecondary">We’ll delete all of this from our server and from this phone.</Text>
+      </Column>
+      <Card variant="list">
+        {deletedItems.map(({ icon, title }) => (
+          <ListRow key={title} leading={<SettingIcon icon={icon} tone="danger" />} title={title} />
+        ))}
+      </Card>
+      <Text variant="detail" color="textSecondary">
+        Co-riders keep their own rides, plans you wrote for others stay with them, and your workouts stay in
+        Apple Health.
+      </Text>
+      {entitlement.tier === 'premium' && (
+        <Column gap="sm">
+          <Banner message="Deleting your account doesn’t cancel Premium. Cancel it in the App Store first." />
+          <ManageSubscriptionButton />
+        </Column>
+      )}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,83 @@
+import { updatePreferences, type Preferences } from '@ride/client/preferences/preferences';
+import { LockSimpleIcon } from 'phosphor-react-native/src/icons/LockSimple';
+import { MapTrifoldIcon } from 'phosphor-react-native/src/icons/MapTrifold';
+import { SpeakerHighIcon } from 'phosphor-react-native/src/icons/SpeakerHigh';
+import { useAccountServices } from '../../state/AccountServices';
+import { useAction } from '../../state/queries';
+import { useRider } from '../../state/RiderContext';
+import { Card } from '../../ui/Card';
+import { Field } from '../../ui/fields';
+import { SwitchRow } from '../../ui/ListRow';
+import { Section } from '../../ui/Section';
+import { SegmentedControl } from '../../ui/SegmentedControl';
+import { SettingIcon } from './SettingIcon';
+
+const UNIT_OPTIONS = [
+  { value: 'metric', label: 'Kilometres' },
+  { value: 'imperial', label: 'Miles' },
+] as const;
+
+const APPEARANCE_OPTIONS = [
+  { value: 'system', label: 'Auto' },
+  { value: 'light', label: 'Light' },
+  { value: 'dark', label: 'Dark' },
+] as const;
+
+export function PreferenceSections() {
+  const { database } = useAccountServices();
+  const { preferences, formatter } = useRider();
+  const { mutate: saveChanges } = useAction({
+    errorTitle: 'Couldn’t save that setting',
+    run: (changes: Partial<Preferences>) => updatePreferences(database, changes),
+  });
+
+  return (
+    <>
+      <Section title="Display">
+        <Card>
+          <Field label="Units">
+            <SegmentedControl
+              label="Units"
+              options={UNIT_OPTIONS}
+              value={formatter.unitSystem}
+              onChange={(unitSystem) => saveChanges({ unitSystem })}
+            />
+          </Field>
+          <Field label="Appearance">
+            <SegmentedControl
+              label="Appearance"
+              options={APPEARANCE_OPTIONS}
+              value={preferences.appearance}
+              onChange={(appearance) => saveChanges({ appearance })}
+            />
+          </Field>
+        </Card>
+      </Section>
+      <Section title="Riding">
+        <Card variant="list">
+          <SwitchRow
+            leading={<SettingIcon icon={LockSimpleIcon} />}
+            title="Private rides"
+            subtitle="Keep new rides out of your friends’ feed"
+            isOn={preferences.areNewRidesPrivate}
+            onChange={(areNewRidesPrivate) => saveChanges({ areNewRidesPrivate })}
+          />
+          <SwitchRow
+            leading={<SettingIcon icon={MapTrifoldIcon} />}
+            title="Detailed map"
+            subtitle="Loads roads and paths when you’re online"
+            isOn={preferences.isDetailedMapEnabled}
+            onChange={(isDetailedMapEnabled) => saveChanges({ isDetailedMapEnabled })}
+          />
+          <SwitchRow
+            leading={<SettingIcon icon={SpeakerHighIcon} />}
+            title="Spoken cues"
+            subtitle="Reads each step of a plan aloud"
+            isOn={preferences.areSpokenCuesEnabled}
+            onChange={(areSpokenCuesEnabled) => saveChanges({ areSpokenCuesEnabled })}
+          />
+        </Card>
+      </Section>
+    </>
+  );
+}
