@@ -1,4 +1,5 @@
 import { accountScreens } from '../features/accounts/screens';
+import { useInitialRouteName } from '../features/accounts/useInitialRouteName';
 import { communityScreens } from '../features/community/screens';
 import { horseScreens } from '../features/horses/screens';
 import { importScreens } from '../features/imports/screens';
@@ -13,7 +14,7 @@ import { useStackScreenOptions } from './useStackScreenOptions';
 
 export function RootNavigator() {
   return (
-    <Stack.Navigator screenOptions={useStackScreenOptions()}>
+    <Stack.Navigator initialRouteName={useInitialRouteName()} screenOptions={useStackScreenOptions()}>
       <Stack.Screen name="Tabs" component={TabNavigator} options={{ headerShown: false, title: 'Home' }} />
       {accountScreens}
       {communityScreens}

@@ -14,7 +14,12 @@ import type { SessionRoutes } from '../features/sessions/routes';
 import type { SharingRoutes } from '../features/sharing/routes';
 import type { StatsRoutes } from '../features/stats/routes';
 
-export type TabRoutes = { Timeline: undefined; Plans: undefined; Horses: undefined; Community: undefined };
+export type TabRoutes = {
+  Timeline: undefined;
+  Plans: { date: string } | undefined;
+  Horses: undefined;
+  Community: undefined;
+};
 
 export type RootRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } & AccountRoutes &
   CommunityRoutes &

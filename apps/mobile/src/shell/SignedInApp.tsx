@@ -5,7 +5,6 @@ import { CareEffects } from '../features/care/CareEffects';
 import { ChallengeEffects } from '../features/challenges/ChallengeEffects';
 import { HealthEffects } from '../features/health/HealthEffects';
 import { HorseEffects } from '../features/horses/HorseEffects';
-import { PlanEffects } from '../features/plans/PlanEffects';
 import { PremiumEffects } from '../features/premium/PremiumEffects';
 import { RecordingEffects } from '../features/recording/RecordingEffects';
 import { RecordingProvider } from '../features/recording/RecordingProvider';
@@ -43,7 +42,7 @@ export function SignedInApp({ account, tokenSource, onClosed }: SignedInAppProps
                   <>
                     <RejectionNotifier />
                     <RecordingEffects />
-                    <PlanEffects />
+
                     <HorseEffects />
                     <CareEffects />
                     <HealthEffects />

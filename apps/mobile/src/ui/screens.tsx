@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { ScrollView, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Row } from './layout';
@@ -10,6 +10,7 @@ interface ScreenProps extends Pick<ScrollViewProps, 'refreshControl'> {
   children: ReactNode;
   /** The screen's main buttons. */
   footer?: ReactNode;
+  scrollRef?: Ref<ScrollView>;
 }
 
 /** The padding that keeps content at the bottom of a screen clear of the home indicator. */
@@ -18,12 +19,13 @@ export function useBottomPadding(): number {
 }
 
 /** A screen below a navigation bar. The footer stays in view. */
-export function ScrollScreen({ children, footer, refreshControl }: ScreenProps) {
+export function ScrollScreen({ children, footer, refreshControl, scrollRef }: ScreenProps) {
   const styles = useStyles();
   const paddingBottom = useBottomPadding();
   return (
     <View style={styles.screen}>
       <ScrollView
+        ref={scrollRef}
         refreshControl={refreshControl}
         automaticallyAdjustKeyboardInsets
         keyboardDismissMode="interactive"
@@ -38,10 +40,10 @@ export function ScrollScreen({ children, footer, refreshControl }: ScreenProps) 
 }
 
 /** A screen with text fields. The footer scrolls with them, so that the keyboard never hides it. */
-export function FormScreen({ children, footer }: ScreenProps) {
+export function FormScreen({ children, footer, scrollRef }: ScreenProps) {
   const styles = useStyles();
   return (
-    <ScrollScreen>
+    <ScrollScreen scrollRef={scrollRef}>
       <View style={styles.fields}>{children}</View>
       <View style={styles.scrollingFooter}>{footer}</View>
     </ScrollScreen>
@@ -84,7 +86,10 @@ export const TAB_CONTENT_STYLE = {
   paddingBottom: spacing.xxl + spacing.sm,
 };
 
-export function TabScrollView({ children, refreshControl }: Omit<ScreenProps, 'footer'>) {
+export function TabScrollView({
+  children,
+  refreshControl,
+}: Pick<ScreenProps, 'children' | 'refreshControl'>) {
   const styles = useStyles();
   return (
     <ScrollView refreshControl={refreshControl} contentContainerStyle={[styles.content, TAB_CONTENT_STYLE]}>
