@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createDatabase, createPool } from '../database/Database';
 import { getLoggableError } from '../http/errors';
-import { runAdminCommand } from './runAdminCommand';
+import { runAdminCommand } from '../features/admin/runAdminCommand';
 
 const databaseUrl = process.env.DATABASE_URL;
 if (!databaseUrl) {

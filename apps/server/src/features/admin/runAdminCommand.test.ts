@@ -1,9 +1,9 @@
 import { reportRiderRoute } from '@ride/core/friends/friendRoutes';
 import { expect, it } from 'vitest';
-import { createTestEvent } from '../../test/challengeFactories';
-import { createStrangers } from '../../test/friendFactories';
-import { setUpTestServer } from '../../test/setUpTestServer';
-import { findEvent } from '../features/challenges/eventService';
+import { createTestEvent } from '../../../test/challengeFactories';
+import { createStrangers } from '../../../test/friendFactories';
+import { setUpTestServer } from '../../../test/setUpTestServer';
+import { findEvent } from '../challenges/eventService';
 import { runAdminCommand } from './runAdminCommand';
 
 const server = await setUpTestServer();

@@ -1,8 +1,8 @@
 import { parseDecimal } from '@ride/core/formatting/text';
 import { parseArgs } from 'node:util';
-import type { Database } from '../database/Database';
-import { createEvent, editEvent, listEvents, type EventFields } from '../features/challenges/eventService';
-import { listReports } from '../features/friends/reportService';
+import type { Database } from '../../database/Database';
+import { createEvent, editEvent, listEvents, type EventFields } from '../challenges/eventService';
+import { listReports } from '../friends/reportService';
 
 const USAGE = `usage:
   create-event SLUG --title TEXT --distanceKm NUMBER --startsOn YYYY-MM-DD --endsOn YYYY-MM-DD
