@@ -60,6 +60,11 @@ CREATE TABLE `challenges` (
 	`isClosed` integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `health_exports` (
+	`sessionId` text PRIMARY KEY NOT NULL,
+	`fingerprint` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `horses` (
 	`id` text PRIMARY KEY NOT NULL,
 	`ownerId` text NOT NULL,
@@ -220,3 +225,22 @@ CREATE TABLE `sync_queue` (
 	`id` text NOT NULL,
 	`mutation` text NOT NULL
 );
+--> statement-breakpoint
+CREATE TABLE `watch_reports` (
+	`sessionId` text NOT NULL,
+	`sequenceNumber` integer NOT NULL,
+	`report` text NOT NULL,
+	PRIMARY KEY(`sessionId`, `sequenceNumber`)
+);
+--> statement-breakpoint
+CREATE TABLE `watch_sessions` (
+	`sessionId` text PRIMARY KEY NOT NULL,
+	`status` text NOT NULL,
+	`lastReceivedAtMs` integer NOT NULL,
+	`hasUnappliedReports` integer NOT NULL,
+	`lastCommandSequenceNumber` integer,
+	`finalSequenceNumber` integer,
+	`isWorkoutSaved` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `watch_sessions_by_status` ON `watch_sessions` (`status`);

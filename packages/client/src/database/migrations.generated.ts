@@ -8,6 +8,7 @@ export const MIGRATIONS: string[][] = [
     "CREATE INDEX `care_events_by_horse` ON `care_events` (`horseId`,`type`,`doneOn`,`createdAt`,`id`);",
     "CREATE TABLE `challenge_entries` (\n\t`id` text PRIMARY KEY NOT NULL,\n\t`challengeId` text NOT NULL,\n\t`userId` text NOT NULL,\n\t`badgeShown` integer NOT NULL,\n\t`progress` real,\n\t`completedAt` text,\n\t`outcome` text\n);",
     "CREATE TABLE `challenges` (\n\t`id` text PRIMARY KEY NOT NULL,\n\t`kind` text NOT NULL,\n\t`title` text NOT NULL,\n\t`description` text NOT NULL,\n\t`metric` text NOT NULL,\n\t`targetValue` real,\n\t`countedSessions` text NOT NULL,\n\t`startsOn` text NOT NULL,\n\t`endsOn` text NOT NULL,\n\t`joinOpensOn` text,\n\t`slug` text,\n\t`creatorId` text,\n\t`opponentId` text,\n\t`isClosed` integer NOT NULL\n);",
+    "CREATE TABLE `health_exports` (\n\t`sessionId` text PRIMARY KEY NOT NULL,\n\t`fingerprint` text NOT NULL\n);",
     "CREATE TABLE `horses` (\n\t`id` text PRIMARY KEY NOT NULL,\n\t`ownerId` text NOT NULL,\n\t`projection` text NOT NULL,\n\t`name` text NOT NULL,\n\t`breed` text,\n\t`birthYear` integer,\n\t`photoId` text,\n\t`isPhotoStored` integer DEFAULT false NOT NULL,\n\t`isArchived` integer NOT NULL,\n\t`createdAt` text NOT NULL\n);",
     "CREATE TABLE `plan_templates` (\n\t`id` text PRIMARY KEY NOT NULL,\n\t`title` text NOT NULL,\n\t`activityType` text NOT NULL,\n\t`steps` text NOT NULL\n);",
     "CREATE TABLE `plans` (\n\t`id` text PRIMARY KEY NOT NULL,\n\t`ownerId` text NOT NULL,\n\t`authorId` text NOT NULL,\n\t`horseId` text,\n\t`date` text NOT NULL,\n\t`status` text NOT NULL,\n\t`title` text NOT NULL,\n\t`activityType` text NOT NULL,\n\t`steps` text NOT NULL\n);",
@@ -36,6 +37,9 @@ export const MIGRATIONS: string[][] = [
     "CREATE TABLE `track_chunks` (\n\t`sessionId` text NOT NULL,\n\t`chunkIndex` integer NOT NULL,\n\t`trackRevision` integer NOT NULL,\n\t`chunk` text NOT NULL,\n\tPRIMARY KEY(`sessionId`, `chunkIndex`)\n);",
     "CREATE TABLE `bucket_hashes` (\n\t`bucketIndex` integer PRIMARY KEY NOT NULL,\n\t`hash` text NOT NULL,\n\t`appVersion` text NOT NULL\n);",
     "CREATE TABLE `rejected_mutations` (\n\t`id` text PRIMARY KEY NOT NULL,\n\t`type` text NOT NULL,\n\t`code` text NOT NULL\n);",
-    "CREATE TABLE `sync_queue` (\n\t`sequenceNumber` integer PRIMARY KEY AUTOINCREMENT NOT NULL,\n\t`id` text NOT NULL,\n\t`mutation` text NOT NULL\n);"
+    "CREATE TABLE `sync_queue` (\n\t`sequenceNumber` integer PRIMARY KEY AUTOINCREMENT NOT NULL,\n\t`id` text NOT NULL,\n\t`mutation` text NOT NULL\n);",
+    "CREATE TABLE `watch_reports` (\n\t`sessionId` text NOT NULL,\n\t`sequenceNumber` integer NOT NULL,\n\t`report` text NOT NULL,\n\tPRIMARY KEY(`sessionId`, `sequenceNumber`)\n);",
+    "CREATE TABLE `watch_sessions` (\n\t`sessionId` text PRIMARY KEY NOT NULL,\n\t`status` text NOT NULL,\n\t`lastReceivedAtMs` integer NOT NULL,\n\t`hasUnappliedReports` integer NOT NULL,\n\t`lastCommandSequenceNumber` integer,\n\t`finalSequenceNumber` integer,\n\t`isWorkoutSaved` integer NOT NULL\n);",
+    "CREATE INDEX `watch_sessions_by_status` ON `watch_sessions` (`status`);"
   ]
 ];

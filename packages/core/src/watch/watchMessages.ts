@@ -55,7 +55,7 @@ export interface PhoneRecording {
   horseId: string | null;
   startedAtMs: number;
   status: WatchRecordingStatus;
-  /** Completed pauses only. */
+  /** A pause in progress ends at the time of sending. */
   pauses: OffsetRange[];
 }
 

@@ -1,6 +1,7 @@
 import type { NetworkMonitor } from '../NetworkMonitor';
 
 interface NetInfoModule {
+  configure(configuration: { reachabilityShouldRun: () => boolean }): void;
   addEventListener(listener: (state: { isConnected: boolean | null }) => void): unknown;
 }
 
@@ -8,6 +9,8 @@ interface NetInfoModule {
 export function createNetworkMonitor(netInfo: NetInfoModule): NetworkMonitor {
   const listeners = new Set<() => void>();
   let isOnline = true;
+  // By default the library polls a third-party URL to test reachability.
+  netInfo.configure({ reachabilityShouldRun: () => false });
   netInfo.addEventListener(({ isConnected }) => {
     if ((isConnected !== false) === isOnline) return;
     isOnline = !isOnline;

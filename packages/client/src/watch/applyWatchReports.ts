@@ -1,0 +1,92 @@
+import { SessionAnalyzer } from '@ride/core/analysis/SessionAnalyzer';
+import type { OffsetRange } from '@ride/core/sessions/offsetRange';
+import { sessionDetailsSchema } from '@ride/core/sessions/session';
+import { roundTrackValue } from '@ride/core/sessions/trackChunk';
+import { toInstant } from '@ride/core/time/Clock';
+import { toLocalDate } from '@ride/core/time/localDates';
+import type { WatchReport } from '@ride/core/watch/watchMessages';
+import type { ClientDatabase } from '../database/ClientDatabase';
+import { getPreferences } from '../preferences/preferences';
+import { applyLateData } from '../recording/applyLateData';
+import { addPendingData } from '../recording/pendingData';
+import { findSession } from '../sessions/findSession';
+import { createSession, updateSession } from '../sessions/sessionWrites';
+
+/** Joins the samples of reports that are in sequence order. The latest report describes the session. */
+export function mergeReports(reports: WatchReport[]): WatchReport {
+  const latestReport = reports.at(-1);
+  if (!latestReport) throw new Error('reports is empty');
+  return {
+    ...latestReport,
+    heartRateSamples: reports.flatMap((report) => report.heartRateSamples),
+    locationFixes: reports.flatMap((report) => report.locationFixes),
+  };
+}
+
+/** Null when the watch measured no energy, or a value that no session can store. */
+function getEnergyKcal({ energyKcal }: WatchReport): number | null {
+  return energyKcal ? sessionDetailsSchema.shape.energyKcal.catch(null).parse(Math.round(energyKcal)) : null;
+}
+
+/** The analyzer rounds the duration in the same way, so a final pause ends exactly with the session. */
+function roundPauses({ pauses }: WatchReport): OffsetRange[] {
+  return pauses
+    .map(({ startOffsetSec, endOffsetSec }) => ({
+      startOffsetSec: roundTrackValue('offsetSec', startOffsetSec),
+      endOffsetSec: roundTrackValue('offsetSec', endOffsetSec),
+    }))
+    .filter((pause) => pause.startOffsetSec < pause.endOffsetSec);
+}
+
+/** Saves a ride that was started on the watch. Its gaits follow from the phone's motion log. */
+export async function createWatchRide(
+  transaction: ClientDatabase,
+  report: WatchReport,
+  nowMs: number,
+): Promise<void> {
+  const { sessionId, kind, horseId, startedAtMs, timeZone, offsetSec, heartRateSamples, locationFixes } =
+    report;
+  const emptyTrack = { offsetSec: 0, points: [], gaitSegments: [], pausedAtOffsetSec: null };
+  const analyzer = new SessionAnalyzer(kind, { ...emptyTrack, pauses: roundPauses(report) });
+  analyzer.addBatch({
+    endOffsetSec: offsetSec,
+    motionSamples: [],
+    altitudeSamples: [],
+    heartRateSamples,
+    locationFixes,
+  });
+  const { durationSec, pauses, points, analysis } = analyzer.finish(offsetSec);
+  const { areNewRidesPrivate } = await getPreferences(transaction);
+  const session = {
+    id: sessionId,
+    kind,
+    horseId,
+    startedAt: toInstant(startedAtMs),
+    timeZone,
+    localStartDate: toLocalDate(startedAtMs, timeZone),
+    durationSec,
+    pauses,
+    planId: null,
+    planStepRanges: [],
+    title: null,
+    rideType: null,
+    notes: '',
+    isPrivate: areNewRidesPrivate,
+    isRouteShared: false,
+    energyKcal: getEnergyKcal(report),
+    ...analysis,
+  };
+  await createSession(transaction, { ...session, source: 'watch' }, points);
+  await addPendingData(transaction, sessionId, 'motion', nowMs);
+}
+
+/** Fills the gaps of a saved session. Does nothing when the rider has discarded or deleted it. */
+export async function fillSessionFromWatch(transaction: ClientDatabase, report: WatchReport): Promise<void> {
+  const { sessionId, heartRateSamples, locationFixes } = report;
+  const session = await findSession(transaction, sessionId);
+  if (!session) return;
+  await applyLateData(transaction, sessionId, { heartRateSamples, locationFixes });
+  const energyKcal = getEnergyKcal(report);
+  if (session.energyKcal === null && energyKcal !== null)
+    await updateSession(transaction, sessionId, { energyKcal });
+}
