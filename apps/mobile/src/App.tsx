@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { AccountGate } from './features/accounts/AccountGate';
+import { EventLinkProvider } from './features/challenges/EventLinkProvider';
 import { DependenciesContext, type AppDependencies } from './platform/AppDependencies';
 import { SignedInApp } from './shell/SignedInApp';
 import { createQueryClient } from './state/queries';
@@ -17,7 +18,9 @@ export function App({ dependencies }: { dependencies: AppDependencies }) {
       <DependenciesContext value={dependencies}>
         <ColorSchemeContext value={colorScheme}>
           <QueryClientProvider client={signedOutQueryClient}>
-            <AccountGate SignedInApp={SignedInApp} />
+            <EventLinkProvider>
+              <AccountGate SignedInApp={SignedInApp} />
+            </EventLinkProvider>
           </QueryClientProvider>
         </ColorSchemeContext>
       </DependenciesContext>

@@ -1,6 +1,7 @@
 import type { SendRequest } from '@ride/client/api/ApiClient';
 import { createAuthClient } from '@ride/client/api/AuthClient';
 import { FakeFileStorage, type BlobStore } from '@ride/client/dev/FakeFileStorage';
+import { FakeHealthStore } from '@ride/client/dev/FakeHealthStore';
 import type { Haptic } from '../../src/platform/AppDependencies';
 import { OPEN_FREE_MAP } from '../../src/platform/mapStyle';
 import { FakeAppleSignIn } from './FakeAppleSignIn';
@@ -8,7 +9,6 @@ import { FakeAppLifecycle } from './FakeAppLifecycle';
 import { FakeDeviceClock } from './FakeDeviceClock';
 import { FakeDialogPresenter } from './FakeDialogPresenter';
 import { FakeEntitlements } from './FakeEntitlements';
-import { FakeHealthStore } from './FakeHealthStore';
 import { FakeLinkService } from './FakeLinkService';
 import { FakeNetwork } from './FakeNetwork';
 import { FakeNotificationScheduler } from './FakeNotificationScheduler';

@@ -3,6 +3,7 @@ import type { PgDatabase } from 'drizzle-orm/pg-core';
 import pg from 'pg';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+const DRIZZLE_CONFIG = { casing: 'snake_case' } as const;
 
 /** The connection pool or a transaction on it. */
 export type Database = PgDatabase<NodePgQueryResultHKT>;
@@ -22,5 +23,16 @@ export function createPool(databaseUrl: string, onConnectionError: (error: Error
 }
 
 export function createDatabase(pool: pg.Pool): Database {
-  return drizzle(pool, { casing: 'snake_case' });
+  const database: Database = drizzle(pool, DRIZZLE_CONFIG);
+  // drizzle never releases a pooled connection whose BEGIN fails, so each outage would shrink the pool.
+  database.transaction = async (run, config) => {
+    const client = await pool.connect();
+    try {
+      const connection: Database = drizzle(client, DRIZZLE_CONFIG);
+      return await connection.transaction(run, config);
+    } finally {
+      client.release();
+    }
+  };
+  return database;
 }

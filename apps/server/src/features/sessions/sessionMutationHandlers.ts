@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { createForbiddenError, createNotFoundError } from '../../http/errors';
+import { updateFeedForSession } from '../feed/rideItems';
 import type { MutationContext, MutationHandlers } from '../sync/MutationHandlers';
 import { hasTombstone, insertTombstone } from '../sync/tombstones';
 import { canAddToHorseHistory, insertSession } from './insertSession';
@@ -21,6 +22,7 @@ export const sessionMutationHandlers: MutationHandlers<'session'> = {
   async 'session.create'(context, { rowId, fields }) {
     if ((await lockOwnSession(context, rowId)) || (await hasTombstone(context, rowId))) return;
     await insertSession(context.transaction, { ...fields, id: rowId, userId: context.userId });
+    await updateFeedForSession(context, rowId);
   },
 
   async 'session.update'(context, { rowId, changes }) {
@@ -36,6 +38,7 @@ export const sessionMutationHandlers: MutationHandlers<'session'> = {
       .update(sessions)
       .set({ ...changes, horseId, isInHorseHistory })
       .where(eq(sessions.id, rowId));
+    await updateFeedForSession(context, rowId);
   },
 
   async 'session.reanalyze'(context, { rowId, analysis, track }) {
@@ -47,11 +50,13 @@ export const sessionMutationHandlers: MutationHandlers<'session'> = {
       .update(sessions)
       .set({ ...analysis, ...trackChanges })
       .where(eq(sessions.id, rowId));
+    await updateFeedForSession(context, rowId);
   },
 
   async 'session.delete'(context, { rowId }) {
     await lockOwnSession(context, rowId);
     await context.transaction.delete(sessions).where(eq(sessions.id, rowId));
     await insertTombstone(context, rowId);
+    await updateFeedForSession(context, rowId);
   },
 };
