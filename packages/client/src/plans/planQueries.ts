@@ -1,6 +1,7 @@
 import type { Horse } from '@ride/core/horses/horse';
 import type { Plan, PlanTemplate } from '@ride/core/plans/plan';
 import type { PlanViewer } from '@ride/core/plans/planAccess';
+import type { DateRange } from '@ride/core/plans/planCalendar';
 import { FITNESS_KINDS, type Session } from '@ride/core/sessions/session';
 import { addDays } from '@ride/core/time/localDates';
 import { and, between, count, desc, eq, gt, inArray, min, or, type SQL } from 'drizzle-orm';
@@ -12,12 +13,6 @@ import { sessions } from '../sessions/sessionSchema';
 import type { SessionScope } from '../sessions/sessionScope';
 import { getPlanViewer } from './getPlanViewer';
 import { plans, planTemplates } from './planSchema';
-
-/** Both dates are inclusive. */
-export interface DateRange {
-  startDate: string;
-  endDate: string;
-}
 
 export interface PlanWithNames extends Plan {
   /** Null also when the horse was deleted or is no longer shared. */
@@ -86,7 +81,7 @@ export async function listOpenPlans(
   return selectPlans(database, and(between(plans.date, startDate, endDate), isOpenInScope));
 }
 
-/** For planned training load. It omits a shared horse's plans that are on another rider's calendar from `all`. */
+/** For planned training load. Another rider's plan counts toward its horse, but not toward the signed-in rider. */
 export async function listUpcomingPlanSteps(
   database: ClientDatabase,
   scope: SessionScope,
@@ -109,11 +104,10 @@ export async function getTimelinePlans(database: ClientDatabase, scope: SessionS
   };
 }
 
+export type PlanSession = Session & { riderName: string | null };
+
 /** The sessions that followed the plan, latest first. */
-export async function listPlanSessions(
-  { orm }: ClientDatabase,
-  planId: string,
-): Promise<(Session & { riderName: string | null })[]> {
+export async function listPlanSessions({ orm }: ClientDatabase, planId: string): Promise<PlanSession[]> {
   const rows = await orm
     .select({ session: sessions, riderName: riders.displayName })
     .from(sessions)

@@ -1,0 +1,83 @@
+import {
+  advanceStep,
+  findCurrentStep,
+  undoAdvance,
+  type GuideClock,
+  type PlanGuide,
+} from '@ride/core/plans/planGuide';
+import { ArrowUUpLeftIcon } from 'phosphor-react-native/src/icons/ArrowUUpLeft';
+import { FlagCheckeredIcon } from 'phosphor-react-native/src/icons/FlagCheckered';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useDependencies } from '../../platform/AppDependencies';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { Icon } from '../../ui/Icon';
+import { Text } from '../../ui/Text';
+import { spacing } from '../../ui/tokens';
+import { CurrentStepCard } from './CurrentStepCard';
+import { UpcomingSteps } from './UpcomingSteps';
+
+interface PlanPaneProps {
+  guide: PlanGuide;
+  clock: GuideClock;
+  onChange: (guide: PlanGuide) => void;
+}
+
+function NoStepCard({ guide }: { guide: PlanGuide }) {
+  const hasSteps = guide.steps.length > 0;
+  return (
+    <Card variant="hero">
+      <Icon source={FlagCheckeredIcon} color="heroAccent" size={32} weight="fill" />
+      <Text variant="heading" color="onHero" role="heading">
+        {hasSteps ? 'Plan complete' : guide.title}
+      </Text>
+      <Text variant="detail" color="onHeroSecondary">
+        {hasSteps
+          ? 'Recording continues until you press Finish.'
+          : 'This plan has no steps. Saving marks it done.'}
+      </Text>
+    </Card>
+  );
+}
+
+/** Takes the map's place in the live view. */
+export function PlanPane({ guide, clock, onChange }: PlanPaneProps) {
+  const { triggerHaptic } = useDependencies();
+  const currentStep = findCurrentStep(guide, clock);
+  const undoneGuide = undoAdvance(guide, clock);
+
+  function changeGuide(changedGuide: PlanGuide) {
+    triggerHaptic('impact');
+    onChange(changedGuide);
+  }
+
+  return (
+    <ScrollView style={styles.pane} contentContainerStyle={styles.content}>
+      {currentStep ? (
+        <>
+          <CurrentStepCard
+            currentStep={currentStep}
+            stepCount={guide.steps.length}
+            onAdvance={() => changeGuide(advanceStep(guide, clock))}
+          />
+          <UpcomingSteps steps={guide.steps} nextStepIndex={currentStep.stepIndex + 1} />
+        </>
+      ) : (
+        <NoStepCard guide={guide} />
+      )}
+      {undoneGuide && (
+        <Button
+          label="Return to previous step"
+          icon={ArrowUUpLeftIcon}
+          variant="plain"
+          onPress={() => changeGuide(undoneGuide)}
+        />
+      )}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  pane: { flex: 1 },
+  content: { gap: spacing.md, paddingHorizontal: spacing.screen, paddingBottom: spacing.lg },
+});

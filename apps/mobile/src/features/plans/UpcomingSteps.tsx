@@ -1,0 +1,63 @@
+import { formatDuration, joinDetails } from '@ride/core/formatting/text';
+import type { PlanStep } from '@ride/core/plans/planStep';
+import { GAIT_LABELS } from '@ride/core/sessions/gait';
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import { Card } from '../../ui/Card';
+import { GaitDot } from '../../ui/GaitBar';
+import { Column, Row } from '../../ui/layout';
+import { Text } from '../../ui/Text';
+import { spacing } from '../../ui/tokens';
+
+function UpcomingStep({ step, isNext }: { step: PlanStep; isNext: boolean }) {
+  const color = isNext ? 'text' : 'textSecondary';
+  const variant = isNext ? 'label' : 'detail';
+  return (
+    <Row accessible gap="md" style={!isNext && styles.laterStep}>
+      <Column style={styles.dot}>{step.gait && <GaitDot gait={step.gait} />}</Column>
+      <Column fill>
+        {isNext && (
+          <Text variant="caption" color="textSecondary">
+            {joinDetails(['Next', step.gait && GAIT_LABELS[step.gait]])}
+          </Text>
+        )}
+        <Text variant={variant} color={color}>
+          {step.text}
+        </Text>
+      </Column>
+      {step.durationSec !== null && (
+        <Text variant={variant} color={color} isTabular>
+          {formatDuration(step.durationSec)}
+        </Text>
+      )}
+    </Row>
+  );
+}
+
+/** The steps from `nextStepIndex` on. Memoized, because its parent renders every second. */
+export const UpcomingSteps = memo(function UpcomingSteps({
+  steps,
+  nextStepIndex,
+}: {
+  steps: readonly PlanStep[];
+  nextStepIndex: number;
+}) {
+  const [nextStep, ...laterSteps] = steps.slice(nextStepIndex);
+  if (!nextStep) return null;
+  return (
+    <>
+      <Card style={styles.nextCard}>
+        <UpcomingStep step={nextStep} isNext />
+      </Card>
+      {laterSteps.map((step, index) => (
+        <UpcomingStep key={nextStepIndex + index} step={step} isNext={false} />
+      ))}
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  nextCard: { paddingVertical: spacing.md },
+  laterStep: { paddingHorizontal: spacing.lg + 1 },
+  dot: { width: 10 },
+});

@@ -1,0 +1,71 @@
+import { GAIT_LABELS, GAITS } from '@ride/core/sessions/gait';
+import type { FieldErrors } from 'react-hook-form';
+import { Chip, ChipGroup } from '../../../ui/Chip';
+import { Field, TextField } from '../../../ui/fields';
+import { Column, Row } from '../../../ui/layout';
+import { Text } from '../../../ui/Text';
+import type { StepDraft } from './planFormSchema';
+
+export interface StepFieldsProps {
+  draft: StepDraft;
+  errors: FieldErrors<StepDraft> | undefined;
+  hasGait: boolean;
+  onChange: (changes: Partial<StepDraft>) => void;
+}
+
+/** The inputs are uncontrolled: the sortable list passes new props one render late, which would move the caret. */
+export function StepFields({ draft, errors, hasGait, onChange }: StepFieldsProps) {
+  return (
+    <Column gap="md">
+      <TextField
+        label="What to do"
+        defaultValue={draft.text}
+        onChangeText={(text) => onChange({ text })}
+        error={errors?.text?.message}
+        autoFocus={draft.text === ''}
+        returnKeyType="done"
+      />
+      <Column gap="xs">
+        <Row gap="sm" align="flex-start">
+          <Column fill>
+            <TextField
+              label="Minutes"
+              inputMode="numeric"
+              maxLength={3}
+              defaultValue={draft.minutes}
+              onChangeText={(minutes) => onChange({ minutes })}
+              error={errors?.minutes?.message}
+            />
+          </Column>
+          <Column fill>
+            <TextField
+              label="Seconds"
+              inputMode="numeric"
+              maxLength={2}
+              defaultValue={draft.seconds}
+              onChangeText={(seconds) => onChange({ seconds })}
+              error={errors?.seconds?.message}
+            />
+          </Column>
+        </Row>
+        <Text variant="caption" color="textSecondary">
+          Without a time, the step lasts until you tap Next step.
+        </Text>
+      </Column>
+      {hasGait && (
+        <Field label="Gait">
+          <ChipGroup label="Gait">
+            {[null, ...GAITS].map((gait) => (
+              <Chip
+                key={gait ?? 'any'}
+                label={gait ? GAIT_LABELS[gait] : 'Any'}
+                isSelected={draft.gait === gait}
+                onPress={() => onChange({ gait })}
+              />
+            ))}
+          </ChipGroup>
+        </Field>
+      )}
+    </Column>
+  );
+}

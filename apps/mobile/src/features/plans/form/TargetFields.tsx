@@ -1,0 +1,78 @@
+import {
+  ACTIVITY_TYPE_LABELS,
+  ACTIVITY_TYPES,
+  getPlanTarget,
+  type ActivityType,
+  type PlanDetails,
+} from '@ride/core/plans/plan';
+import { useWatch, type UseFormReturn } from 'react-hook-form';
+import { Chip, ChipGroup } from '../../../ui/Chip';
+import { Field } from '../../../ui/fields';
+import { HorseAvatar } from '../../horses/HorseAvatar';
+import type { PlanningRules } from '../usePlanningRules';
+import type { PlanFormValues } from './planFormSchema';
+
+interface TargetFieldsProps {
+  form: UseFormReturn<PlanFormValues, unknown, PlanDetails>;
+  rules: PlanningRules;
+}
+
+/** Who the plan is for, and the activity types that fit them. */
+export function TargetFields({ form: { control, setValue }, rules }: TargetFieldsProps) {
+  const [activityType, horseId] = useWatch({ control, name: ['activityType', 'horseId'] });
+  const target = getPlanTarget(activityType);
+  const selectActivityType = (type: ActivityType) => setValue('activityType', type, { shouldDirty: true });
+
+  function selectHorse(selectedHorseId: string | null) {
+    setValue('horseId', selectedHorseId, { shouldDirty: true });
+    if (target === 'rider') selectActivityType('schooling');
+  }
+
+  function selectRider() {
+    if (target === 'horse') selectActivityType('strength');
+  }
+
+  return (
+    <>
+      <Field label="For">
+        <ChipGroup label="For">
+          {rules.horses.map((horse) => (
+            <Chip
+              key={horse.id}
+              label={horse.name}
+              leading={<HorseAvatar horse={horse} size={24} />}
+              isSelected={target === 'horse' && horseId === horse.id}
+              onPress={() => selectHorse(horse.id)}
+            />
+          ))}
+          {rules.canPlanWithoutHorse && (
+            <>
+              <Chip
+                label="Any horse"
+                isSelected={target === 'horse' && horseId === null}
+                onPress={() => selectHorse(null)}
+              />
+              <Chip
+                label={rules.isOwnCalendar ? 'Me' : 'The rider'}
+                isSelected={target === 'rider'}
+                onPress={selectRider}
+              />
+            </>
+          )}
+        </ChipGroup>
+      </Field>
+      <Field label="Type">
+        <ChipGroup label="Type">
+          {ACTIVITY_TYPES.filter((type) => getPlanTarget(type) === target).map((type) => (
+            <Chip
+              key={type}
+              label={ACTIVITY_TYPE_LABELS[type]}
+              isSelected={type === activityType}
+              onPress={() => selectActivityType(type)}
+            />
+          ))}
+        </ChipGroup>
+      </Field>
+    </>
+  );
+}
