@@ -46,12 +46,12 @@ export function buildBundledStyle(basemapUrl: string, colorScheme: ColorScheme) 
   };
 }
 
-function buildLineLayer(id: string, colorProperty: string, width: number) {
+function buildLineLayer(id: string, colorProperty: string, widthProperty: string) {
   return {
     id,
     type: 'line' as const,
     layout: { 'line-cap': 'round', 'line-join': 'round' } as const,
-    paint: { 'line-color': getProperty(colorProperty), 'line-width': width },
+    paint: { 'line-color': getProperty(colorProperty), 'line-width': getProperty(widthProperty) },
   };
 }
 
@@ -67,14 +67,14 @@ const MARKER_LAYER = {
   },
 };
 
-/** The GeoJSON sources above either base style, from bottom to top. Features carry their own colors. */
+/** The GeoJSON sources above either base style, from bottom to top. Features carry their own colors and sizes. */
 export const OVERLAYS = [
-  { id: 'grid', layers: [buildLineLayer('session-grid', 'color', 1)] },
+  { id: 'grid', layers: [buildLineLayer('session-grid', 'color', 'width')] },
   {
     id: 'route',
     layers: [
-      buildLineLayer('session-outline', 'outlineColor', 8),
-      buildLineLayer('session-line', 'color', 4.5),
+      buildLineLayer('session-outline', 'outlineColor', 'outlineWidth'),
+      buildLineLayer('session-line', 'color', 'width'),
     ],
   },
   { id: 'markers', layers: [MARKER_LAYER] },

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { buildRouteLines } from './buildRouteLines';
+import { isRouteDense } from './isRouteDense';
 import { buildGridLines, computeScaleBar } from './mapScale';
 import { createScreenProjection, fitCamera } from './mercator';
 
@@ -117,4 +118,17 @@ it('spaces grid lines 200 m apart at zoom 14', () => {
   const spacingDeg = (secondColumn?.[0]?.[0] ?? 0) - (firstColumn?.[0]?.[0] ?? 0);
 
   expect(spacingDeg * 111_319.5).toBeCloseTo(200, 1);
+});
+
+it.each([
+  { lapCount: 1, isDense: false },
+  { lapCount: 20, isDense: true },
+])('returns isRouteDense $isDense for $lapCount laps of a circle', ({ lapCount, isDense }) => {
+  const points = Array.from({ length: lapCount * 36 }, (_, offsetSec) => ({
+    offsetSec,
+    latitude: Math.sin((offsetSec * Math.PI) / 18) / 1000,
+    longitude: Math.cos((offsetSec * Math.PI) / 18) / 1000,
+  }));
+
+  expect(isRouteDense(buildRouteLines({ points }))).toBe(isDense);
 });

@@ -17,12 +17,11 @@ interface ManualSessionContext {
 }
 
 /** Empty text is 0. */
-function createNumberTextSchema(message: string) {
-  return z
-    .string()
-    .transform((text) => (text.trim() === '' ? 0 : parseDecimal(text)))
-    .pipe(z.number(message));
+function parseOptionalDecimal(text: string): number | null {
+  return text.trim() === '' ? 0 : parseDecimal(text);
 }
+
+const numberTextSchema = z.string().transform(parseOptionalDecimal).pipe(z.number('Enter a number.'));
 
 const { horseId, rideType, title, notes } = sessionDetailsSchema.shape;
 
@@ -38,9 +37,10 @@ const manualFormSchema = sessionDetailsFormSchema.extend({
   kind: z.enum(SESSION_KINDS),
   date: localDateSchema,
   time: z.iso.time({ precision: -1 }),
-  hours: createNumberTextSchema('Enter a number.'),
-  minutes: createNumberTextSchema('Enter a number.'),
-  distance: createNumberTextSchema('Enter a distance, such as 8.5.'),
+  hours: numberTextSchema,
+  minutes: numberTextSchema,
+  /** Checked with the kind, because the form hides it for a strength session. */
+  distance: z.string(),
 });
 
 /** Turns the text of the manual-entry form into a session without a track. Its messages are shown to riders. */
@@ -49,7 +49,7 @@ export function createManualSessionSchema({ clock, timeZone, metersPerDistanceUn
     const { kind } = details;
     const startMs = DateTime.fromISO(`${date}T${time}`, { zone: timeZone }).toMillis();
     const durationSec = Math.round(hours * SECONDS_PER_HOUR + minutes * SECONDS_PER_MINUTE);
-    const distanceM = kind === 'strength' ? 0 : distance * metersPerDistanceUnit;
+    const distanceInUnits = kind === 'strength' ? 0 : parseOptionalDecimal(distance);
 
     function reject(field: keyof typeof manualFormSchema.shape, message: string) {
       context.addIssue({ code: 'custom', path: [field], message });
@@ -59,6 +59,8 @@ export function createManualSessionSchema({ clock, timeZone, metersPerDistanceUn
     if (durationSec > MAX_SESSION_DURATION_SEC) return reject('hours', 'A session can last up to 48 hours.');
     if (startMs + durationSec * MS_PER_SECOND > clock.getNowMs())
       return reject('time', 'That would end in the future. Choose an earlier start.');
+    if (distanceInUnits === null) return reject('distance', 'Enter a distance, such as 8.5.');
+    const distanceM = distanceInUnits * metersPerDistanceUnit;
     if (distanceM / durationSec > getMaxPlausibleSpeedMps(kind))
       return reject('distance', 'That’s too far for this duration. Check both.');
 

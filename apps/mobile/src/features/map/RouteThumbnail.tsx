@@ -1,4 +1,5 @@
 import { buildRouteLines, type Route, type RouteLine } from '@ride/core/map/buildRouteLines';
+import { isRouteDense } from '@ride/core/map/isRouteDense';
 import { createScreenProjection, fitCamera, type Size } from '@ride/core/map/mercator';
 import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
@@ -29,13 +30,13 @@ function layOutRoute(route: Route, size: Size) {
     MAX_ZOOM,
   );
   const paths = new Map<RouteLine['kind'], string>();
-  if (!camera || !positions[0]) return { paths, start: null };
+  if (!camera || !positions[0]) return { paths, start: null, isDense: false };
   const project = createScreenProjection(camera, size);
   for (const line of lines) {
     const coordinates = line.positions.map(project).map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`);
     paths.set(line.kind, `${paths.get(line.kind) ?? ''}M${coordinates.join('L')}`);
   }
-  return { paths, start: project(positions[0]) };
+  return { paths, start: project(positions[0]), isDense: isRouteDense(lines) };
 }
 
 interface RouteThumbnailProps extends Route, Size {
@@ -45,8 +46,9 @@ interface RouteThumbnailProps extends Route, Size {
 /** A session's routePreview in its gait colors, for list rows. Decorative. */
 export function RouteThumbnail({ width, height, hasStartMarker = true, ...route }: RouteThumbnailProps) {
   const colors = useColors();
-  const { paths, start } = layOutRoute(route, { width, height });
-  const strokeWidth = height > 100 ? 4 : 2.5;
+  const { paths, start, isDense } = layOutRoute(route, { width, height });
+  const fullStrokeWidth = height > 100 ? 4 : 2.5;
+  const strokeWidth = isDense ? fullStrokeWidth / 3 : fullStrokeWidth;
   const lineProps = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' } as const;
   return (
     <View
@@ -82,7 +84,7 @@ export function RouteThumbnail({ width, height, hasStartMarker = true, ...route 
           <Circle
             cx={start.x}
             cy={start.y}
-            r={strokeWidth + 1}
+            r={fullStrokeWidth + 1}
             fill={colors.surface}
             stroke={colors.text}
             strokeWidth={2}

@@ -1,5 +1,5 @@
-import { buildRouteLines, type Route } from '@ride/core/map/buildRouteLines';
-import { fitCamera, type MapCamera, type Position, type Size } from '@ride/core/map/mercator';
+import type { Route } from '@ride/core/map/buildRouteLines';
+import type { MapCamera, Size } from '@ride/core/map/mercator';
 import { observer } from 'mobx-react-lite';
 import { CrosshairSimpleIcon } from 'phosphor-react-native/src/icons/CrosshairSimple';
 import { StackIcon } from 'phosphor-react-native/src/icons/Stack';
@@ -11,13 +11,10 @@ import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { createThemedStyles, useColors, useColorScheme } from '../../ui/theme';
 import { radius, spacing } from '../../ui/tokens';
-import { buildGridOverlay, buildMarkerOverlay, buildRouteOverlay } from './buildOverlays';
+import { buildGridOverlay } from './buildOverlays';
 import { ScaleBar } from './ScaleBar';
 import { useDetailedMap } from './useDetailedMap';
-
-const MAX_SAVED_ZOOM = 18.5;
-const MAX_LIVE_ZOOM = 17;
-const ROUTE_MARGIN = 36;
+import { useRouteScene } from './useRouteScene';
 
 interface SessionMapProps extends Route {
   /** Marks the last point as the rider's position. */
@@ -33,15 +30,12 @@ interface SessionMapProps extends Route {
 
 /** A gait-colored route with its scale bar and layers button. It redraws when an array's identity changes. */
 export const SessionMap = observer(function SessionMap({
-  points,
-  gaitSegments,
-  pauses,
-  keptRange,
   isLive = false,
   onPress,
   topInset = 0,
   bottomInset = 0,
   style = StyleSheet.absoluteFill,
+  ...routeProps
 }: SessionMapProps) {
   const { RouteMap } = useDependencies();
   const styles = useStyles();
@@ -51,32 +45,7 @@ export const SessionMap = observer(function SessionMap({
   const [size, setSize] = useState<Size>({ width: 0, height: 0 });
   const [movedCamera, setMovedCamera] = useState<MapCamera | null>(null);
 
-  const { fittedCamera, route, markers } = useMemo(() => {
-    const lines = buildRouteLines({ points, gaitSegments, pauses, keptRange });
-    const keptLines = lines.filter(({ kind }) => kind !== 'removed');
-    const positions = keptLines.flatMap((line) => line.positions);
-    const lastPoint = points.at(-1);
-    if (positions.length === 0 && lastPoint)
-      positions.push([lastPoint.longitude, lastPoint.latitude] satisfies Position);
-    const padding = {
-      top: topInset + spacing.lg,
-      right: ROUTE_MARGIN,
-      bottom: bottomInset + ROUTE_MARGIN,
-      left: ROUTE_MARGIN,
-    };
-    const allPositions = [
-      ...positions,
-      ...lines.flatMap((line) => (line.kind === 'removed' ? line.positions : [])),
-    ];
-    return {
-      fittedCamera:
-        size.width > 0
-          ? fitCamera(allPositions, size, padding, isLive ? MAX_LIVE_ZOOM : MAX_SAVED_ZOOM)
-          : null,
-      route: buildRouteOverlay(lines, colors),
-      markers: buildMarkerOverlay({ start: positions[0], end: positions.at(-1), isLive }, colors),
-    };
-  }, [points, gaitSegments, pauses, keptRange, isLive, size, topInset, bottomInset, colors]);
+  const { fittedCamera, route, markers } = useRouteScene(routeProps, { isLive, size, topInset, bottomInset });
 
   const camera = movedCamera ?? fittedCamera;
   const gridCamera = detailedMap.styleUrl === null ? camera : null;

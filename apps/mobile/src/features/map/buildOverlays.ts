@@ -1,9 +1,14 @@
 import type { Colors } from '@ride/core/design/colors';
 import type { RouteLine } from '@ride/core/map/buildRouteLines';
+import { isRouteDense } from '@ride/core/map/isRouteDense';
 import { buildGridLines } from '@ride/core/map/mapScale';
 import type { MapCamera, Position, Size } from '@ride/core/map/mercator';
 import type { Feature, FeatureCollection } from 'geojson';
 import { getLineColor } from './getLineColor';
+
+const LINE_WIDTH = 4.5;
+const DENSE_LINE_WIDTH = 1.5;
+const OUTLINE_WIDTH = 1.75;
 
 function collectFeatures(features: Feature[]): FeatureCollection {
   return { type: 'FeatureCollection', features };
@@ -15,13 +20,14 @@ export function buildGridOverlay(camera: MapCamera | null, size: Size, colors: C
   return collectFeatures(
     lines.map((coordinates) => ({
       type: 'Feature',
-      properties: { color: colors.mapGrid },
+      properties: { color: colors.mapGrid, width: 1 },
       geometry: { type: 'LineString', coordinates },
     })),
   );
 }
 
 export function buildRouteOverlay(lines: RouteLine[], colors: Colors): FeatureCollection {
+  const width = isRouteDense(lines) ? DENSE_LINE_WIDTH : LINE_WIDTH;
   const removedLines = lines.filter(({ kind }) => kind === 'removed');
   const keptLines = lines.filter(({ kind }) => kind !== 'removed');
   return collectFeatures(
@@ -29,6 +35,8 @@ export function buildRouteOverlay(lines: RouteLine[], colors: Colors): FeatureCo
       type: 'Feature',
       properties: {
         color: getLineColor(kind, colors),
+        width,
+        outlineWidth: width + 2 * OUTLINE_WIDTH,
         outlineColor: kind === 'removed' ? colors.halt : colors.surface,
       },
       geometry: { type: 'LineString', coordinates: positions },

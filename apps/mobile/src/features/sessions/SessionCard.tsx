@@ -4,14 +4,16 @@ import { formatDuration, joinDetails } from '@ride/core/formatting/text';
 import { getTrimRange } from '@ride/core/sessions/buildTrack';
 import { getSessionTitle } from '@ride/core/sessions/sessionLabels';
 import { memo } from 'react';
+import { StyleSheet } from 'react-native';
 import { useAppNavigation } from '../../navigation/routes';
 import { useRider } from '../../state/RiderContext';
 import { Card } from '../../ui/Card';
-import { Figure, FigureRow } from '../../ui/Figure';
+import { Figure } from '../../ui/Figure';
 import { GaitBar } from '../../ui/GaitBar';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { useIsLargeText } from '../../ui/theme';
+import { spacing } from '../../ui/tokens';
 import { RouteThumbnail } from '../map/RouteThumbnail';
 import { SyncStatePill } from '../sync/SyncStatePill';
 import { SessionAvatar } from './SessionAvatar';
@@ -27,7 +29,12 @@ function RideSummary({ session }: { session: ListedSession }) {
   return (
     <Row gap="md" align="flex-end">
       <Column fill gap="md">
-        <FigureRow>
+        <Row
+          wrap
+          align="flex-start"
+          justify={hasRoute ? 'space-between' : undefined}
+          style={hasRoute ? styles.narrowFigures : styles.figures}
+        >
           {hasDistance && (
             <Figure variant="figureSmall" label="Distance" {...formatter.formatDistance(distanceM)} />
           )}
@@ -35,14 +42,14 @@ function RideSummary({ session }: { session: ListedSession }) {
           {hasGaits && (
             <Figure
               variant="figureSmall"
-              label="Transitions"
+              label={session.transitionCount === 1 ? 'Transition' : 'Transitions'}
               value={formatter.formatNumber(session.transitionCount)}
             />
           )}
           {!hasGaits && session.climbM > 0 && (
             <Figure variant="figureSmall" label="Climb" {...formatter.formatHeight(session.climbM)} />
           )}
-        </FigureRow>
+        </Row>
         {hasGaits && <GaitBar segments={gaitSegments} range={getTrimRange(session)} />}
       </Column>
       {hasRoute && (
@@ -96,4 +103,9 @@ export const SessionCard = memo(function SessionCard({ session }: { session: Lis
       {isRide && <RideSummary session={session} />}
     </Card>
   );
+});
+
+const styles = StyleSheet.create({
+  figures: { columnGap: spacing.xxl, rowGap: spacing.sm },
+  narrowFigures: { columnGap: spacing.xs },
 });

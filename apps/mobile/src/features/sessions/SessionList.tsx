@@ -1,16 +1,16 @@
 import type { ListedSession } from '@ride/client/sessions/listSessionPage';
 import type { SessionScope } from '@ride/client/sessions/sessionScope';
-import { FREE_HISTORY_DAY_COUNT } from '@ride/core/entitlements/getEntitlement';
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { useMemo, type ReactNode } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAppNavigation } from '../../navigation/routes';
 import { useRider } from '../../state/RiderContext';
 import { Column } from '../../ui/layout';
 import { QueryView } from '../../ui/QueryView';
 import { Section } from '../../ui/Section';
-import { LockedCard, Skeleton } from '../../ui/states';
+import { Skeleton } from '../../ui/states';
 import { spacing } from '../../ui/tokens';
+import { HiddenSessionsCard } from './HiddenSessionsCard';
 import { SessionCard } from './SessionCard';
 import { useHiddenSessionCount, useSessionPages } from './useSessionPages';
 
@@ -33,21 +33,9 @@ function SessionListRow({ session, isFirstOfDay }: SessionRow) {
   );
 }
 
-function HiddenSessionsCard({ sessionCount }: { sessionCount: number }) {
-  const navigation = useAppNavigation();
-  const { formatter } = useRider();
-  return (
-    <LockedCard
-      title={`${formatter.formatNumber(sessionCount)} older ${sessionCount === 1 ? 'session is' : 'sessions are'} stored`}
-      message={`The free plan lists the last ${FREE_HISTORY_DAY_COUNT} days. Premium shows your whole history.`}
-      onUpgrade={() => navigation.navigate('Premium')}
-    />
-  );
-}
-
 interface SessionListProps extends Pick<
   FlashListProps<SessionRow>,
-  'contentContainerStyle' | 'refreshControl'
+  'contentContainerStyle' | 'refreshControl' | 'onScroll'
 > {
   scope: SessionScope;
   /** Cards that scroll above the sessions. */
@@ -58,7 +46,7 @@ interface SessionListProps extends Pick<
 
 /** A screen's scroll view: the scope's sessions by day, in pages, ending with the free tier's prompt. */
 export function SessionList({ scope, header, empty, ...listProps }: SessionListProps) {
-  const query = useSessionPages(scope);
+  const { query, requestNextPage } = useSessionPages(scope);
   const { data: hiddenSessionCount } = useHiddenSessionCount(scope);
   const rows = useMemo(() => {
     const sessions = query.data?.pages.flatMap((page) => page.sessions) ?? [];
@@ -68,6 +56,11 @@ export function SessionList({ scope, header, empty, ...listProps }: SessionListP
     }));
   }, [query.data]);
 
+  const listRef = useRef<FlashListRef<SessionRow>>(null);
+  const scopeKey = scope.type === 'horse' ? scope.horseId : scope.type;
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [scopeKey]);
+  useScrollToTop(listRef);
+
   function renderFooter() {
     if (query.hasNextPage) return <Skeleton heights={[148]} />;
     if (hiddenSessionCount) return <HiddenSessionsCard sessionCount={hiddenSessionCount} />;
@@ -76,15 +69,14 @@ export function SessionList({ scope, header, empty, ...listProps }: SessionListP
 
   return (
     <FlashList
+      ref={listRef}
       data={rows}
       keyExtractor={({ session }) => session.id}
       getItemType={({ session, isFirstOfDay }) => `${session.kind} ${String(isFirstOfDay)}`}
       renderItem={({ item }) => <SessionListRow {...item} />}
       // A newly saved session appears at the top instead of above the viewport.
       maintainVisibleContentPosition={{ disabled: true }}
-      onEndReached={() => {
-        if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
-      }}
+      onEndReached={requestNextPage}
       onEndReachedThreshold={2}
       ListHeaderComponent={<Column gap="md">{header}</Column>}
       ListFooterComponent={

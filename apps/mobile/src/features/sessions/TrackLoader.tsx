@@ -9,7 +9,7 @@ import { SessionLoader } from './SessionLoader';
 import { useTrack } from './useTrack';
 
 export const TRACK_UNAVAILABLE_MESSAGES = {
-  offline: 'The full recording isn’t on this phone yet. It will download when you’re back online.',
+  offline: 'The full recording isn’t on this phone yet. It downloads once you’re online.',
   not_uploaded: 'The full recording is still uploading from the phone that made it.',
   error: 'The full recording couldn’t be downloaded. Nothing has been lost.',
 };

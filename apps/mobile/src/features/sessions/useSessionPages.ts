@@ -5,6 +5,7 @@ import {
 } from '@ride/client/sessions/listSessionPage';
 import type { SessionScope } from '@ride/client/sessions/sessionScope';
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
 import { useAccountServices } from '../../state/AccountServices';
 import { DATABASE_QUERY_KEY, useDatabaseQuery } from '../../state/queries';
 import { useRider } from '../../state/RiderContext';
@@ -13,7 +14,7 @@ import { useRider } from '../../state/RiderContext';
 export function useSessionPages(scope: SessionScope) {
   const { database } = useAccountServices();
   const { historyStartDate: startDate } = useRider();
-  return useInfiniteQuery({
+  const query = useInfiniteQuery({
     queryKey: [DATABASE_QUERY_KEY, 'sessionPages', scope, startDate],
     queryFn: ({ pageParam }: { pageParam: SessionCursor | null }) =>
       listSessionPage(database, { scope, startDate, cursor: pageParam }),
@@ -24,6 +25,17 @@ export function useSessionPages(scope: SessionScope) {
     // Every edit reads all loaded pages again, so the pages of a list that has closed are dropped.
     gcTime: 0,
   });
+
+  // fetchNextPage would cancel a refetch that follows an edit, so a request waits until no fetch runs.
+  const [isNextPageRequested, setIsNextPageRequested] = useState(false);
+  const { isFetching, hasNextPage, fetchNextPage } = query;
+  useEffect(() => {
+    if (!isNextPageRequested || isFetching) return;
+    setIsNextPageRequested(false);
+    if (hasNextPage) void fetchNextPage();
+  }, [isNextPageRequested, isFetching, hasNextPage, fetchNextPage]);
+
+  return { query, requestNextPage: () => setIsNextPageRequested(true) };
 }
 
 /** The number of sessions that the free tier's history limit hides. */

@@ -1,18 +1,37 @@
 import type { SessionScope } from '@ride/client/sessions/sessionScope';
 import { ChartBarIcon } from 'phosphor-react-native/src/icons/ChartBar';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../navigation/routes';
 import { useDependencies } from '../../platform/AppDependencies';
 import { useRider } from '../../state/RiderContext';
 import { RiderAvatar } from '../../ui/badges';
 import { IconButton } from '../../ui/IconButton';
-import { sizes } from '../../ui/tokens';
-import { Touchable } from '../../ui/Touchable';
+import { useColors } from '../../ui/theme';
+import { PRESSED_OPACITY, sizes } from '../../ui/tokens';
+
+/** The button covers the avatar instead of containing it, because the initials are a picture, not its label. */
+function SettingsButton() {
+  const navigation = useAppNavigation();
+  const { account } = useRider();
+  const pressedStyle = { backgroundColor: useColors().background, opacity: 1 - PRESSED_OPACITY };
+  return (
+    <View>
+      <RiderAvatar displayName={account.displayName ?? ''} size={sizes.touchTarget} />
+      <Pressable
+        role="button"
+        aria-label="Settings"
+        onPress={() => navigation.navigate('Settings')}
+        style={({ pressed }) => [StyleSheet.absoluteFill, pressed && pressedStyle]}
+      />
+    </View>
+  );
+}
 
 export function TimelineActions({ scope, hasSessions }: { scope: SessionScope; hasSessions: boolean }) {
   const navigation = useAppNavigation();
   const { dialogs } = useDependencies();
-  const { account } = useRider();
+
   const showAddMenu = () =>
     dialogs.showMenu({
       title: 'Add a past session',
@@ -31,9 +50,7 @@ export function TimelineActions({ scope, hasSessions }: { scope: SessionScope; h
           onPress={() => navigation.navigate('Stats', { scope })}
         />
       )}
-      <Touchable aria-label="Settings" onPress={() => navigation.navigate('Settings')}>
-        <RiderAvatar displayName={account.displayName ?? ''} size={sizes.touchTarget} />
-      </Touchable>
+      <SettingsButton />
     </>
   );
 }

@@ -10,6 +10,8 @@ import { TAB_CONTENT_STYLE, TabScreen, TabScrollView } from '../../ui/screens';
 import { DueCareCard } from '../care/DueCareCard';
 import { ScopeChips } from '../horses/ScopeChips';
 import { useRideableHorses } from '../horses/useRideableHorses';
+import { TimelinePlans } from '../plans/TimelinePlans';
+import { TrialWarning } from '../premium/TrialWarning';
 import { SessionList } from '../sessions/SessionList';
 import { InvitationCards } from '../sharing/InvitationCards';
 import { SyncBanner } from '../sync/SyncBanner';
@@ -37,6 +39,7 @@ export function TimelineScreen() {
   const refreshControl = <RefreshControl refreshing={refresh.isPending} onRefresh={() => refresh.mutate()} />;
   const notices = (
     <>
+      <TrialWarning />
       <InvitationCards />
       {scope.type !== 'fitness' && (
         <DueCareCard horseId={scope.type === 'horse' ? scope.horseId : undefined} />
@@ -62,6 +65,7 @@ export function TimelineScreen() {
             <>
               {notices}
               <WeekCard scope={scope} />
+              <TimelinePlans scope={scope} />
             </>
           }
           empty={<EmptyScopeCard scope={scope} />}
@@ -71,6 +75,7 @@ export function TimelineScreen() {
       ) : (
         <TabScrollView refreshControl={refreshControl}>
           {notices}
+          <TimelinePlans scope={scope} />
           <QueryView query={query}>{() => <TimelineEmptyState />}</QueryView>
         </TabScrollView>
       )}

@@ -16,10 +16,16 @@ interface GaitChartProps {
   segments: readonly GaitSegment[];
   range: OffsetRange;
   height?: number;
+  borderRadius?: number;
 }
 
 /** The full-size gait bar, with one column for each point of its width. */
-export const GaitChart = memo(function GaitChart({ segments, range, height = 28 }: GaitChartProps) {
+export const GaitChart = memo(function GaitChart({
+  segments,
+  range,
+  height = 28,
+  borderRadius = radius.sm,
+}: GaitChartProps) {
   const colors = useColors();
   const [width, onLayout] = useLayoutWidth();
   const blocks = layOutGaitBar(segments, range, Math.round(width));
@@ -29,7 +35,7 @@ export const GaitChart = memo(function GaitChart({ segments, range, height = 28 
       role="img"
       aria-label={describeGaits(segments)}
       onLayout={onLayout}
-      style={{ height, borderRadius: radius.sm, overflow: 'hidden' }}
+      style={{ height, borderRadius, overflow: 'hidden' }}
     >
       <Canvas style={{ flex: 1 }}>
         {blocks.map(({ gait, startFraction, widthFraction }, index) => {

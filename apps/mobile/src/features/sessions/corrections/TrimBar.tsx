@@ -53,7 +53,7 @@ export function TrimBar({ segments, bounds, range, onMoveEdge }: TrimBarProps) {
   return (
     <DragArea onTouch={startDrag} onDrag={continueDrag}>
       <View onLayout={onLayout} style={styles.bar}>
-        <GaitChart segments={segments} range={bounds} height={BAR_HEIGHT} />
+        <GaitChart segments={segments} range={bounds} height={BAR_HEIGHT} borderRadius={0} />
         <View style={[styles.removed, { left: 0, width: startX }]} />
         <View style={[styles.removed, { left: endX, right: 0 }]} />
         <View style={[styles.frame, { left: startX, width: endX - startX }]} />

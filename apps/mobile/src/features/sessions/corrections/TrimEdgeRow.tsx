@@ -1,9 +1,9 @@
-import { formatDuration } from '@ride/core/formatting/text';
 import { CaretLeftIcon } from 'phosphor-react-native/src/icons/CaretLeft';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import { IconButton } from '../../../ui/IconButton';
 import { Row } from '../../../ui/layout';
 import { ListRow } from '../../../ui/ListRow';
+import { formatTrimmedDuration } from './describeTrim';
 
 const STEP_SEC = 5;
 
@@ -21,7 +21,7 @@ export function TrimEdgeRow({ label, timeOfDay, removedSec, onMove }: TrimEdgeRo
       title={`${label} at ${timeOfDay}`}
       subtitle={
         removedSec > 0
-          ? `Removes the ${label === 'Start' ? 'first' : 'last'} ${formatDuration(removedSec)}`
+          ? `Removes the ${label === 'Start' ? 'first' : 'last'} ${formatTrimmedDuration(removedSec)}`
           : 'Nothing removed'
       }
       trailing={

@@ -58,7 +58,13 @@ export function BalanceCard({ session }: { session: Session }) {
         <BalanceDial balance={balance} />
         <ReinFigure rein="Right" percent={balance.rightPercent} turnSec={session.rightTurnSec} />
       </Row>
-      {balance.advice && <Banner tone="primary" message={describeAdvice(balance.advice)} />}
+      {balance.advice ? (
+        <Banner tone="primary" message={describeAdvice(balance.advice)} />
+      ) : (
+        <Text variant="caption" color="textSecondary" align="center">
+          Too little turning to judge the balance.
+        </Text>
+      )}
     </Card>
   );
 }

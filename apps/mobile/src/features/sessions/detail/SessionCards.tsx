@@ -1,11 +1,13 @@
 import type { SessionWithRelations } from '@ride/client/sessions/listSessionPage';
-import { SessionFigures } from './SessionFigures';
+import { computeTurningBalance } from '@ride/core/sessions/computeTurningBalance';
+import { PlanResultCard } from '../../plans/PlanResultCard';
 import type { TrackState } from '../useTrack';
 import { BalanceCard } from './BalanceCard';
 import { DeeperStats } from './DeeperStats';
 import { GaitsCard, sumGaitSec } from './GaitsCard';
 import { HeartRateCard } from './HeartRateCard';
 import { ActionsCard, NotesCard, VisibilityCard } from './RecorderCards';
+import { SessionFigures } from './SessionFigures';
 import { SessionHeading } from './SessionHeading';
 import { SessionNotices } from './SessionNotices';
 import { TransitionsCard } from './TransitionsCard';
@@ -21,23 +23,21 @@ export function SessionCards({
   const { kind, projection } = session;
   const track = trackState.status === 'loaded' ? trackState.track : null;
   const isRecorder = projection === 'full';
-  const hasGaits = sumGaitSec(session) > 0;
-  const hasBalance = kind === 'ride' && (hasGaits || session.leftTurnSec + session.rightTurnSec > 0);
-  const summary = (
+
+  const hasTrack = isRecorder || projection === 'shared';
+  const hasGaits = projection !== 'plan_result' && sumGaitSec(session) > 0;
+  const hasBalance = kind === 'ride' && (hasGaits || Boolean(computeTurningBalance(session)?.advice));
+
+  return (
     <>
       <SessionHeading session={session} />
       <SessionFigures session={session} />
-    </>
-  );
-  if (projection === 'plan_result') return summary;
-  return (
-    <>
-      {summary}
       <SessionNotices session={session} trackState={trackState} />
       {hasGaits && <GaitsCard session={session} />}
+      <PlanResultCard session={session} />
       {hasBalance && <BalanceCard session={session} />}
       <HeartRateCard session={session} track={track} />
-      {projection !== 'totals_only' && <TransitionsCard session={session} />}
+      {hasTrack && <TransitionsCard session={session} />}
       <DeeperStats session={session} track={track} />
       {isRecorder && <NotesCard session={session} />}
       {isRecorder && kind === 'ride' && <VisibilityCard session={session} />}

@@ -8,6 +8,8 @@ import { useIsLargeText } from '../../../ui/theme';
 import { spacing } from '../../../ui/tokens';
 
 const COLUMN_COUNT = 3;
+/** A longer value, such as 10:04:30, does not fit its column at the larger size. */
+const MAX_LARGE_VALUE_LENGTH = 7;
 
 function getAverageFigure({ kind, distanceM, movingSec }: Session, formatter: Formatter) {
   if (kind !== 'walk' && kind !== 'run')
@@ -52,7 +54,12 @@ export function SessionFigures({ session }: { session: Session }) {
     <View style={styles.grid}>
       {listFigures(session, formatter).map((figure, index) => (
         <View key={figure.label} style={{ width: `${Math.floor(1000 / columnCount) / 10}%` }}>
-          <Figure {...figure} variant={index < columnCount ? 'figure' : 'figureSmall'} />
+          <Figure
+            {...figure}
+            variant={
+              index < columnCount && figure.value.length <= MAX_LARGE_VALUE_LENGTH ? 'figure' : 'figureSmall'
+            }
+          />
         </View>
       ))}
     </View>

@@ -6,6 +6,7 @@ import { useRider } from '../../../state/RiderContext';
 import { Pill } from '../../../ui/badges';
 import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
+import { useIsLargeText } from '../../../ui/theme';
 import { PersonalBestPills } from '../../stats/PersonalBestPills';
 import { SyncStatePill } from '../../sync/SyncStatePill';
 import { SessionAvatar } from '../SessionAvatar';
@@ -13,12 +14,14 @@ import { formatTimeOfDay, getHorseName, getOtherRiderName, SOURCE_LABELS } from 
 
 export function SessionHeading({ session }: { session: SessionWithRelations }) {
   const { account, formatter, today } = useRider();
+  const isLargeText = useIsLargeText();
   const date = formatter.formatRelativeDate(session.localStartDate, today);
   const time = formatTimeOfDay(formatter, session, session.trimStartOffsetSec);
   const sourceLabel = SOURCE_LABELS[session.source];
   const isOwn = session.userId === account.id;
+  const syncPill = isOwn && <SyncStatePill syncState={session.syncState} />;
   return (
-    <Column gap="md">
+    <Column gap="sm">
       <Row gap="md">
         <SessionAvatar session={session} size={46} />
         <Column fill>
@@ -29,6 +32,7 @@ export function SessionHeading({ session }: { session: SessionWithRelations }) {
             {joinDetails([getHorseName(session), getOtherRiderName(session, account.id), `${date}, ${time}`])}
           </Text>
         </Column>
+        {!isLargeText && syncPill}
       </Row>
       <Row gap="sm" wrap>
         {isOwn && <PersonalBestPills session={session} />}
@@ -39,7 +43,7 @@ export function SessionHeading({ session }: { session: SessionWithRelations }) {
         {session.isPrivate && session.kind === 'ride' && (
           <Pill tone="neutral" icon={LockSimpleIcon} label="Private" />
         )}
-        {isOwn && <SyncStatePill syncState={session.syncState} />}
+        {isLargeText && syncPill}
       </Row>
     </Column>
   );

@@ -31,14 +31,8 @@ function RejectedUploadNotice({ sessionId }: { sessionId: string }) {
 
 function RouteNotice({ session }: { session: SessionWithRelations }) {
   if (session.projection === 'totals_only')
-    return (
-      <Banner
-        tone="neutral"
-        icon={LockSimpleIcon}
-        message="This ride is private, so you see its totals only."
-      />
-    );
-  if (!session.hasWeakGps) return null;
+    return <Banner tone="neutral" icon={LockSimpleIcon} message="This private ride shows totals only." />;
+  if (!session.hasWeakGps || session.projection === 'plan_result') return null;
   return session.distanceM > 0 ? (
     <Banner
       tone="neutral"
@@ -51,7 +45,7 @@ function RouteNotice({ session }: { session: SessionWithRelations }) {
       tone="neutral"
       icon={GpsSlashIcon}
       title="No route"
-      message="Indoors or weak GPS, or location was turned off."
+      message="Indoors or weak GPS, or location was off."
     />
   );
 }

@@ -19,7 +19,7 @@ export function TransitionsCard({ session }: { session: Session }) {
         transitions.length > PREVIEW_COUNT && (
           <LinkButton
             label={`See all ${transitions.length}`}
-            accessibleLabel="See all transitions"
+            accessibleLabel={`See all ${transitions.length} transitions`}
             onPress={showAll}
           />
         )

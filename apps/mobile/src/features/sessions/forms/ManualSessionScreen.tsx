@@ -71,7 +71,7 @@ function ManualSessionForm({ defaultHorseId }: { defaultHorseId: string | null }
         footer={<Button label="Save session" isLoading={save.isPending} onPress={() => void submit()} />}
       >
         <Field label="Activity">
-          <ChipGroup label="Activity">
+          <ChipGroup label="Activity" layout="scroll">
             {SESSION_KINDS.map((option) => (
               <Chip
                 key={option}

@@ -1,0 +1,106 @@
+import type { SessionFields } from '@ride/core/sessions/session';
+import { buildHorseFields, buildSessionFields } from '@ride/core/test/factories';
+import { v4 as createUuid } from 'uuid';
+import { beforeEach, describe, expect, it } from 'vitest';
+import { createTestDatabase } from '../../test/createTestDatabase';
+import type { ClientDatabase } from '../database/ClientDatabase';
+import { createHorse, deleteHorse } from '../horses/horseWrites';
+import { countSessionsBefore, listSessionPage, type SessionPageRequest } from './listSessionPage';
+import { createSession } from './sessionWrites';
+import { summarizeWeek } from './summarizeWeek';
+
+const ALL = { type: 'all' } as const;
+
+let database: ClientDatabase;
+beforeEach(async () => {
+  database = await createTestDatabase();
+});
+
+function insertSession(date: string, overrides: Partial<SessionFields> = {}) {
+  const fields = buildSessionFields({
+    localStartDate: date,
+    startedAt: `${date}T09:00:00.000Z`,
+    ...overrides,
+  });
+  return createSession(database, { ...fields, id: createUuid() }, []);
+}
+
+function listPage(request: Partial<SessionPageRequest> = {}) {
+  return listSessionPage(database, { scope: ALL, startDate: null, cursor: null, ...request });
+}
+
+async function listDates(request?: Partial<SessionPageRequest>) {
+  return (await listPage(request)).sessions.map(({ localStartDate }) => localStartDate);
+}
+
+describe('listSessionPage', () => {
+  it('lists the newest session first', async () => {
+    for (const date of ['2027-05-02', '2027-05-09', '2027-05-01']) await insertSession(date);
+
+    expect(await listDates()).toEqual(['2027-05-09', '2027-05-02', '2027-05-01']);
+  });
+
+  it('lists each session once when equal start times span two pages', async () => {
+    for (let index = 0; index < 25; index += 1) await insertSession('2027-05-02');
+
+    const firstPage = await listPage();
+    const secondPage = await listPage({ cursor: firstPage.nextCursor });
+
+    const ids = [...firstPage.sessions, ...secondPage.sessions].map(({ id }) => id);
+    expect([ids.length, new Set(ids).size, secondPage.nextCursor]).toEqual([25, 25, null]);
+  });
+
+  it('includes startDate and nothing before it', async () => {
+    for (const date of ['2027-04-14', '2027-04-15']) await insertSession(date);
+
+    expect(await listDates({ startDate: '2027-04-15' })).toEqual(['2027-04-15']);
+  });
+
+  it('leaves rides out of the fitness scope', async () => {
+    await insertSession('2027-05-01');
+    await insertSession('2027-05-02', { kind: 'run' });
+
+    expect(await listDates({ scope: { type: 'fitness' } })).toEqual(['2027-05-02']);
+  });
+
+  it('keeps the horseId of a ride whose horse was deleted', async () => {
+    const horseId = await createHorse(database, buildHorseFields());
+    await insertSession('2027-05-01', { horseId });
+
+    await deleteHorse(database, horseId);
+
+    expect((await listPage()).sessions).toMatchObject([{ horseId, horse: null }]);
+  });
+
+  it('reports the sync state of a session that is not uploaded', async () => {
+    await insertSession('2027-05-01');
+
+    expect((await listPage()).sessions).toMatchObject([{ syncState: 'local' }]);
+  });
+});
+
+it('counts the sessions before startDate', async () => {
+  for (const date of ['2026-01-01', '2027-04-14', '2027-04-15']) await insertSession(date);
+
+  expect(await countSessionsBefore(database, ALL, '2027-04-15')).toBe(2);
+});
+
+describe('summarizeWeek', () => {
+  it('sums moving time from Monday to Sunday', async () => {
+    for (const day of ['09', '10', '10', '16', '17']) await insertSession(`2027-05-${day}`);
+
+    const { days } = await summarizeWeek(database, ALL, '2027-05-10');
+
+    expect(days.map(({ movingSec }) => movingSec)).toEqual([3600, 0, 0, 0, 0, 0, 1800]);
+  });
+
+  it('keeps the distance of runs apart from that of rides', async () => {
+    await insertSession('2027-05-10', { kind: 'run', distanceM: 5000 });
+    await insertSession('2027-05-11');
+
+    expect((await summarizeWeek(database, ALL, '2027-05-10')).kinds).toEqual([
+      { kind: 'ride', sessionCount: 1, distanceM: 4000 },
+      { kind: 'run', sessionCount: 1, distanceM: 5000 },
+    ]);
+  });
+});
