@@ -36,6 +36,7 @@ export class SmtpSink {
 
   /** Returns the sink's URL. */
   async listen(): Promise<string> {
+    this.server.on('error', (error) => console.error(`SMTP sink connection failed: ${error.message}`));
     const listener = this.server.listen(0, '127.0.0.1');
     await once(listener, 'listening');
     return `smtp://127.0.0.1:${z.object({ port: z.number() }).parse(listener.address()).port}`;

@@ -17,8 +17,12 @@ const externalPackagesPlugin: Plugin = {
 await rm(new URL('../build', import.meta.url), { recursive: true, force: true });
 await build({
   absWorkingDir: SERVER_DIRECTORY,
-  entryPoints: ['./src/main.ts', './src/scripts/*.ts'],
-  outbase: 'src',
+  entryPoints: {
+    main: './src/main.ts',
+    'scripts/admin': './src/scripts/admin.ts',
+    // The FIT reader starts this worker thread from a path beside its own module.
+    decodeFitWorker: '../../packages/activity-files/src/fit/decodeFitWorker.js',
+  },
   outdir: 'build',
   bundle: true,
   platform: 'node',

@@ -7,6 +7,7 @@ import { createForbiddenError } from '../src/http/errors';
 import { PAGE_ROUTE_OPTIONS } from '../src/pages/registerPageAssetRoutes';
 import { createDevAccount } from './createDevAccount';
 import type { DevServices } from './createDevDependencies';
+import { signInDemoRider } from './demo/signInDemoRider';
 import { SUBSCRIPTION_EVENTS } from './FakeAppStore';
 
 const LOOPBACK_ADDRESSES = ['127.0.0.1', '::1', '::ffff:127.0.0.1'];
@@ -41,6 +42,13 @@ export async function registerDevRoutes(
   });
 
   app.post('/dev/accounts', PAGE_ROUTE_OPTIONS, () => createDevAccount(services.dependencies));
+
+  app.post(
+    '/dev/demo-accounts',
+    createOptions({ role: z.enum(['owner', 'coRider', 'trainer']) }),
+    ({ body }) =>
+      signInDemoRider({ baseUrl: app.listeningOrigin, dependencies: services.dependencies }, body.role),
+  );
 
   app.get('/dev/mails', PAGE_ROUTE_OPTIONS, () => services.smtpSink.mails);
 

@@ -4,6 +4,12 @@ import { callDevRoute } from './callDevRoute';
 import { PanelButton, PanelSection, PanelToggle, type PanelProps } from './controls';
 import { MailInbox } from './MailInbox';
 
+const DEMO_ROLE_LABELS = {
+  owner: 'Sign in as the demo rider',
+  coRider: 'Sign in as the co-rider',
+  trainer: 'Sign in as the trainer',
+};
+
 export function AccountSection({ device }: PanelProps) {
   /** Puts the route's credentials into the keychain, and restarts the app. */
   async function signInThroughRoute(path: string, body?: object) {
@@ -15,8 +21,16 @@ export function AccountSection({ device }: PanelProps) {
     <>
       <PanelSection title="Account">
         <div>
+          {Object.entries(DEMO_ROLE_LABELS).map(([role, label]) => (
+            <PanelButton
+              key={role}
+              label={label}
+              onPress={() => signInThroughRoute('demo-accounts', { role })}
+            />
+          ))}
           <PanelButton label="Sign in as a new rider" onPress={() => signInThroughRoute('accounts')} />
         </div>
+        <p>The first demo sign-in generates six months of rides, which takes about half a minute.</p>
         <label>
           Apple Account
           <input

@@ -9,6 +9,7 @@ import { useAction } from '../../state/queries';
 import { Card } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
 import { useSignedInAccount } from '../accounts/accountContexts';
+import { useRecordingStore } from '../recording/RecordingContext';
 import { SettingIcon } from './SettingIcon';
 
 function describeUnsyncedData(sessionCount: number, mutationCount: number): string {
@@ -27,6 +28,7 @@ export function ExitSection() {
   const { dialogs } = useDependencies();
   const { database } = useAccountServices();
   const signedInAccount = useSignedInAccount();
+  const recordingStore = useRecordingStore();
   const signOut = useAction({
     errorTitle: 'Couldn’t sign out',
     async run() {
@@ -43,19 +45,28 @@ export function ExitSection() {
     },
   });
 
+  function runUnlessRecording(action: () => void) {
+    if (recordingStore.setup === null) action();
+    else
+      void dialogs.showAlert({
+        title: 'You’re still recording',
+        message: 'Save or discard your session first.',
+      });
+  }
+
   return (
     <Card variant="list">
       <ListRow
         leading={<SettingIcon icon={SignOutIcon} tone="danger" />}
         title="Sign out"
         isDestructive
-        onPress={() => signOut.mutate()}
+        onPress={() => runUnlessRecording(() => signOut.mutate())}
       />
       <ListRow
         leading={<SettingIcon icon={TrashIcon} tone="danger" />}
         title="Delete account"
         isDestructive
-        onPress={() => navigation.navigate('DeleteAccount')}
+        onPress={() => runUnlessRecording(() => navigation.navigate('DeleteAccount'))}
       />
     </Card>
   );

@@ -10,6 +10,7 @@ import { Field } from '../../ui/fields';
 import { SwitchRow } from '../../ui/ListRow';
 import { Section } from '../../ui/Section';
 import { SegmentedControl } from '../../ui/SegmentedControl';
+import { AppleHealthRow } from '../health/AppleHealthRow';
 import { SettingIcon } from './SettingIcon';
 
 const UNIT_OPTIONS = [
@@ -76,6 +77,7 @@ export function PreferenceSections() {
             isOn={preferences.areSpokenCuesEnabled}
             onChange={(areSpokenCuesEnabled) => saveChanges({ areSpokenCuesEnabled })}
           />
+          <AppleHealthRow />
         </Card>
       </Section>
     </>
