@@ -328,7 +328,8 @@ CREATE INDEX "plan_templates_owner_id_index" ON "plan_templates" USING btree ("o
 CREATE INDEX "plans_owner_id_index" ON "plans" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "plans_horse_id_index" ON "plans" USING btree ("horse_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_started_at_index" ON "sessions" USING btree ("user_id","started_at");--> statement-breakpoint
-CREATE INDEX "sessions_horse_id_index" ON "sessions" USING btree ("horse_id");--> statement-breakpoint
+CREATE INDEX "sessions_user_id_id_version_index" ON "sessions" USING btree ("user_id","id","version");--> statement-breakpoint
+CREATE INDEX "sessions_horse_id_user_id_index" ON "sessions" USING btree ("horse_id","user_id");--> statement-breakpoint
 CREATE INDEX "sessions_plan_id_index" ON "sessions" USING btree ("plan_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "calendar_access_owner_id_grantee_id_index" ON "calendar_access" USING btree ("owner_id","grantee_id");--> statement-breakpoint
 CREATE INDEX "calendar_access_grantee_id_index" ON "calendar_access" USING btree ("grantee_id");--> statement-breakpoint

@@ -68,7 +68,13 @@ export const sessions = pgTable(
     gaitSegments: json().$type<GaitSegment[]>().notNull(),
     routePreview: json().$type<RoutePoint[]>().notNull(),
   },
-  (table) => [index().on(table.userId, table.startedAt), index().on(table.horseId), index().on(table.planId)],
+  (table) => [
+    index().on(table.userId, table.startedAt),
+    // A pull reads the user's own rows from this index alone.
+    index().on(table.userId, table.id, table.version),
+    index().on(table.horseId, table.userId),
+    index().on(table.planId),
+  ],
 );
 export type SessionRow = typeof sessions.$inferSelect;
 

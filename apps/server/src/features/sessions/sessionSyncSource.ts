@@ -11,14 +11,16 @@ export const sessionSyncSource: SyncSource = {
   kind: 'session',
   selectVisibleRows(userId) {
     const isInVisibleHistory = sql`(is_in_horse_history and horse_id = any(array${selectAccessibleHorseIds(userId)}))`;
+    // Unlike <>, two ranges let the horse index skip the user's own sessions.
+    const isOtherRider = sql`(user_id < ${userId} or user_id > ${userId})`;
     return sql`
       select id, version, 'full' from ${sessions} where user_id = ${userId}
       union all
       select id, version, case when is_private then 'totals_only' else 'shared' end from ${sessions}
-      where user_id <> ${userId} and ${isInVisibleHistory}
+      where ${isOtherRider} and ${isInVisibleHistory}
       union all
       select id, version, 'plan_result' from ${sessions}
-      where id in ${selectPlanSessionIds(userId)} and user_id <> ${userId} and not ${isInVisibleHistory}`;
+      where id in ${selectPlanSessionIds(userId)} and ${isOtherRider} and not ${isInVisibleHistory}`;
   },
   async loadRows(transaction, ids, projection) {
     const rows = await transaction.select().from(sessions).where(inArray(sessions.id, ids));

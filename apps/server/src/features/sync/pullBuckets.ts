@@ -1,5 +1,5 @@
 import type { PullResponse, SyncedRow } from '@ride/core/api/syncRoutes';
-import { sql, type SQL } from 'drizzle-orm';
+import { count, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../database/Database';
 import { SYNC_SOURCES } from './syncRegistry';
 
@@ -19,11 +19,18 @@ function selectAllVisibleRows(userId: string): SQL {
 }
 
 async function listChangedBuckets(transaction: Database, userId: string, clientHashes: (string | null)[]) {
-  // Versions are random and unique, so a row's version also stands for its id. The sum ignores row order.
-  const { rows } = await transaction.execute<{ bucketIndex: number; hash: string; rowCount: number }>(sql`
-    select ${BUCKET_INDEX} as "bucketIndex", sum(hashtextextended(projection, version))::text as hash,
-      count(*)::int as "rowCount"
-    from (${selectAllVisibleRows(userId)}) as visible group by 1`);
+  const rows = await transaction
+    .select({
+      bucketIndex: BUCKET_INDEX.mapWith(Number),
+      // Versions are random and unique, so a row's version also stands for its id. The sum ignores row order.
+      hash: sql<string>`sum(hashtextextended(projection, version))::text`,
+      rowCount: count(),
+    })
+    .from(sql`(${selectAllVisibleRows(userId)}) as visible`)
+    .groupBy(BUCKET_INDEX)
+    // Planning the union takes longer than running it. A named statement is planned once per connection.
+    .prepare('list_bucket_hashes')
+    .execute();
   const bucketsByIndex = new Map(rows.map((row) => [row.bucketIndex, row]));
   return clientHashes
     .map((_, bucketIndex) => bucketsByIndex.get(bucketIndex) ?? { ...EMPTY_BUCKET, bucketIndex })
