@@ -11,8 +11,6 @@ export interface MonthlyRecap extends PeriodTotals {
   /** While the month is in progress, `previous` covers only the same days of the month before. */
   isInProgress: boolean;
   previous: PeriodTotals;
-  /** The dates with a session of any kind. */
-  activeDates: string[];
 }
 
 /** The dates that buildMonthlyRecap reads. */
@@ -41,7 +39,6 @@ export function buildMonthlyRecap(
     monthStart,
     isInProgress,
     previous: sumPeriod(filterByDate(days, { startDate: previousStart, endDate: previousEnd })),
-    activeDates: [...new Set(monthDays.map(({ date }) => date))],
   };
 }
 

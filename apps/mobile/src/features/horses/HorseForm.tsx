@@ -1,5 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import type { ClientDatabase } from '@ride/client/database/ClientDatabase';
 import { createHorse, updateHorse } from '@ride/client/horses/horseWrites';
+import { setHorsePhoto } from '@ride/client/photos/photoFiles';
 import { horseDetailsSchema, type Horse } from '@ride/core/horses/horse';
 import { getNowInstant } from '@ride/core/time/Clock';
 import { pickChangedFields } from '@ride/core/validation/pickChangedFields';
@@ -14,6 +16,10 @@ import { useRider } from '../../state/RiderContext';
 import { Button } from '../../ui/Button';
 import { FormTextField } from '../../ui/fields';
 import { FormScreen } from '../../ui/screens';
+import { LevelCard } from './LevelCard';
+import { PhotoField, type PhotoEdit } from './PhotoField';
+
+type FormValues = Pick<Horse, 'name' | 'breed' | 'birthYear'>;
 
 function createFormSchema(currentYear: number) {
   const { name, breed, birthYear } = horseDetailsSchema.shape;
@@ -36,7 +42,7 @@ interface HorseFormProps {
 }
 
 export function HorseForm({ horse, onSaved }: HorseFormProps) {
-  const { clock } = useDependencies();
+  const { clock, fileStorage } = useDependencies();
   const { database } = useAccountServices();
   const { today } = useRider();
   // Changes are measured against the horse as it was opened, so an edit that syncs in meanwhile survives.
@@ -50,21 +56,28 @@ export function HorseForm({ horse, onSaved }: HorseFormProps) {
       birthYear: horse?.birthYear?.toString() ?? '',
     },
   });
-  const allowLeaving = useDiscardConfirmation(formState.isDirty);
+  const [photoEdit, setPhotoEdit] = useState<PhotoEdit>({ type: 'unchanged' });
+  const allowLeaving = useDiscardConfirmation(formState.isDirty || photoEdit.type !== 'unchanged');
+
+  async function saveDetails(transaction: ClientDatabase, values: FormValues): Promise<string> {
+    if (!openedHorse) {
+      const createdAt = getNowInstant(clock);
+      return createHorse(transaction, { ...values, photoId: null, isArchived: false, createdAt });
+    }
+    const photoId = photoEdit.type === 'removed' ? null : openedHorse.photoId;
+    await updateHorse(transaction, openedHorse.id, pickChangedFields(openedHorse, { ...values, photoId }));
+    return openedHorse.id;
+  }
 
   const save = useAction({
     errorTitle: 'Couldn’t save your horse',
-    async run(values: Pick<Horse, 'name' | 'breed' | 'birthYear'>) {
-      if (!openedHorse)
-        return createHorse(database, {
-          ...values,
-          photoId: null,
-          isArchived: false,
-          createdAt: getNowInstant(clock),
-        });
-      await updateHorse(database, openedHorse.id, pickChangedFields(openedHorse, values));
-      return openedHorse.id;
-    },
+    run: (values: FormValues) =>
+      database.write(async (transaction) => {
+        const horseId = await saveDetails(transaction, values);
+        if (photoEdit.type === 'picked')
+          await setHorsePhoto(transaction, fileStorage, horseId, photoEdit.uri);
+        return horseId;
+      }),
     onSuccess(horseId) {
       allowLeaving();
       onSaved(horseId);
@@ -76,6 +89,7 @@ export function HorseForm({ horse, onSaved }: HorseFormProps) {
     <FormScreen
       footer={<Button label="Save horse" isLoading={save.isPending} onPress={() => void submit()} />}
     >
+      <PhotoField horse={horse} edit={photoEdit} onChange={setPhotoEdit} />
       <FormTextField control={control} name="name" label="Name" autoCapitalize="words" autoCorrect={false} />
       <FormTextField
         control={control}
@@ -92,6 +106,7 @@ export function HorseForm({ horse, onSaved }: HorseFormProps) {
         inputMode="numeric"
         maxLength={4}
       />
+      {horse && <LevelCard horseId={horse.id} isExplained />}
     </FormScreen>
   );
 }

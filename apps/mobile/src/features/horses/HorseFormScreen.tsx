@@ -1,29 +1,28 @@
-import { findHorse } from '@ride/client/horses/horseQueries';
+import { useState } from 'react';
 import type { ScreenProps } from '../../navigation/routes';
-import { useDatabaseQuery } from '../../state/queries';
-import { QueryView } from '../../ui/QueryView';
+import { useRider } from '../../state/RiderContext';
 import { ScrollScreen } from '../../ui/screens';
-import { NotFoundState } from '../../ui/states';
+import { LockedCard } from '../../ui/states';
 import { HorseForm } from './HorseForm';
+import { HorseGate } from './HorseGate';
+import { useCanActivateHorse } from './useAddHorse';
 
 export function HorseFormScreen({ route, navigation }: ScreenProps<'HorseForm'>) {
   const { horseId } = route.params;
-  const query = useDatabaseQuery(['horse', horseId], async (database) =>
-    horseId ? findHorse(database, horseId) : null,
-  );
+  const { hasPremium } = useRider();
+  // Read once, because saving the first horse reaches the limit while the form is still on screen.
+  const [canAddHorse] = useState(useCanActivateHorse());
   const goBack = () => navigation.goBack();
-  if (!horseId || query.data) return <HorseForm horse={query.data ?? null} onSaved={goBack} />;
+  if (horseId)
+    return <HorseGate horseId={horseId}>{(horse) => <HorseForm horse={horse} onSaved={goBack} />}</HorseGate>;
+  if (canAddHorse || hasPremium) return <HorseForm horse={null} onSaved={goBack} />;
   return (
     <ScrollScreen>
-      <QueryView query={query}>
-        {() => (
-          <NotFoundState
-            title="Horse not found"
-            message="This horse was deleted or is no longer shared with you."
-            onBack={goBack}
-          />
-        )}
-      </QueryView>
+      <LockedCard
+        title="Room for every horse"
+        message="The free plan has one active horse. Premium has no limit."
+        onUpgrade={() => navigation.navigate('Premium')}
+      />
     </ScrollScreen>
   );
 }

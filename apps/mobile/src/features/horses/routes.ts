@@ -1,5 +1,11 @@
+import type { CareType } from '@ride/core/care/careEvent';
+
 export type HorseRoutes = {
   HorseDetail: { horseId: string };
   /** Without horseId it adds a horse. */
   HorseForm: { horseId?: string };
+  ActiveHorse: undefined;
+  CareLog: { horseId: string };
+  /** Without careEventId it adds an entry, which starts with `type`. */
+  CareForm: { horseId: string; careEventId?: string; type?: CareType };
 };

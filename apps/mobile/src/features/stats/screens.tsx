@@ -1,1 +1,6 @@
-export const statsScreens = null;
+import { Stack } from '../../navigation/routes';
+import { StatsScreen } from './StatsScreen';
+
+export const statsScreens = (
+  <Stack.Screen name="Stats" component={StatsScreen} options={{ title: 'Stats' }} />
+);

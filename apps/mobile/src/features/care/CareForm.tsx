@@ -1,0 +1,150 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { createCareEvent, deleteCareEvent, updateCareEvent } from '@ride/client/care/careWrites';
+import {
+  addCareInterval,
+  CARE_TYPE_LABELS,
+  CARE_TYPES,
+  type CareDetails,
+  type CareEvent,
+  type CareType,
+} from '@ride/core/care/careEvent';
+import { getNowInstant } from '@ride/core/time/Clock';
+import { pickChangedFields } from '@ride/core/validation/pickChangedFields';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useAppNavigation } from '../../navigation/routes';
+import { useDiscardConfirmation } from '../../navigation/useDiscardConfirmation';
+import { useDependencies } from '../../platform/AppDependencies';
+import { useAccountServices } from '../../state/AccountServices';
+import { useAction } from '../../state/queries';
+import { useRider } from '../../state/RiderContext';
+import { Button } from '../../ui/Button';
+import { Chip, ChipGroup } from '../../ui/Chip';
+import { DateField } from '../../ui/DateField';
+import { Field, FormTextField } from '../../ui/fields';
+import { FormScreen } from '../../ui/screens';
+import {
+  buildNewCareDetails,
+  createCareFormSchema,
+  findUsualInterval,
+  getSuggestedDueDate,
+  toFormValues,
+} from './careFormValues';
+import { NextDueFields } from './NextDueFields';
+import { useNotificationPermission } from './useNotificationPermission';
+
+const SET_VALUE_OPTIONS = { shouldDirty: true, shouldValidate: true };
+
+interface CareFormProps {
+  horseId: string;
+  /** Null adds an entry of `initialType`. */
+  careEvent: CareEvent | null;
+  initialType: CareType;
+}
+
+export function CareForm({ horseId, careEvent, initialType }: CareFormProps) {
+  const navigation = useAppNavigation();
+  const { clock, dialogs } = useDependencies();
+  const { database } = useAccountServices();
+  const { today } = useRider();
+  const { requestPermission } = useNotificationPermission();
+  // Changes are measured against the entry as it was opened, so an edit that syncs in meanwhile survives.
+  const [openedDetails] = useState(careEvent ?? buildNewCareDetails(initialType, today));
+  const form = useForm({
+    mode: 'onChange',
+    resolver: zodResolver(createCareFormSchema(today)),
+    defaultValues: toFormValues(openedDetails),
+  });
+  const values = form.watch();
+  const allowLeaving = useDiscardConfirmation(form.formState.isDirty);
+
+  function closeForm() {
+    allowLeaving();
+    navigation.goBack();
+  }
+
+  const enableReminders = useAction({ errorTitle: 'Couldn’t turn on reminders', run: requestPermission });
+  const save = useAction({
+    errorTitle: 'Couldn’t save this entry',
+    async run(details: CareDetails) {
+      if (careEvent) await updateCareEvent(database, careEvent.id, pickChangedFields(openedDetails, details));
+      else await createCareEvent(database, { ...details, horseId, createdAt: getNowInstant(clock) });
+    },
+    onSuccess(_, { nextDueDate }) {
+      if (nextDueDate !== null) enableReminders.mutate();
+      closeForm();
+    },
+  });
+  const deletion = useAction({
+    errorTitle: 'Couldn’t delete this entry',
+    run: (careEventId: string) => deleteCareEvent(database, careEventId),
+    onSuccess: closeForm,
+  });
+  const submit = form.handleSubmit((details) => save.mutate(details));
+
+  async function confirmDeletion(careEventId: string) {
+    const isConfirmed = await dialogs.confirm({
+      title: 'Delete this entry?',
+      message: 'Its dates, note and reminder will be lost for everyone who shares this horse.',
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (isConfirmed) deletion.mutate(careEventId);
+  }
+
+  // A due date from a usual interval follows the type and doneOn. One that the rider picked stays.
+  function setType(type: CareType) {
+    if (type === values.type) return;
+    form.setValue('type', type, SET_VALUE_OPTIONS);
+    if (findUsualInterval(values))
+      form.setValue('nextDueDate', getSuggestedDueDate(type, values.doneOn), SET_VALUE_OPTIONS);
+  }
+
+  function setDoneOn(doneOn: string) {
+    const interval = findUsualInterval(values);
+    form.setValue('doneOn', doneOn, SET_VALUE_OPTIONS);
+    form.setValue(
+      'nextDueDate',
+      interval ? addCareInterval(doneOn, interval) : values.nextDueDate,
+      SET_VALUE_OPTIONS,
+    );
+  }
+
+  const footer = (
+    <>
+      <Button label="Save entry" isLoading={save.isPending} onPress={() => void submit()} />
+      {careEvent && (
+        <Button
+          label="Delete entry"
+          variant="plainDanger"
+          onPress={() => void confirmDeletion(careEvent.id)}
+        />
+      )}
+    </>
+  );
+  return (
+    <FormScreen footer={footer}>
+      <Field label="What was done">
+        <ChipGroup label="What was done">
+          {CARE_TYPES.map((type) => (
+            <Chip
+              key={type}
+              label={CARE_TYPE_LABELS[type]}
+              isSelected={type === values.type}
+              onPress={() => setType(type)}
+            />
+          ))}
+        </ChipGroup>
+      </Field>
+      <DateField
+        label="Done on"
+        value={values.doneOn}
+        maximumDate={today}
+        onChange={setDoneOn}
+        error={form.formState.errors.doneOn?.message}
+      />
+      <NextDueFields form={form} />
+      <FormTextField control={form.control} name="note" label="Note" placeholder="Optional" multiline />
+    </FormScreen>
+  );
+}

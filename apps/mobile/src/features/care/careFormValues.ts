@@ -1,0 +1,64 @@
+import {
+  addCareInterval,
+  careDetailsSchema,
+  REMIND_DAYS_MESSAGE,
+  USUAL_CARE_INTERVALS,
+  type CareDetails,
+  type CareInterval,
+  type CareType,
+} from '@ride/core/care/careEvent';
+import { z } from 'zod';
+
+const DEFAULT_REMIND_DAY_COUNT = 7;
+
+export const remindDaysTextSchema = z
+  .string()
+  .trim()
+  .regex(/^\d+$/, REMIND_DAYS_MESSAGE)
+  .transform(Number)
+  .pipe(careDetailsSchema.shape.remindDaysBefore);
+
+export function createCareFormSchema(today: string) {
+  return careDetailsSchema
+    .extend({
+      doneOn: careDetailsSchema.shape.doneOn.refine((date) => date <= today, 'That day hasn’t come yet.'),
+      remindDaysBefore: remindDaysTextSchema,
+    })
+    .refine(({ doneOn, nextDueDate }) => nextDueDate === null || nextDueDate > doneOn, {
+      path: ['nextDueDate'],
+      message: 'Choose a day after it was done.',
+    });
+}
+
+export type CareFormValues = z.input<ReturnType<typeof createCareFormSchema>>;
+
+export function getSuggestedDueDate(type: CareType, doneOn: string): string {
+  return addCareInterval(doneOn, USUAL_CARE_INTERVALS[type].initial);
+}
+
+/** The usual interval that leads from doneOn to nextDueDate. */
+export function findUsualInterval({ type, doneOn, nextDueDate }: CareFormValues): CareInterval | undefined {
+  return USUAL_CARE_INTERVALS[type].choices.find(
+    (interval) => addCareInterval(doneOn, interval) === nextDueDate,
+  );
+}
+
+export function toFormValues({
+  type,
+  doneOn,
+  nextDueDate,
+  remindDaysBefore,
+  note,
+}: CareDetails): CareFormValues {
+  return { type, doneOn, nextDueDate, remindDaysBefore: String(remindDaysBefore), note };
+}
+
+export function buildNewCareDetails(type: CareType, today: string): CareDetails {
+  return {
+    type,
+    doneOn: today,
+    nextDueDate: getSuggestedDueDate(type, today),
+    remindDaysBefore: DEFAULT_REMIND_DAY_COUNT,
+    note: '',
+  };
+}

@@ -1,0 +1,17 @@
+import { canActivateHorse } from '@ride/client/horses/activeHorse';
+import { useAppNavigation } from '../../navigation/routes';
+import { useRider } from '../../state/RiderContext';
+import { useVisibleHorses } from './useVisibleHorses';
+
+/** False when adding or restoring a horse needs Premium. */
+export function useCanActivateHorse(): boolean {
+  const { hasPremium } = useRider();
+  return canActivateHorse(useVisibleHorses().data ?? [], hasPremium);
+}
+
+/** Returns the function that opens the empty horse form, or Premium at the free tier's limit. */
+export function useAddHorse(): () => void {
+  const navigation = useAppNavigation();
+  const canAddHorse = useCanActivateHorse();
+  return () => (canAddHorse ? navigation.navigate('HorseForm', {}) : navigation.navigate('Premium'));
+}
