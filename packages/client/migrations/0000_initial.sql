@@ -78,6 +78,13 @@ CREATE TABLE `horses` (
 	`createdAt` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `location_shares` (
+	`id` text PRIMARY KEY NOT NULL,
+	`sessionId` text NOT NULL,
+	`status` text NOT NULL,
+	`expiresAtMs` real NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `plan_templates` (
 	`id` text PRIMARY KEY NOT NULL,
 	`title` text NOT NULL,

@@ -64,9 +64,7 @@ export class FakeSensorRecorder implements SensorRecorder {
     const batch = this.source(this.offsetSec++);
     const motionSamples = isMotionEnabled ? batch.motionSamples : [];
     if (this.isSuspended) {
-      const originMs = this.clock.getNowMs() - batch.endOffsetSec * MS_PER_SECOND;
-      for (const sample of motionSamples)
-        this.motionLog.push({ epochMs: originMs + sample.offsetSec * MS_PER_SECOND, sample });
+      this.logMotion(this.clock.getNowMs() - batch.endOffsetSec * MS_PER_SECOND, motionSamples);
       return;
     }
     onBatch({
@@ -75,6 +73,12 @@ export class FakeSensorRecorder implements SensorRecorder {
       locationFixes: isLocationEnabled && this.hasGpsSignal ? batch.locationFixes : [],
       heartRateSamples: this.hasHeartRate ? batch.heartRateSamples : [],
     });
+  }
+
+  /** Adds samples, whose offsets count from `originMs`, to the system's log. */
+  logMotion(originMs: number, samples: MotionSample[]): void {
+    for (const sample of samples)
+      this.motionLog.push({ epochMs: originMs + sample.offsetSec * MS_PER_SECOND, sample });
   }
 
   start(options: SensorOptions, onBatch: (batch: SensorBatch) => void): Promise<void> {

@@ -10,6 +10,7 @@ export const MIGRATIONS: string[][] = [
     "CREATE TABLE `challenges` (\n\t`id` text PRIMARY KEY NOT NULL,\n\t`kind` text NOT NULL,\n\t`title` text NOT NULL,\n\t`description` text NOT NULL,\n\t`metric` text NOT NULL,\n\t`targetValue` real,\n\t`countedSessions` text NOT NULL,\n\t`startsOn` text NOT NULL,\n\t`endsOn` text NOT NULL,\n\t`joinOpensOn` text,\n\t`slug` text,\n\t`creatorId` text,\n\t`opponentId` text,\n\t`isClosed` integer NOT NULL\n);",
     "CREATE TABLE `health_exports` (\n\t`sessionId` text PRIMARY KEY NOT NULL,\n\t`fingerprint` text NOT NULL\n);",
     "CREATE TABLE `horses` (\n\t`id` text PRIMARY KEY NOT NULL,\n\t`ownerId` text NOT NULL,\n\t`projection` text NOT NULL,\n\t`name` text NOT NULL,\n\t`breed` text,\n\t`birthYear` integer,\n\t`photoId` text,\n\t`isPhotoStored` integer DEFAULT false NOT NULL,\n\t`isArchived` integer NOT NULL,\n\t`createdAt` text NOT NULL\n);",
+    "CREATE TABLE `location_shares` (\n\t`id` text PRIMARY KEY NOT NULL,\n\t`sessionId` text NOT NULL,\n\t`status` text NOT NULL,\n\t`expiresAtMs` real NOT NULL\n);",
     "CREATE TABLE `plan_templates` (\n\t`id` text PRIMARY KEY NOT NULL,\n\t`title` text NOT NULL,\n\t`activityType` text NOT NULL,\n\t`steps` text NOT NULL\n);",
     "CREATE TABLE `plans` (\n\t`id` text PRIMARY KEY NOT NULL,\n\t`ownerId` text NOT NULL,\n\t`authorId` text NOT NULL,\n\t`horseId` text,\n\t`date` text NOT NULL,\n\t`status` text NOT NULL,\n\t`title` text NOT NULL,\n\t`activityType` text NOT NULL,\n\t`steps` text NOT NULL\n);",
     "CREATE INDEX `plans_by_date` ON `plans` (`date`);",

@@ -42,6 +42,10 @@ export class LiveFigureStore {
     makeAutoObservable(this, { track: observableRef });
   }
 
+  get hasRoute(): boolean {
+    return this.track.points.length > 0;
+  }
+
   update(analyzer: SessionAnalyzer | null): void {
     const figures = analyzer?.getLiveFigures();
     this.offsetSec = analyzer?.offsetSec ?? 0;

@@ -52,7 +52,7 @@ export class RecordingStore {
   /** Non-null from the recovery of a killed recording until the rider continues or finishes it. */
   interruption: { wasPaused: boolean } | null = null;
   inactivityCause: InactivityEpisode['cause'] | null = null;
-  storageError: unknown = null;
+  hasStorageError = false;
   /** Not observable. */
   recorder: Recorder | null = null;
 
@@ -73,7 +73,6 @@ export class RecordingStore {
       setup: observableRef,
       sensorAccess: observableRef,
       result: observableRef,
-      storageError: observableRef,
     });
   }
 
@@ -217,7 +216,7 @@ export class RecordingStore {
     this.status = state?.status ?? 'idle';
     this.setup = recorder?.setup ?? null;
     this.result = state?.status === 'finished' ? state.result : null;
-    this.storageError = recorder?.storageError ?? null;
+    this.hasStorageError = Boolean(recorder?.storageError);
     this.inactivityCause =
       this.status === 'recording' ? (recorder?.inactivityDetector.currentEpisode?.cause ?? null) : null;
     if (this.status !== 'paused') this.interruption = null;

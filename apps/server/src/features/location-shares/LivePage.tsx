@@ -44,7 +44,7 @@ function PositionCard({ snapshot, receivedMs, nowMs }: LivePageProps) {
           {joinDetails([
             ageSec < SECONDS_PER_MINUTE ? 'Just now' : `${formatMinutes(ageSec)} ago`,
             `${formatClockTime(fixMs, snapshot)} their time`,
-            `within ${Math.ceil(position.accuracyM)} m`,
+            `within\u00a0${Math.ceil(position.accuracyM)}\u00a0m`,
           ])}
         </p>
       </div>

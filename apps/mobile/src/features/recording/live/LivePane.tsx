@@ -1,0 +1,79 @@
+import type { RecordingSetup } from '@ride/client/recording/RecordingSetup';
+import type { PlanGuide } from '@ride/core/plans/planGuide';
+import { observer } from 'mobx-react-lite';
+import { useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { radius, spacing } from '../../../ui/tokens';
+import { SessionMap } from '../../map/SessionMap';
+import { PlanPane } from '../../plans/PlanPane';
+import { useRecordingStore } from '../RecordingContext';
+import { LiveNotices } from './LiveNotices';
+import { NoRoutePane } from './NoRoutePane';
+
+const LiveMap = observer(function LiveMap({ topInset }: { topInset: number }) {
+  const { points, gaitSegments, pauses } = useRecordingStore().figures.track;
+  return (
+    <SessionMap
+      isLive
+      points={points}
+      gaitSegments={gaitSegments}
+      pauses={pauses}
+      topInset={topInset}
+      bottomInset={radius.sheet}
+      style={styles.map}
+    />
+  );
+});
+
+const LivePlan = observer(function LivePlan({ guide }: { guide: PlanGuide }) {
+  const store = useRecordingStore();
+  return (
+    <PlanPane
+      guide={guide}
+      clock={store.guideClock}
+      onChange={(planGuide) => store.updateSetup({ planGuide })}
+    />
+  );
+});
+
+interface LivePaneProps {
+  setup: RecordingSetup;
+  /** Replaces the map. */
+  guide: PlanGuide | null;
+  topBar: ReactNode;
+  isLocked: boolean;
+}
+
+/** Everything above the figures: the map or the plan, under the top bar and the notices. */
+export const LivePane = observer(function LivePane({ setup, guide, topBar, isLocked }: LivePaneProps) {
+  const { hasRoute } = useRecordingStore().figures;
+  const { top } = useSafeAreaInsets();
+  const [topInset, setTopInset] = useState(top);
+  const isExplained = !guide && !hasRoute;
+  return (
+    <View style={[styles.pane, isLocked && styles.locked, { paddingTop: top }]}>
+      {!guide && hasRoute && <LiveMap topInset={topInset} />}
+      {topBar}
+      <ScrollView
+        onLayout={({ nativeEvent: { layout } }) => setTopInset(layout.y + layout.height)}
+        style={!isExplained && styles.notices}
+        contentContainerStyle={[styles.content, isExplained && styles.explanation]}
+      >
+        <LiveNotices setup={setup} />
+        {isExplained && <NoRoutePane setup={setup} />}
+      </ScrollView>
+      {guide && <LivePlan guide={guide} />}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  pane: { flex: 1 },
+  locked: { pointerEvents: 'none' },
+  // The map continues behind the rounded corners of the sheet below it.
+  map: { position: 'absolute', top: 0, right: 0, bottom: -radius.sheet, left: 0 },
+  notices: { flexGrow: 0, maxHeight: '60%', marginBottom: spacing.sm },
+  content: { gap: spacing.sm, paddingHorizontal: spacing.screen },
+  explanation: { flexGrow: 1, paddingBottom: spacing.lg },
+});

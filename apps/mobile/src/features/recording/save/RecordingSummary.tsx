@@ -1,0 +1,60 @@
+import { formatDuration } from '@ride/core/formatting/text';
+import type { OffsetRange } from '@ride/core/sessions/offsetRange';
+import type { SessionAnalysis } from '@ride/core/sessions/sessionAnalysis';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useRider } from '../../../state/RiderContext';
+import { Card } from '../../../ui/Card';
+import { Figure, FigureRow } from '../../../ui/Figure';
+import { GaitBar } from '../../../ui/GaitBar';
+import { RouteThumbnail } from '../../map/RouteThumbnail';
+import { GaitTimes } from '../GaitTimes';
+
+const MAP_HEIGHT = 132;
+
+export function RecordingSummary({ analysis, pauses }: { analysis: SessionAnalysis; pauses: OffsetRange[] }) {
+  const { formatter } = useRider();
+  const [mapWidth, setMapWidth] = useState(0);
+  const { routePreview, gaitSegments, distanceM, movingSec, averageHeartRateBpm } = analysis;
+  const hasRoute = distanceM > 0;
+  const range = { startOffsetSec: analysis.trimStartOffsetSec, endOffsetSec: analysis.trimEndOffsetSec };
+  return (
+    <Card>
+      {hasRoute && (
+        <View style={styles.map} onLayout={({ nativeEvent }) => setMapWidth(nativeEvent.layout.width)}>
+          {mapWidth > 0 && (
+            <RouteThumbnail
+              width={mapWidth}
+              height={MAP_HEIGHT}
+              points={routePreview}
+              gaitSegments={gaitSegments}
+              pauses={pauses}
+            />
+          )}
+        </View>
+      )}
+      <FigureRow>
+        <Figure variant="figureSmall" label="Time" value={formatDuration(analysis.elapsedSec)} />
+        {hasRoute && (
+          <Figure
+            variant="figureSmall"
+            label={analysis.hasWeakGps ? 'Partial distance' : 'Distance'}
+            {...formatter.formatDistance(distanceM, 2)}
+          />
+        )}
+        <Figure variant="figureSmall" label="Moving" value={formatDuration(movingSec)} />
+        {!hasRoute && averageHeartRateBpm !== null && (
+          <Figure variant="figureSmall" label="Heart rate" value={String(averageHeartRateBpm)} unit="bpm" />
+        )}
+      </FigureRow>
+      {gaitSegments.length > 0 && (
+        <>
+          <GaitBar segments={gaitSegments} range={range} height={12} />
+          <GaitTimes segments={gaitSegments} />
+        </>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ map: { height: MAP_HEIGHT } });
