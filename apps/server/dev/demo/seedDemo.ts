@@ -8,6 +8,7 @@ import type { ServerDependencies } from '../../src/ServerDependencies';
 import { createDevAccount } from '../createDevAccount';
 import { createHeadlessPhone } from '../createHeadlessPhone';
 import { DEMO_TIME_ZONE, type DemoContext, type DemoRider } from './DemoContext';
+import { seedCare } from './seedCare';
 import { seedHistory } from './seedHistory';
 
 export const DEMO_EMAIL_DOMAIN = 'demo.example';
@@ -80,4 +81,5 @@ async function createDemoContext(server: DemoServer): Promise<DemoContext> {
 export async function seedDemo(server: DemoServer): Promise<void> {
   const context = await createDemoContext(server);
   await seedHistory(context);
+  await seedCare(context);
 }
