@@ -105,7 +105,7 @@ CREATE TABLE `plans` (
 );
 --> statement-breakpoint
 CREATE INDEX `plans_by_date` ON `plans` (`date`);--> statement-breakpoint
-CREATE INDEX `plans_by_horse` ON `plans` (`horseId`,`ownerId`);--> statement-breakpoint
+CREATE INDEX `plans_by_horse` ON `plans` (`horseId`,`date`,`ownerId`);--> statement-breakpoint
 CREATE TABLE `preferences` (
 	`key` text PRIMARY KEY NOT NULL,
 	`value` text

@@ -14,7 +14,7 @@ export const MIGRATIONS: string[][] = [
     "CREATE TABLE `plan_templates` (\n\t`id` text PRIMARY KEY NOT NULL,\n\t`title` text NOT NULL,\n\t`activityType` text NOT NULL,\n\t`steps` text NOT NULL\n);",
     "CREATE TABLE `plans` (\n\t`id` text PRIMARY KEY NOT NULL,\n\t`ownerId` text NOT NULL,\n\t`authorId` text NOT NULL,\n\t`horseId` text,\n\t`date` text NOT NULL,\n\t`status` text NOT NULL,\n\t`title` text NOT NULL,\n\t`activityType` text NOT NULL,\n\t`steps` text NOT NULL\n);",
     "CREATE INDEX `plans_by_date` ON `plans` (`date`);",
-    "CREATE INDEX `plans_by_horse` ON `plans` (`horseId`,`ownerId`);",
+    "CREATE INDEX `plans_by_horse` ON `plans` (`horseId`,`date`,`ownerId`);",
     "CREATE TABLE `preferences` (\n\t`key` text PRIMARY KEY NOT NULL,\n\t`value` text\n);",
     "CREATE TABLE `pending_data` (\n\t`sessionId` text NOT NULL,\n\t`source` text NOT NULL,\n\t`expiresAtMs` real NOT NULL,\n\tPRIMARY KEY(`sessionId`, `source`)\n);",
     "CREATE TABLE `recording_increments` (\n\t`sequenceNumber` integer PRIMARY KEY NOT NULL,\n\t`points` text NOT NULL,\n\t`firstSegmentIndex` integer NOT NULL,\n\t`gaitSegments` text NOT NULL,\n\t`pauses` text NOT NULL\n);",

@@ -22,7 +22,7 @@ export const plans = sqliteTable(
   },
   (table) => [
     index('plans_by_date').on(table.date),
-    index('plans_by_horse').on(table.horseId, table.ownerId),
+    index('plans_by_horse').on(table.horseId, table.date, table.ownerId),
   ],
 );
 

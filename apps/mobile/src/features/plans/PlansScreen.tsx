@@ -47,7 +47,7 @@ export function PlansScreen({ route, navigation: tabNavigation }: BottomTabScree
         <Card variant="list">
           <ListRow
             title="Plan with a trainer"
-            subtitle="Choose who can plan on your calendar."
+            subtitle="Share your calendar with them."
             leading={<IconBadge icon={ChalkboardTeacherIcon} />}
             onPress={() => navigation.navigate('Sharing', {})}
           />

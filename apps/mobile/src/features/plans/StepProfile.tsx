@@ -2,8 +2,10 @@ import type { PlanStep } from '@ride/core/plans/planStep';
 import { GAIT_LABELS, GAITS } from '@ride/core/sessions/gait';
 import { StyleSheet, View } from 'react-native';
 import { GaitLegend } from '../../ui/GaitBar';
-import { Column } from '../../ui/layout';
+import { Column, Row } from '../../ui/layout';
+import { Text } from '../../ui/Text';
 import { useColors } from '../../ui/theme';
+import { radius } from '../../ui/tokens';
 
 const BLOCK_HEIGHTS = { halt: 6, walk: 11, trot: 22, canter: 34 };
 const NO_GAIT_BLOCK_HEIGHT = 16;
@@ -38,13 +40,24 @@ function StepBlocks({ steps, gap, borderRadius }: StepsProps & { gap: number; bo
 
 /** The shape of a ride's plan, with a legend. It renders nothing when no step has a gait. */
 export function StepProfile({ steps }: StepsProps) {
+  const colors = useColors();
   const gaits = GAITS.filter((gait) => steps.some((step) => step.gait === gait));
   if (gaits.length === 0) return null;
   const gaitSequence = steps.map(({ gait }) => (gait ? GAIT_LABELS[gait] : 'Any gait')).join(', ');
   return (
     <Column accessible role="img" aria-label={`Gaits in order: ${gaitSequence}`} gap="sm">
       <StepBlocks steps={steps} gap={steps.length <= MAX_STEP_COUNT_WITH_GAPS ? 2 : 0} borderRadius={4} />
-      <GaitLegend gaits={gaits} />
+      <Row gap="lg" wrap style={styles.legend}>
+        <GaitLegend gaits={gaits} />
+        {steps.some((step) => step.gait === null) && (
+          <Row gap="xs">
+            <View style={[styles.legendDot, { backgroundColor: colors.border }]} />
+            <Text variant="caption" color="textSecondary">
+              Any gait
+            </Text>
+          </Row>
+        )}
+      </Row>
     </Column>
   );
 }
@@ -60,5 +73,7 @@ export function StepThumbnail({ steps }: StepsProps) {
 
 const styles = StyleSheet.create({
   blocks: { flexDirection: 'row', alignItems: 'flex-end' },
+  legend: { rowGap: 0 },
+  legendDot: { width: 10, height: 10, borderRadius: radius.full },
   thumbnail: { width: 40, height: BLOCK_HEIGHTS.canter, justifyContent: 'flex-end' },
 });

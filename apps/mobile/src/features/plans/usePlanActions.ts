@@ -48,7 +48,6 @@ export function usePlanActions({ plan, rules }: LoadedPlan) {
   const remove = useAction({
     errorTitle: 'Couldn’t delete this plan',
     run: () => deletePlan(database, plan.id),
-    onSuccess: () => navigation.goBack(),
   });
 
   return {
@@ -71,7 +70,10 @@ export function usePlanActions({ plan, rules }: LoadedPlan) {
         confirmLabel: 'Delete',
         isDestructive: true,
       });
-      if (isConfirmed) remove.mutate();
+      if (!isConfirmed) return;
+      // Leaving first keeps this screen from showing its not-found state.
+      navigation.goBack();
+      remove.mutate();
     },
   };
 }

@@ -1,6 +1,6 @@
 import { listTrainedRidersWithPlans } from '@ride/client/plans/trainerQueries';
-import { formatCount, joinDetails } from '@ride/core/formatting/text';
-import { countPlanOutcomes, type Plan } from '@ride/core/plans/plan';
+import { formatCount } from '@ride/core/formatting/text';
+import type { Plan } from '@ride/core/plans/plan';
 import { getWeekRange } from '@ride/core/plans/planCalendar';
 import { keepPreviousData } from '@tanstack/react-query';
 import { UsersThreeIcon } from 'phosphor-react-native/src/icons/UsersThree';
@@ -8,33 +8,26 @@ import { useState } from 'react';
 import type { ScreenProps } from '../../navigation/routes';
 import { useDatabaseQuery } from '../../state/queries';
 import { useRider } from '../../state/RiderContext';
-import { RiderAvatar } from '../../ui/badges';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
-import { ListRow } from '../../ui/ListRow';
 import { QueryView } from '../../ui/QueryView';
 import { ScrollScreen } from '../../ui/screens';
+import { Section } from '../../ui/Section';
 import { EmptyState } from '../../ui/states';
 import { Text } from '../../ui/Text';
-import { useIsLargeText } from '../../ui/theme';
 import { PeriodStepper } from '../plans/calendar/PeriodStepper';
 import { WeekSummary } from '../plans/calendar/WeekSummary';
 import { SyncBanner } from '../sync/SyncBanner';
+import { RiderWeekRow } from './RiderWeekRow';
 import { TrainedHorseList } from './TrainedHorseList';
-import { WeekStrip } from './WeekStrip';
 
-/** 2 done · 1 planned · 1 missed. */
-function describeOutcomes(plans: readonly Plan[], today: string): string {
-  const counts = countPlanOutcomes(plans, today);
-  const outcomes = (['done', 'planned', 'missed', 'skipped'] as const).filter(
-    (outcome) => counts[outcome] > 0,
-  );
-  return joinDetails(outcomes.map((outcome) => `${counts[outcome]}\u00a0${outcome}`)) || 'Nothing planned';
+/** A co-rider's plan is on their own calendar and on that of the horse's owner. */
+function listDistinctPlans(riders: { plans: Plan[] }[]): Plan[] {
+  return [...new Map(riders.flatMap((rider) => rider.plans).map((plan) => [plan.id, plan])).values()];
 }
 
 export function TrainedRidersScreen({ navigation }: ScreenProps<'TrainedRiders'>) {
-  const { today } = useRider();
-  const isLargeText = useIsLargeText();
+  const { formatter, today } = useRider();
   const [date, setDate] = useState(today);
   const week = getWeekRange(date);
   const query = useDatabaseQuery(
@@ -59,22 +52,23 @@ export function TrainedRidersScreen({ navigation }: ScreenProps<'TrainedRiders'>
             <>
               <PeriodStepper period="week" date={date} onChange={setDate}>
                 <Text variant="title" role="heading" align="center">
-                  {formatCount(riders.length, 'rider')}
+                  {formatter.formatDate(date, 'monthAndYear')}
                 </Text>
               </PeriodStepper>
               <WeekSummary week={week} plans={listDistinctPlans(riders)} />
-              <Card variant="list">
-                {riders.map((rider) => (
-                  <ListRow
-                    key={rider.id}
-                    title={rider.displayName}
-                    subtitle={describeOutcomes(rider.plans, today)}
-                    leading={<RiderAvatar displayName={rider.displayName} size={36} />}
-                    trailing={isLargeText ? undefined : <WeekStrip week={week} plans={rider.plans} />}
-                    onPress={() => navigation.navigate('RiderCalendar', { riderId: rider.id, date })}
-                  />
-                ))}
-              </Card>
+              <Section title={formatCount(riders.length, 'rider')}>
+                <Card variant="list">
+                  {riders.map((rider) => (
+                    <RiderWeekRow
+                      key={rider.id}
+                      displayName={rider.displayName}
+                      week={week}
+                      plans={rider.plans}
+                      onPress={() => navigation.navigate('RiderCalendar', { riderId: rider.id, date })}
+                    />
+                  ))}
+                </Card>
+              </Section>
               <TrainedHorseList riders={riders} />
             </>
           )
@@ -82,9 +76,4 @@ export function TrainedRidersScreen({ navigation }: ScreenProps<'TrainedRiders'>
       </QueryView>
     </ScrollScreen>
   );
-}
-
-/** A co-rider's plan is on their own calendar and on that of the horse's owner. */
-function listDistinctPlans(riders: { plans: Plan[] }[]): Plan[] {
-  return [...new Map(riders.flatMap((rider) => rider.plans).map((plan) => [plan.id, plan])).values()];
 }

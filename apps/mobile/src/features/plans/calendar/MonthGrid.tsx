@@ -69,5 +69,5 @@ export function MonthGrid({ selectedDate, plans, onSelectDate }: MonthGridProps)
 const styles = StyleSheet.create({
   weekdays: { paddingBottom: spacing.xs },
   weekday: { flex: 1 },
-  day: { flex: 1, minHeight: sizes.touchTarget, alignItems: 'center', gap: spacing.xxs },
+  day: { flex: 1, minHeight: sizes.touchTarget + spacing.xs, alignItems: 'center', gap: 1 },
 });

@@ -23,6 +23,8 @@ export function StepFields({ draft, errors, hasGait, onChange }: StepFieldsProps
         onChangeText={(text) => onChange({ text })}
         error={errors?.text?.message}
         autoFocus={draft.text === ''}
+        multiline
+        submitBehavior="blurAndSubmit"
         returnKeyType="done"
       />
       <Column gap="xs">
@@ -53,14 +55,14 @@ export function StepFields({ draft, errors, hasGait, onChange }: StepFieldsProps
         </Text>
       </Column>
       {hasGait && (
-        <Field label="Gait">
+        <Field label="Gait (optional)">
           <ChipGroup label="Gait">
-            {[null, ...GAITS].map((gait) => (
+            {GAITS.map((gait) => (
               <Chip
-                key={gait ?? 'any'}
-                label={gait ? GAIT_LABELS[gait] : 'Any'}
+                key={gait}
+                label={GAIT_LABELS[gait]}
                 isSelected={draft.gait === gait}
-                onPress={() => onChange({ gait })}
+                onPress={() => onChange({ gait: draft.gait === gait ? null : gait })}
               />
             ))}
           </ChipGroup>

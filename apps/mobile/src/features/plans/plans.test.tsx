@@ -1,0 +1,161 @@
+import { calendarAccess, riders } from '@ride/client/access/accessSchema';
+import type { ClientDatabase } from '@ride/client/database/ClientDatabase';
+import { plans } from '@ride/client/plans/planSchema';
+import { createPlan } from '@ride/client/plans/planWrites';
+import { TEST_INSTANT } from '@ride/core/test/FakeClock';
+import { buildPlanDetails } from '@ride/core/test/planFactories';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { v4 as createUuid } from 'uuid';
+import { EXPIRED_TRIAL } from '../../../test/buildCredentials';
+import { createSignedInDevice } from '../../../test/createTestDevice';
+import { fillField, pressControl, renderApp } from '../../../test/renderApp';
+
+const listPlans = (database: ClientDatabase) => database.orm.select().from(plans).orderBy(plans.date);
+
+async function openPlansTab(accountOverrides = {}, arrange?: (database: ClientDatabase) => Promise<unknown>) {
+  const { device, database } = await createSignedInDevice(accountOverrides);
+  await arrange?.(database);
+  renderApp(device);
+  await pressControl('Plans', 'tab');
+  return database;
+}
+
+async function openPlanDetail(
+  accountOverrides = {},
+  arrange?: (database: ClientDatabase) => Promise<unknown>,
+) {
+  const database = await openPlansTab(accountOverrides, async (arrangedDatabase) => {
+    await createPlan(arrangedDatabase, { ...buildPlanDetails(), ownerId: arrangedDatabase.accountId });
+    await arrange?.(arrangedDatabase);
+  });
+  await screen.findByRole('button', { name: /^Start this session/ });
+  await pressControl(/^Transitions on a circle/);
+  return database;
+}
+
+async function addTrainedRider(
+  database: ClientDatabase,
+  displayName: string,
+  premiumEndsAt: string | null = null,
+) {
+  const id = createUuid();
+  await database.orm
+    .insert(riders)
+    .values({ id, handle: displayName.toLowerCase(), displayName, premiumEndsAt });
+  await database.orm
+    .insert(calendarAccess)
+    .values({ id: createUuid(), ownerId: id, granteeId: database.accountId, grantedAt: TEST_INSTANT });
+  return id;
+}
+
+it('saves a plan with a timed step', async () => {
+  const database = await openPlansTab();
+  await pressControl('Plan a session');
+  await pressControl(/^Write your own/);
+  await fillField('Name', 'Short trot');
+  await pressControl('Add step');
+  await fillField('What to do', 'Circle at B');
+  await fillField('Minutes', '2');
+  await fillField('Seconds', '30');
+  await pressControl('Trot', 'radio');
+
+  await pressControl('Save plan');
+
+  await waitFor(async () =>
+    expect(await listPlans(database)).toMatchObject([
+      {
+        title: 'Short trot',
+        date: '2027-05-14',
+        steps: [{ text: 'Circle at B', durationSec: 150, gait: 'trot' }],
+      },
+    ]),
+  );
+});
+
+it('reorders a step with a VoiceOver action', async () => {
+  const database = await openPlanDetail();
+  await pressControl('Edit plan');
+
+  fireEvent(await screen.findByRole('button', { name: /Canter large/ }), 'accessibilityAction', {
+    nativeEvent: { actionName: 'moveUp' },
+  });
+  await pressControl('Save plan');
+
+  await waitFor(async () =>
+    expect(await listPlans(database)).toMatchObject([
+      { steps: [{ gait: 'walk' }, { gait: 'canter' }, { gait: 'trot' }] },
+    ]),
+  );
+});
+
+it('repeats a plan on the following weeks', async () => {
+  const database = await openPlanDetail();
+
+  await pressControl('Repeat weekly');
+  await pressControl('For 2 more weeks');
+
+  await screen.findByText('2 plans added');
+  expect((await listPlans(database)).map(({ date }) => date)).toEqual([
+    '2027-05-14',
+    '2027-05-21',
+    '2027-05-28',
+  ]);
+});
+
+it('moves a plan to the chosen day', async () => {
+  const database = await openPlanDetail();
+  await pressControl('Move to another day');
+  await pressControl('Monday 17 May', 'radio');
+
+  await pressControl('Move to Mon 17 May');
+
+  await waitFor(async () => expect(await listPlans(database)).toMatchObject([{ date: '2027-05-17' }]));
+});
+
+it('marks a plan as skipped', async () => {
+  const database = await openPlanDetail();
+
+  await pressControl('Skip');
+
+  await waitFor(async () => expect(await listPlans(database)).toMatchObject([{ status: 'skipped' }]));
+});
+
+it('offers a free rider only today before the editor opens', async () => {
+  await openPlansTab(EXPIRED_TRIAL);
+  await pressControl('Saturday 15 May', 'radio');
+  await screen.findByText('Plan ahead with Premium');
+
+  await pressControl('Plan a session');
+
+  expect(await screen.findByRole('button', { name: 'Plan for today' })).toBeOnTheScreen();
+});
+
+it('rejects another date in a free rider’s editor', async () => {
+  await openPlanDetail(EXPIRED_TRIAL);
+  await pressControl('Edit plan');
+  await fillField('Date', '2027-05-20');
+
+  await pressControl('Save plan');
+
+  expect(
+    await screen.findByRole('alert', { name: 'Planning for another day needs Premium.' }),
+  ).toBeOnTheScreen();
+});
+
+it('lets a free trainer copy a plan for another day only to riders with Premium', async () => {
+  const premiumRiderIds: string[] = [];
+  const database = await openPlanDetail(EXPIRED_TRIAL, async (arrangedDatabase) => {
+    premiumRiderIds.push(await addTrainedRider(arrangedDatabase, 'Amara', '2028-01-01T00:00:00.000Z'));
+    premiumRiderIds.push(await addTrainedRider(arrangedDatabase, 'Ben', '2028-01-01T00:00:00.000Z'));
+    await addTrainedRider(arrangedDatabase, 'Chloe');
+  });
+  await pressControl('Copy to riders');
+  await fillField('Date', '2027-05-20');
+  await pressControl('Select all');
+
+  await pressControl('Copy to 2 riders');
+
+  await screen.findByText('Copied to 2 riders');
+  const copies = (await listPlans(database)).filter(({ date }) => date === '2027-05-20');
+  expect(copies.map(({ ownerId }) => ownerId).sort()).toEqual(premiumRiderIds.sort());
+});
