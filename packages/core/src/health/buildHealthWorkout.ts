@@ -1,12 +1,15 @@
 import { intersectRanges } from '../analysis/offsetRanges';
 import { isUsableFix, listActivePoints } from '../analysis/Track';
-import type { Session } from '../sessions/session';
+import type { SessionFields } from '../sessions/session';
 import type { TrackPoint } from '../sessions/trackPoint';
 import { MS_PER_SECOND } from '../time/durations';
 import type { HealthWorkout } from './HealthStore';
 
 /** The workout covers the session's trim. */
-export function buildHealthWorkout(session: Session, points: TrackPoint[]): HealthWorkout {
+export function buildHealthWorkout(
+  session: SessionFields & { id: string },
+  points: TrackPoint[],
+): HealthWorkout {
   const { id, kind, timeZone, pauses, gaitSegments, distanceM, climbM } = session;
   const range = { startOffsetSec: session.trimStartOffsetSec, endOffsetSec: session.trimEndOffsetSec };
   const originMs = Date.parse(session.startedAt);

@@ -1,0 +1,85 @@
+import { ACCESSIBLE } from 'react-native-keychain/src/enums';
+import { buildCredentials } from '../../../test/buildCredentials';
+import { createDatabaseStorage } from './createDatabaseStorage';
+import { createTokenStorage } from './createTokenStorage';
+
+describe('createTokenStorage', () => {
+  const credentials = buildCredentials();
+
+  function createKeychain() {
+    const keychain = {
+      ACCESSIBLE,
+      getGenericPassword: jest.fn(),
+      setGenericPassword: jest.fn().mockResolvedValue({ service: 'credentials' }),
+      resetGenericPassword: jest.fn(),
+    };
+    return { keychain, storage: createTokenStorage(keychain) };
+  }
+
+  it('stores the credentials for this device only, readable while it is locked', async () => {
+    const { keychain, storage } = createKeychain();
+
+    await storage.save(credentials);
+
+    expect(keychain.setGenericPassword).toHaveBeenCalledWith(
+      credentials.account.id,
+      JSON.stringify(credentials),
+      {
+        service: 'credentials',
+        accessible: 'AccessibleAfterFirstUnlockThisDeviceOnly',
+      },
+    );
+  });
+
+  it.each([
+    ['the stored credentials', { password: JSON.stringify(credentials) }, credentials],
+    ['null without an entry', false, null],
+  ])('loads %s', async (_name, entry, expected) => {
+    const { keychain, storage } = createKeychain();
+    keychain.getGenericPassword.mockResolvedValue(entry);
+
+    expect(await storage.load()).toEqual(expected);
+  });
+
+  it('rejects when the keychain cannot be read', async () => {
+    const { keychain, storage } = createKeychain();
+    keychain.getGenericPassword.mockRejectedValue(new Error('errSecInteractionNotAllowed'));
+
+    await expect(storage.load()).rejects.toThrow('errSecInteractionNotAllowed');
+  });
+
+  it('rejects when the keychain stores nothing', async () => {
+    const { keychain, storage } = createKeychain();
+    keychain.setGenericPassword.mockResolvedValue(false);
+
+    await expect(storage.save(credentials)).rejects.toThrow('setGenericPassword returned false');
+  });
+});
+
+describe('createDatabaseStorage', () => {
+  function createStorage() {
+    const deletedFileNames: string[] = [];
+    const storage = createDatabaseStorage(({ name }) =>
+      Promise.resolve({
+        executeRaw: () => Promise.resolve({ rawRows: [[1, 'Juniper']], columnNames: [], rowsAffected: 0 }),
+        closeAsync: jest.fn(),
+        delete: () => deletedFileNames.push(name),
+      }),
+    );
+    return { storage, deletedFileNames };
+  }
+
+  it('returns rows as arrays of column values', async () => {
+    const connection = await createStorage().storage.open('account-1');
+
+    expect(await connection.execute('select id, name from horses', [])).toEqual([[1, 'Juniper']]);
+  });
+
+  it('deletes only the account’s own file', async () => {
+    const { storage, deletedFileNames } = createStorage();
+
+    await storage.delete('account-1');
+
+    expect(deletedFileNames).toEqual(['account-1.sqlite']);
+  });
+});
