@@ -109,7 +109,7 @@ describe('corrections', () => {
     await openRide(await createDeviceWithRide());
     await pressControl('Correct gaits');
     await pressControl(/^Trot/);
-    await pressControl('Walk');
+    fireEvent.press(await screen.findByLabelText('Walk'));
     await screen.findByText('0:00 to 30:00');
 
     await pressControl('Undo');

@@ -1,6 +1,7 @@
 import type { SessionWithRelations } from '@ride/client/sessions/listSessionPage';
 import { computeTurningBalance } from '@ride/core/sessions/computeTurningBalance';
 import { PlanResultCard } from '../../plans/PlanResultCard';
+import { ProcessingNotice } from '../../recording/ProcessingNotice';
 import type { TrackState } from '../useTrack';
 import { BalanceCard } from './BalanceCard';
 import { DeeperStats } from './DeeperStats';
@@ -32,6 +33,7 @@ export function SessionCards({
     <>
       <SessionHeading session={session} />
       <SessionFigures session={session} />
+      <ProcessingNotice sessionId={session.id} />
       <SessionNotices session={session} trackState={trackState} />
       {hasGaits && <GaitsCard session={session} />}
       <PlanResultCard session={session} />
