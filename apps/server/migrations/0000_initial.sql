@@ -144,6 +144,27 @@ CREATE TABLE "horses" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "import_results" (
+	"import_id" uuid NOT NULL,
+	"file_index" integer NOT NULL,
+	"file_name" text NOT NULL,
+	"outcome" text NOT NULL,
+	"skip_reason" text,
+	"session_id" uuid,
+	CONSTRAINT "import_results_import_id_file_index_pk" PRIMARY KEY("import_id","file_index")
+);
+--> statement-breakpoint
+CREATE TABLE "imports" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"sequence_number" bigserial NOT NULL,
+	"user_id" uuid NOT NULL,
+	"options" json NOT NULL,
+	"byte_count" integer NOT NULL,
+	"file_count" integer DEFAULT 1 NOT NULL,
+	"is_finished" boolean DEFAULT false NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "location_shares" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -292,6 +313,8 @@ ALTER TABLE "friendships" ADD CONSTRAINT "friendships_addressee_id_users_id_fk" 
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_rider_id_users_id_fk" FOREIGN KEY ("rider_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "horses" ADD CONSTRAINT "horses_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "import_results" ADD CONSTRAINT "import_results_import_id_imports_id_fk" FOREIGN KEY ("import_id") REFERENCES "public"."imports"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "imports" ADD CONSTRAINT "imports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "location_shares" ADD CONSTRAINT "location_shares_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "plan_templates" ADD CONSTRAINT "plan_templates_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "plans" ADD CONSTRAINT "plans_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -323,6 +346,7 @@ CREATE INDEX "friendships_addressee_id_index" ON "friendships" USING btree ("add
 CREATE INDEX "reports_reporter_id_index" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
 CREATE INDEX "reports_rider_id_index" ON "reports" USING btree ("rider_id");--> statement-breakpoint
 CREATE INDEX "horses_owner_id_index" ON "horses" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "imports_user_id_index" ON "imports" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "location_shares_user_id_index" ON "location_shares" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "plan_templates_owner_id_index" ON "plan_templates" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "plans_owner_id_index" ON "plans" USING btree ("owner_id");--> statement-breakpoint

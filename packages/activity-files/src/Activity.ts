@@ -5,6 +5,7 @@ import type { SessionKind } from '@ride/core/sessions/session';
 export interface ActivityPoint {
   /** Milliseconds since the Unix epoch. */
   timeMs: number | null;
+  /** NaN when the file states a coordinate that is not a number. */
   latitude: number | null;
   longitude: number | null;
   altitudeM: number | null;

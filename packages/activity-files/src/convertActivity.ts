@@ -33,7 +33,9 @@ function hasPosition({ latitude, longitude }: ActivityPoint): boolean {
 function listTimedPoints({ segments }: Activity): TimedPoint[] {
   const allPoints = segments.flat();
   const positionedCount = allPoints.filter(hasPosition).length;
-  const heartRateCount = allPoints.filter((point) => point.heartRateBpm !== null).length;
+  const heartRateCount = allPoints.filter(
+    (point) => point.heartRateBpm !== null && !Number.isNaN(point.latitude),
+  ).length;
   const isIndoors = positionedCount < heartRateCount / 2;
   const pointCount = isIndoors ? allPoints.length : positionedCount;
   if (pointCount === 0) throw new ActivityFileError('no_points', 'No track point has valid coordinates');

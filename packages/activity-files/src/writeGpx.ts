@@ -6,7 +6,8 @@ import { getSessionTitle } from '@ride/core/sessions/sessionLabels';
 import type { TrackPoint } from '@ride/core/sessions/trackPoint';
 import { MS_PER_SECOND } from '@ride/core/time/durations';
 
-export type GpxSession = Parameters<typeof getSessionTitle>[0] &
+type TitledSession = Parameters<typeof getSessionTitle>[0];
+export type GpxSession = TitledSession &
   Pick<Session, 'gaitSegments' | 'pauses' | 'trimStartOffsetSec' | 'trimEndOffsetSec'>;
 
 const SPORT_NAMES: Record<SessionKind, string> = {
@@ -18,10 +19,11 @@ const SPORT_NAMES: Record<SessionKind, string> = {
 };
 const COORDINATE_DECIMAL_COUNT = 7;
 
+/** Drops the characters that XML forbids. The result is ASCII. */
 function escapeXmlText(text: string): string {
   return text
     .replace(/[^\t\n\r\u0020-\ud7ff\ue000-\ufffd\u{10000}-\u{10ffff}]/gu, '')
-    .replace(/[&<>]/g, (character) => `&#${character.charCodeAt(0)};`);
+    .replace(/[&<>]|[^ -~]/gu, (character) => `&#${character.codePointAt(0) ?? 0};`);
 }
 
 function writeElement(name: string, content: string | number | null): string {
@@ -42,7 +44,7 @@ function writePoint(fix: UsableFix, track: Track, startTimeMs: number): string {
   ].join('');
 }
 
-/** GPX 1.1 of the usable fixes within the trim, with a segment after each pause. Null without a route. */
+/** GPX 1.1, in ASCII, of the usable fixes within the trim. A pause ends a segment. Null without a route. */
 export function writeGpx(session: GpxSession, points: readonly TrackPoint[]): string | null {
   const { kind, gaitSegments, pauses } = session;
   const range = { startOffsetSec: session.trimStartOffsetSec, endOffsetSec: session.trimEndOffsetSec };
@@ -69,7 +71,7 @@ ${pointLines.join('\n')}
 }
 
 /** A name such as 2027-05-14-morning-ride.gpx. It holds only letters, digits and hyphens. */
-export function getGpxFileName(session: GpxSession & Pick<Session, 'localStartDate'>): string {
+export function getGpxFileName(session: TitledSession & Pick<Session, 'localStartDate'>): string {
   const words = getSessionTitle(session)
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')

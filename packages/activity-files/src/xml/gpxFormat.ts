@@ -13,13 +13,17 @@ const POINT_FIELDS = new Map<string, keyof ActivityPoint>([
   ['accuracy_horizontal', 'horizontalAccuracyM'],
 ]);
 
+function parseCoordinate(text: string | undefined): number | null {
+  return text?.trim() ? Number(text) : null;
+}
+
 export const gpxFormat: XmlFormat = {
   segmentName: 'trkseg',
   pointName: 'trkpt',
   readAttributes(name, attributes, point) {
     if (name !== 'trkpt' || !point) return;
-    point.latitude = parseNumber(attributes.lat);
-    point.longitude = parseNumber(attributes.lon);
+    point.latitude = parseCoordinate(attributes.lat);
+    point.longitude = parseCoordinate(attributes.lon);
   },
   readPointText({ name, parentName }, text, point) {
     const field = POINT_FIELDS.get(name);

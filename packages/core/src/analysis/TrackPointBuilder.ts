@@ -11,13 +11,7 @@ import { isUsableFix } from './Track';
 const MIN_FIX_INTERVAL_SEC = 0.7;
 const MIN_POINT_INTERVAL_SEC = 0.001;
 
-const NO_FIX = {
-  latitude: null,
-  longitude: null,
-  altitudeM: null,
-  horizontalAccuracyM: null,
-  speedMps: null,
-};
+const NO_FIX = { latitude: null, longitude: null, horizontalAccuracyM: null, speedMps: null };
 
 /** Combines each fix, or a second without one, with the latest values of the other sensors. */
 export class TrackPointBuilder {
@@ -75,14 +69,11 @@ export class TrackPointBuilder {
   /** Appends a point without a position, unless no sensor has a current value. */
   addSecondWithoutFix(offsetSec: number): void {
     if (offsetSec < this.getMinOffsetSec()) return;
-    const point = createTrackPoint({
-      ...NO_FIX,
-      offsetSec,
-      altitudeM: this.altitudeTracker.measureAltitudeM(offsetSec, null),
-      turnRateDegPerSec: this.motionAnalyzer.getTurnRateDegPerSec(offsetSec),
-      heartRateBpm: this.getHeartRateBpm(offsetSec),
-    });
-    if ((point.altitudeM ?? point.turnRateDegPerSec ?? point.heartRateBpm) !== null) this.points.push(point);
+    const altitudeM = this.altitudeTracker.measureAltitudeM(offsetSec, null);
+    const turnRateDegPerSec = this.motionAnalyzer.getTurnRateDegPerSec(offsetSec);
+    const heartRateBpm = this.getHeartRateBpm(offsetSec);
+    if ((altitudeM ?? turnRateDegPerSec ?? heartRateBpm) === null) return;
+    this.points.push(createTrackPoint({ ...NO_FIX, offsetSec, altitudeM, turnRateDegPerSec, heartRateBpm }));
   }
 
   private getMinOffsetSec(): number {

@@ -27,7 +27,7 @@ export const SKIP_REASON_LABELS: Record<SkipReason, string> = {
   too_many_points: 'The track has too many points.',
   too_long: 'The activity is over the 48-hour limit.',
   encrypted: 'The file is protected by a password.',
-  archive_too_large: `The archive is over the ${MAX_ARCHIVE_MEGABYTES} MB limit. Split it into smaller ones.`,
+  archive_too_large: `The archive is over the ${MAX_ARCHIVE_MEGABYTES} MB limit, zipped or unzipped. Split it into smaller ones.`,
   too_many_files: 'The archive is over the limit of 5,000 files. Split it into smaller ones.',
   no_activity_files: 'The archive has no GPX, TCX or FIT files.',
   server_error: 'Something went wrong on our side. Import the file again.',

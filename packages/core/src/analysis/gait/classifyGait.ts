@@ -1,5 +1,5 @@
 import type { Gait } from '../../sessions/gait';
-import { computeHarmonicRatio, computeRms, findBounce, smoothSignal } from './gaitFeatures';
+import { computeAmplitudeRatio, computeRms, findBounce, smoothSignal } from './gaitFeatures';
 
 const MAX_HALT_RMS_G = 0.04;
 
@@ -15,14 +15,17 @@ const MIN_CANTER_PERIOD_SEC = 0.465;
 const MAX_TROT_PERIOD_SEC = 0.525;
 /** Between those two periods, the three uneven beats of a canter show as harmonics. */
 const MIN_CANTER_HARMONIC_RATIO = 0.3;
+/** The two bounces of a trot stride differ, which shows halfway between the harmonics. Relative to those. */
+const MAX_CANTER_ALTERNATION_RATIO = 0.4;
 /** A longer period is a whole trot stride whose two bounces differ, as in rising trot. */
-const MAX_CANTER_PERIOD_SEC = 0.72;
+const MAX_CANTER_PERIOD_SEC = 0.75;
 
 function hasCanterRhythm(signal: Float64Array, periodSec: number): boolean {
   if (periodSec < MIN_CANTER_PERIOD_SEC || periodSec > MAX_CANTER_PERIOD_SEC) return false;
-  return (
-    periodSec > MAX_TROT_PERIOD_SEC || computeHarmonicRatio(signal, periodSec) >= MIN_CANTER_HARMONIC_RATIO
-  );
+  if (periodSec > MAX_TROT_PERIOD_SEC) return true;
+  const harmonicRatio = computeAmplitudeRatio(signal, periodSec, [2, 3]);
+  const alternationRatio = computeAmplitudeRatio(signal, periodSec, [0.5, 1.5]) / harmonicRatio;
+  return harmonicRatio >= MIN_CANTER_HARMONIC_RATIO && alternationRatio <= MAX_CANTER_ALTERNATION_RATIO;
 }
 
 /** A standing horse moves in short bursts, whereas a walk fills both halves of the window. */

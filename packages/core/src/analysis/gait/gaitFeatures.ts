@@ -84,8 +84,15 @@ function computePower(signal: Float64Array, frequencyHz: number): number {
   return last * last + beforeLast * beforeLast - coefficient * last * beforeLast;
 }
 
-/** The amplitude of the second and third harmonics relative to the fundamental: 0 for a sine. */
-export function computeHarmonicRatio(signal: Float64Array, periodSec: number): number {
-  const harmonicPower = computePower(signal, 2 / periodSec) + computePower(signal, 3 / periodSec);
-  return Math.sqrt(harmonicPower / computePower(signal, 1 / periodSec));
+/** The combined amplitude at the given multiples of the bounce frequency, relative to the bounce itself. */
+export function computeAmplitudeRatio(
+  signal: Float64Array,
+  periodSec: number,
+  frequencyMultiples: readonly number[],
+): number {
+  const power = frequencyMultiples.reduce(
+    (sum, multiple) => sum + computePower(signal, multiple / periodSec),
+    0,
+  );
+  return Math.sqrt(power / computePower(signal, 1 / periodSec));
 }

@@ -1,10 +1,11 @@
 import type { GaitSegment } from '../../sessions/gait';
 import type { OffsetRange } from '../../sessions/offsetRange';
-import type { TrackPoint } from '../../sessions/trackPoint';
+import type { RoutePoint, TrackPoint } from '../../sessions/trackPoint';
 import { computeDistanceM } from '../geodesy';
 import { appendRange, findRangeAt, subtractRanges } from '../offsetRanges';
+import { measureRoute } from '../route/measureRoute';
 import { isUsableFix, type UsableFix } from '../Track';
-import { GaitSegmentBuilder } from './GaitSegmentBuilder';
+import { GaitSegmentBuilder, MIN_GAIT_RUN_SEC } from './GaitSegmentBuilder';
 
 const MAX_WALK_SPEED_MPS = 1.8;
 export const MIN_WALK_SPEED_DURATION_SEC = 10;
@@ -34,22 +35,29 @@ function listWalkSpeedRanges(fixes: readonly UsableFix[]): OffsetRange[] {
 /** The times at which the position moves although the motion sensor is at rest. */
 function listDisplacedHaltRanges(
   segments: readonly GaitSegment[],
-  fixes: readonly UsableFix[],
+  points: readonly TrackPoint[],
 ): OffsetRange[] {
+  const range = { startOffsetSec: 0, endOffsetSec: Infinity };
+  const route = measureRoute({ kind: 'ride', points, gaitSegments: [], pauses: [], range });
   const ranges: OffsetRange[] = [];
   let halt: GaitSegment | undefined;
-  let recentFixes: UsableFix[] = [];
-  for (const fix of fixes) {
+  let recentFixes: RoutePoint[] = [];
+  for (const fix of route) {
     const segment = findRangeAt(segments, fix.offsetSec);
     if (segment?.gait !== 'halt') continue;
-    if (segment !== halt) recentFixes = [];
+    if (segment !== halt || fix.isSectionStart) recentFixes = [];
     halt = segment;
     recentFixes.push(fix);
     while (fix.offsetSec - (recentFixes[0] ?? fix).offsetSec > HALT_DISPLACEMENT_WINDOW_SEC)
       recentFixes.shift();
     const oldestFix = recentFixes[0] ?? fix;
-    if (computeDistanceM(oldestFix, fix) > MAX_HALT_DISPLACEMENT_M)
-      appendRange(ranges, Math.floor(oldestFix.offsetSec), Math.floor(fix.offsetSec) + 1);
+    if (computeDistanceM(oldestFix, fix) <= MAX_HALT_DISPLACEMENT_M) continue;
+    // Route points can be seconds apart. The margin leaves no short remainder of the halt.
+    appendRange(
+      ranges,
+      Math.max(segment.startOffsetSec, Math.floor(oldestFix.offsetSec) - MIN_GAIT_RUN_SEC),
+      Math.min(segment.endOffsetSec, Math.ceil(fix.offsetSec) + MIN_GAIT_RUN_SEC),
+    );
   }
   return ranges;
 }
@@ -63,10 +71,9 @@ export function reconcileGaitSegments(
   detectedSegments: readonly GaitSegment[],
   points: readonly TrackPoint[],
 ): GaitSegment[] {
-  const fixes = points.filter(isUsableFix);
-  const walkSpeedRanges = listWalkSpeedRanges(fixes);
+  const walkSpeedRanges = listWalkSpeedRanges(points.filter(isUsableFix));
   const builder = new GaitSegmentBuilder();
-  for (const segment of subtractRanges(detectedSegments, listDisplacedHaltRanges(detectedSegments, fixes))) {
+  for (const segment of subtractRanges(detectedSegments, listDisplacedHaltRanges(detectedSegments, points))) {
     for (let offsetSec = segment.startOffsetSec; offsetSec < segment.endOffsetSec; offsetSec += 1) {
       const isLimitedToWalk = segment.gait !== 'halt' && findRangeAt(walkSpeedRanges, offsetSec);
       builder.addSecond(offsetSec, isLimitedToWalk ? 'walk' : segment.gait);

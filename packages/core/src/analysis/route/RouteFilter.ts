@@ -14,15 +14,22 @@ export interface MeasuredRoutePoint extends RoutePoint {
 const MIN_STEP_M = 3;
 /** At rest, the position drifts much further than between two fixes on the move. */
 const MIN_STEP_AT_REST_M = 30;
+/** A file with such intervals was filtered by its recorder, so nearly every step in it is real. */
+const MIN_SPARSE_INTERVAL_SEC = 5;
+const MIN_SPARSE_STEP_M = 1.5;
 const MAX_REST_SPEED_MPS = 0.2;
 const MAX_HALT_SPEED_MPS = 1;
+/** The newest fixes have no gait yet, so they take the gait of this much earlier. */
+const MAX_GAIT_LAG_SEC = 3;
 /** The displacement after a section's last step counts when that step is this recent. */
 const MAX_FINAL_STEP_SEC = 5;
 /** This many consecutive rejected fixes that agree with each other start a new section. */
 const RELOCATION_FIX_COUNT = 5;
 
 export function isAtRest({ offsetSec, speedMps }: UsableFix, gaitSegments: Track['gaitSegments']): boolean {
-  if (findRangeAt(gaitSegments, offsetSec)?.gait === 'halt') return (speedMps ?? 0) < MAX_HALT_SPEED_MPS;
+  const segment =
+    findRangeAt(gaitSegments, offsetSec) ?? findRangeAt(gaitSegments, offsetSec - MAX_GAIT_LAG_SEC);
+  if (segment?.gait === 'halt') return (speedMps ?? 0) < MAX_HALT_SPEED_MPS;
   return speedMps !== null && speedMps < MAX_REST_SPEED_MPS;
 }
 
@@ -84,12 +91,13 @@ export class RouteFilter {
 
   private acceptFix(fix: UsableFix, route: MeasuredRoutePoint[]): void {
     const anchor = this.anchor ?? fix;
+    const minStepM = this.getMinStepM(fix);
     if (!this.isSectionConfirmed) route.push({ ...this.createRoutePoint(anchor), isSectionStart: true });
     this.isSectionConfirmed = true;
     this.latestFix = fix;
     this.rejectedFix = null;
     const stepM = computeDistanceM(anchor, fix);
-    if (stepM < (isAtRest(fix, this.track.gaitSegments) ? MIN_STEP_AT_REST_M : MIN_STEP_M)) return;
+    if (stepM < minStepM) return;
     this.distanceM += stepM;
     this.anchor = fix;
     this.hasSectionStep = true;
@@ -108,6 +116,13 @@ export class RouteFilter {
     if (this.isSectionConfirmed && this.rejectedFixCount < RELOCATION_FIX_COUNT) return;
     this.startSection(previous, route);
     this.acceptFix(fix, route);
+  }
+
+  private getMinStepM(fix: UsableFix): number {
+    const intervalSec = fix.offsetSec - (this.latestFix ?? fix).offsetSec;
+    const isSparse = fix.horizontalAccuracyM === null && intervalSec >= MIN_SPARSE_INTERVAL_SEC;
+    if (isSparse && fix.speedMps !== 0) return MIN_SPARSE_STEP_M;
+    return isAtRest(fix, this.track.gaitSegments) ? MIN_STEP_AT_REST_M : MIN_STEP_M;
   }
 
   private isPlausibleStep(start: UsableFix, end: UsableFix): boolean {

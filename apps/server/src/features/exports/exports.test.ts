@@ -1,0 +1,102 @@
+import { randomUUID } from 'node:crypto';
+import { analyzeTrack } from '@ride/core/analysis/analyzeTrack';
+import { uploadImport } from '@ride/client/imports/uploadImport';
+import { EXPORT_PATH } from '@ride/core/imports/importRoutes';
+import { buildTrackPoints } from '@ride/core/test/factories';
+import { eq } from 'drizzle-orm';
+import sharp from 'sharp';
+import { expect, it } from 'vitest';
+import {
+  createRider,
+  createSyncedHorse,
+  createSyncedSession,
+  grantAccess,
+  type TestRider,
+} from '../../../test/factories';
+import { setUpTestServer } from '../../../test/setUpTestServer';
+import { readZip } from '../../../test/zipFiles';
+import { storePhoto } from '../photos/photoService';
+import { sessions } from '../sessions/sessionSchema';
+
+const server = await setUpTestServer();
+
+const POINTS = buildTrackPoints(601);
+const ANALYSIS = analyzeTrack({
+  kind: 'ride',
+  points: POINTS,
+  gaitSegments: [{ startOffsetSec: 0, endOffsetSec: 600, gait: 'trot' }],
+  pauses: [],
+  range: { startOffsetSec: 0, endOffsetSec: 600 },
+});
+
+async function downloadExport(rider: TestRider): Promise<Buffer> {
+  const headers = { authorization: `Bearer ${rider.credentials.accessToken}` };
+  return Buffer.from(await (await fetch(server.baseUrl + EXPORT_PATH, { headers })).arrayBuffer());
+}
+
+const readExport = async (rider: TestRider) => readZip(await downloadExport(rider));
+
+it('holds the tables, a GPX file for each route, and the photos', async () => {
+  const rider = await createRider(server);
+  const photoId = randomUUID();
+  const horseId = await createSyncedHorse(rider, { photoId });
+  const jpeg = await sharp({ create: { width: 4, height: 4, channels: 3, background: 'brown' } })
+    .jpeg()
+    .toBuffer();
+  await storePhoto(server.dependencies, rider.userId, { horseId, photoId }, jpeg);
+  const sessionId = await createSyncedSession(rider, { ...ANALYSIS, horseId }, POINTS);
+  await createSyncedSession(rider, { source: 'manual' });
+
+  expect([...(await readExport(rider)).keys()].sort()).toEqual([
+    'care.csv',
+    'challenges.csv',
+    'friends.csv',
+    'gaits.csv',
+    'horses.csv',
+    `photos/${horseId}.jpg`,
+    'plan_steps.csv',
+    'plan_templates.csv',
+    'plans.csv',
+    'profile.csv',
+    `routes/2027-05-14-morning-ride-${sessionId.slice(0, 8)}.gpx`,
+    'sessions.csv',
+  ]);
+});
+
+it('lists the gait segments of each session', async () => {
+  const rider = await createRider(server);
+  const sessionId = await createSyncedSession(rider, ANALYSIS);
+
+  expect((await readExport(rider)).get('gaits.csv')?.toString()).toContain(`\r\n${sessionId},0,600,trot\r\n`);
+});
+
+it('keeps a note that looks like a formula as text', async () => {
+  const rider = await createRider(server);
+  await createSyncedSession(rider, { notes: '=1+1' });
+
+  expect((await readExport(rider)).get('sessions.csv')?.toString()).toContain(`,"'=1+1",`);
+});
+
+it('holds neither the sessions nor the horse of a rider who shares with the user', async () => {
+  const [owner, coRider] = [await createRider(server), await createRider(server)];
+  const horseId = await createSyncedHorse(owner);
+  const sessionId = await createSyncedSession(owner, { ...ANALYSIS, horseId }, POINTS);
+  await grantAccess(server, owner, coRider, { horseId, role: 'co_rider' });
+
+  const text = Buffer.concat([...(await readExport(coRider)).values()]).toString();
+
+  expect(text).not.toMatch(new RegExp(`${sessionId}|${horseId}|<gpx`));
+});
+
+it('imports into another account with the same distance', async () => {
+  const [rider, newRider] = [await createRider(server), await createRider(server)];
+  await createSyncedSession(rider, ANALYSIS, POINTS);
+  const sourceUri = URL.createObjectURL(new Blob([Buffer.from(await downloadExport(rider))]));
+
+  await uploadImport(newRider, sourceUri, { fileName: 'export.zip', kindRule: 'from_file', timeZone: 'UTC' });
+  await server.runJobs();
+
+  expect(
+    await server.database.select().from(sessions).where(eq(sessions.userId, newRider.userId)),
+  ).toMatchObject([{ kind: 'ride', distanceM: ANALYSIS.distanceM }]);
+});
