@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createChallenge, joinChallenge } from '@ride/client/challenges/challengeWrites';
 import type { HeadlessPhone } from '../dev/createHeadlessPhone';
+import { challenges } from '../src/features/challenges/challengeSchema';
 import { closeChallenges } from '../src/features/challenges/closeChallenges';
 import { createEvent, type EventFields } from '../src/features/challenges/eventService';
 import type { TestServer } from './startTestServer';
@@ -41,4 +42,9 @@ export async function createHeadToHead(phone: HeadlessPhone, friend: HeadlessPho
 export async function closeWeekendChallenges(server: TestServer) {
   server.clock.setInstant('2027-05-20T12:00:00.000Z');
   await closeChallenges(server.database, server.clock.getNowMs());
+}
+
+/** Events and monthly challenges of earlier tests reach every rider of the same server. */
+export async function deleteAllChallenges(server: TestServer) {
+  await server.database.delete(challenges);
 }

@@ -3,7 +3,7 @@ import { formatCount, formatRoundedDuration } from '../formatting/text';
 import { METERS_PER_KILOMETER } from '../formatting/units';
 import { SECONDS_PER_HOUR, SECONDS_PER_MINUTE } from '../time/durations';
 import { countDaysBetween } from '../time/localDates';
-import type { Challenge, ChallengeKind } from './challenge';
+import type { Challenge, ChallengeKind, ChallengeMetric } from './challenge';
 import { getChallengePhase } from './challengeDates';
 
 export const CHALLENGE_KIND_LABELS: Record<ChallengeKind, string> = {
@@ -11,6 +11,12 @@ export const CHALLENGE_KIND_LABELS: Record<ChallengeKind, string> = {
   event: 'Event',
   personal: 'Personal goal',
   head_to_head: 'Head to head',
+};
+
+export const HEAD_TO_HEAD_GOAL_LABELS: Record<ChallengeMetric, string> = {
+  distance_km: 'Furthest ridden',
+  ride_count: 'Most rides',
+  hours: 'Most hours',
 };
 
 type Measure = Pick<Challenge, 'metric'> & Partial<Pick<Challenge, 'countedSessions'>>;

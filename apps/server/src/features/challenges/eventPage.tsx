@@ -16,7 +16,8 @@ const EVENT_STYLES = `
 .hero { position: relative; display: flex }
 .hero .rosette { position: absolute; left: 6%; top: 14%; height: 72% }
 .description { white-space: pre-line }
-.facts { flex-direction: row; flex-wrap: wrap; justify-content: space-between; gap: 12px 24px }
+.facts { display: grid; grid-template-columns: 1fr 1fr }
+.facts :last-child { grid-column: 1 / -1 }
 .facts strong { display: block; font-size: 19px }`;
 
 export function formatEventDistance(event: Challenge): string {

@@ -14,7 +14,7 @@ const MONTHLY_GOALS = [
     metric: 'distance_km',
     targetValue: 100,
     name: '100 km',
-    description: 'Hack out, school or hit the trail: it all adds up.',
+    description: 'Hacking or schooling, it all adds up.',
   },
   {
     metric: 'ride_count',

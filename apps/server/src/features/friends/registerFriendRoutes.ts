@@ -9,8 +9,10 @@ import {
   unblockRiderRoute,
 } from '@ride/core/friends/friendRoutes';
 import { getNowInstant } from '@ride/core/time/Clock';
+import { MS_PER_DAY } from '@ride/core/time/durations';
 import type { App } from '../../http/App';
 import type { ServerDependencies } from '../../ServerDependencies';
+import { consumeAttempt } from '../accounts/rateLimits';
 import { listRelationships, searchRiders } from './friendQueries';
 import {
   acceptFriendship,
@@ -21,10 +23,10 @@ import {
 } from './friendshipService';
 import { createReport } from './reportService';
 
-export function registerFriendRoutes(
-  app: App,
-  { database, clock }: Pick<ServerDependencies, 'database' | 'clock'>,
-): void {
+const REPORT_RATE_LIMIT = { name: 'reports', maxAttemptCount: 20, windowMs: MS_PER_DAY };
+
+export function registerFriendRoutes(app: App, dependencies: ServerDependencies): void {
+  const { database, clock } = dependencies;
   app.route({
     ...searchRidersRoute,
     handler: async ({ userId, query }) => ({
@@ -70,6 +72,7 @@ export function registerFriendRoutes(
   app.route({
     ...reportRiderRoute,
     async handler({ userId, body }) {
+      await consumeAttempt(dependencies, REPORT_RATE_LIMIT, userId);
       await createReport(database, { ...body, reporterId: userId, createdAt: getNowInstant(clock) });
       return {};
     },

@@ -1,0 +1,66 @@
+import type { Challenge } from '@ride/core/challenges/challenge';
+import { formatTarget } from '@ride/core/challenges/challengeText';
+import { getRosetteFontSize, ROSETTE, ROSETTE_COLORS } from '@ride/core/challenges/rosette';
+import { Formatter } from '@ride/core/formatting/Formatter';
+import { View } from 'react-native';
+import Svg, { Circle, Path, Text as SvgText } from 'react-native-svg';
+import { useRider } from '../../state/RiderContext';
+import { useColors } from '../../ui/theme';
+import { fonts } from '../../ui/tokens';
+
+/** A monthly challenge or an event has one rosette for everyone, so it shows kilometers in any unit system. */
+const SHARED_ROSETTE_FORMATTER = new Formatter('en-GB', 'metric');
+
+interface RosetteProps {
+  challenge: Pick<Challenge, 'kind' | 'metric' | 'targetValue'> & Partial<Pick<Challenge, 'countedSessions'>>;
+  width: number;
+  /** Gray, for a challenge that ended without its badge. */
+  isMuted?: boolean;
+}
+
+/** Decorative: the text beside it names the challenge. */
+export function Rosette({ challenge, width, isMuted = false }: RosetteProps) {
+  const { formatter } = useRider();
+  const colors = useColors();
+  const { kind, targetValue } = challenge;
+  const { value, unit } =
+    targetValue === null
+      ? { value: '1st', unit: 'place' }
+      : formatTarget(kind === 'personal' ? formatter : SHARED_ROSETTE_FORMATTER, challenge, targetValue);
+  const ribbon = isMuted ? { pleats: colors.halt, tails: colors.halt } : ROSETTE_COLORS[kind];
+  const textProps = {
+    x: ROSETTE.face.cx,
+    textAnchor: 'middle',
+    fill: isMuted ? colors.textSecondary : ROSETTE.textColor,
+  } as const;
+  return (
+    <View aria-hidden>
+      <Svg
+        width={width}
+        height={(width * ROSETTE.height) / ROSETTE.width}
+        viewBox={`0 0 ${ROSETTE.width} ${ROSETTE.height}`}
+      >
+        <Path d={ROSETTE.tailsPath} fill={ribbon.tails} />
+        <Path d={ROSETTE.pleatsPath} fill={ribbon.pleats} />
+        <Circle {...ROSETTE.ring} />
+        <Circle {...ROSETTE.face} fill={isMuted ? colors.background : ROSETTE.face.fill} />
+        <SvgText
+          {...textProps}
+          y={ROSETTE.valueBaseline}
+          fontFamily={fonts.title}
+          fontSize={getRosetteFontSize(value)}
+        >
+          {value}
+        </SvgText>
+        <SvgText
+          {...textProps}
+          y={ROSETTE.unitBaseline}
+          fontFamily={fonts.semibold}
+          fontSize={ROSETTE.unitFontSize}
+        >
+          {unit.toUpperCase()}
+        </SvgText>
+      </Svg>
+    </View>
+  );
+}

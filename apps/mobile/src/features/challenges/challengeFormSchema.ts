@@ -1,0 +1,64 @@
+import {
+  CHALLENGE_METRICS,
+  challengeFieldsSchema,
+  COUNTED_SESSIONS,
+  type ChallengeFields,
+} from '@ride/core/challenges/challenge';
+import { formatTarget, HEAD_TO_HEAD_GOAL_LABELS } from '@ride/core/challenges/challengeText';
+import { formatQuantity, type Formatter } from '@ride/core/formatting/Formatter';
+import { parseDecimal } from '@ride/core/formatting/text';
+import { METERS_PER_KILOMETER } from '@ride/core/formatting/units';
+import { z } from 'zod';
+
+const formValuesSchema = z.object({
+  kind: z.enum(['personal', 'head_to_head']),
+  /** Empty selects the suggested title. */
+  title: z.string(),
+  metric: z.enum(CHALLENGE_METRICS),
+  /** As typed, in the rider's units. */
+  targetValue: z.string(),
+  countedSessions: z.enum(COUNTED_SESSIONS),
+  opponentId: z.string(),
+  startsOn: z.string(),
+  endsOn: z.string(),
+});
+export type ChallengeFormValues = z.infer<typeof formValuesSchema>;
+
+/** In the metric's unit. NaN when the text is not a number. */
+function parseTargetValue(formatter: Formatter, { metric, targetValue }: ChallengeFormValues): number {
+  const value = parseDecimal(targetValue) ?? NaN;
+  return metric === 'distance_km'
+    ? (value * formatter.units.metersPerDistanceUnit) / METERS_PER_KILOMETER
+    : value;
+}
+
+export function suggestTitle(formatter: Formatter, values: ChallengeFormValues): string {
+  if (values.kind === 'head_to_head') return HEAD_TO_HEAD_GOAL_LABELS[values.metric];
+  const targetValue = parseTargetValue(formatter, values);
+  if (Number.isNaN(targetValue)) return 'My goal';
+  return `My ${formatQuantity(formatTarget(formatter, values, targetValue))}`;
+}
+
+/** Converts the form's text, then applies the rules that the server applies. */
+export function createChallengeFormSchema(formatter: Formatter, today: string) {
+  return formValuesSchema
+    .refine(({ kind, opponentId }) => kind === 'personal' || opponentId !== '', {
+      path: ['opponentId'],
+      message: 'Choose a friend.',
+    })
+    .refine(
+      ({ kind, metric, targetValue }) =>
+        kind !== 'personal' || metric !== 'ride_count' || /^\s*\d+\s*$/.test(targetValue),
+      {
+        path: ['targetValue'],
+        message: 'Enter a whole number.',
+      },
+    )
+    .refine(({ endsOn }) => endsOn >= today, { path: ['endsOn'], message: 'Choose today or a later day.' })
+    .transform((values): ChallengeFields => ({
+      ...values,
+      title: values.title.trim() || suggestTitle(formatter, values),
+      targetValue: parseTargetValue(formatter, values),
+    }))
+    .pipe(challengeFieldsSchema);
+}

@@ -1,0 +1,13 @@
+import type { Phone } from './Phone';
+
+export async function openChallenges(phone: Phone, tab: 'Active' | 'Events' | 'Past' = 'Active') {
+  await phone.openTab('Community');
+  await phone.pressControl('See all challenges');
+  await phone.pressControl(tab, 'radio');
+}
+
+/** Acts as a tap on a link in another app. */
+export async function openLink(phone: Phone, url: string) {
+  await phone.panel.getByLabel('Link', { exact: true }).fill(url);
+  await phone.pressPanelButton('Open link');
+}
