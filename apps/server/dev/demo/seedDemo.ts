@@ -10,6 +10,7 @@ import { createHeadlessPhone } from '../createHeadlessPhone';
 import { DEMO_TIME_ZONE, type DemoContext, type DemoRider } from './DemoContext';
 import { seedCare } from './seedCare';
 import { seedHistory } from './seedHistory';
+import { seedPlans } from './seedPlans';
 
 export const DEMO_EMAIL_DOMAIN = 'demo.example';
 export const DEMO_HANDLES = { owner: 'maya_reed', coRider: 'sam_rides', trainer: 'holm_dressage' };
@@ -82,4 +83,5 @@ export async function seedDemo(server: DemoServer): Promise<void> {
   const context = await createDemoContext(server);
   await seedHistory(context);
   await seedCare(context);
+  await seedPlans(context);
 }

@@ -26,7 +26,7 @@ const operations = Object.entries(paths).flatMap(([path, methods]) =>
   })),
 );
 
-const PUBLIC_PATH_PATTERN = /^\/(health$|v1\/auth\/|v1\/app-store\/notifications$)/;
+const PUBLIC_PATH_PATTERN = /^\/(health$|v1\/auth\/|v1\/subscriptions\/notifications$)/;
 
 async function createCaller() {
   const rider = await createRider(server);
