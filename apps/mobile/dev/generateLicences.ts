@@ -73,7 +73,7 @@ const groups = [
       {
         name: 'OpenStreetMap',
         licenceName: 'Open Database License',
-        text: 'The detailed map shows data © OpenStreetMap contributors, available under the Open Database License: https://www.openstreetmap.org/copyright',
+        text: 'The detailed map is served by OpenFreeMap, © OpenMapTiles, with data © OpenStreetMap contributors, available under the Open Database License: https://www.openstreetmap.org/copyright',
       },
     ],
   },

@@ -11,6 +11,7 @@ import { startJobRunner } from './jobs/jobRunner';
 // The same path from src/main.ts and from build/main.js.
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../migrations', import.meta.url));
 const SHUTDOWN_TIMEOUT_MS = 25_000;
+const IDLE_CHECK_INTERVAL_MS = 100;
 
 async function runServer() {
   const configuration = parseConfiguration(process.env);
@@ -31,6 +32,8 @@ async function runServer() {
     app.log.error(`shutdown exceeded ${SHUTDOWN_TIMEOUT_MS} ms`);
     process.exit(1);
   }, SHUTDOWN_TIMEOUT_MS).unref();
+  // A keep-alive connection that is busy when the server closes would stay open after its response.
+  setInterval(() => app.server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS).unref();
   await Promise.all([app.close(), jobRunner.stop()]);
   await pool.end();
 }

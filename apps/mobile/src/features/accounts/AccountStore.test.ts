@@ -80,6 +80,17 @@ it('signs out and keeps the database when the refresh is refused', async () => {
   expect(device.databaseStorage.connections.size).toBe(1);
 });
 
+it('stays signed in after a refused refresh while expiry is deferred', async () => {
+  const { device, store, signedInAccount } = await createSignedInStore();
+  device.networkMonitor.send = sendUnauthorized;
+  device.authClient.error = REFUSAL;
+  signedInAccount.setExpiryDeferred(true);
+
+  await store.refreshState();
+
+  expect(store.state.status).toBe('signedIn');
+});
+
 it('revokes the refresh token at sign-out', async () => {
   const { device, signedInAccount } = await createSignedInStore();
 

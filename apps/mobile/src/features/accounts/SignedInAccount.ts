@@ -27,6 +27,7 @@ export class SignedInAccount implements AccessTokenSource {
 
   private tokens: Tokens;
   private isSignedOut = false;
+  private isExpiryDeferred = false;
   /** True after a deletion request without a response, until the server shows that the account still exists. */
   private isDeletionUnconfirmed = false;
   private pendingRefresh: Promise<string> | null = null;
@@ -54,6 +55,11 @@ export class SignedInAccount implements AccessTokenSource {
     if (rejectedToken !== this.tokens.accessToken) return this.tokens.accessToken;
     this.pendingRefresh ??= this.rotateTokens().finally(() => (this.pendingRefresh = null));
     return this.pendingRefresh;
+  }
+
+  /** While deferred, a refused refresh fails its request but does not sign out. The next one after that does. */
+  setExpiryDeferred(isDeferred: boolean): void {
+    this.isExpiryDeferred = isDeferred;
   }
 
   refreshAccount(): Promise<void> {
@@ -113,7 +119,7 @@ export class SignedInAccount implements AccessTokenSource {
     try {
       this.tokens = await this.dependencies.authClient.refreshTokens(this.tokens.refreshToken);
     } catch (error) {
-      if (hasErrorCode(error, 'invalid_refresh_token')) {
+      if (hasErrorCode(error, 'invalid_refresh_token') && !this.isExpiryDeferred) {
         await this.endSignIn(this.isDeletionUnconfirmed ? 'deleted' : 'expired');
       }
       throw error;

@@ -1,22 +1,16 @@
-import { countOwnSessions } from '@ride/client/accounts/countOwnSessions';
 import { FREE_HISTORY_DAY_COUNT } from '@ride/core/entitlements/getEntitlement';
 import { formatCount } from '@ride/core/formatting/text';
 import { CalendarCheckIcon } from 'phosphor-react-native/src/icons/CalendarCheck';
 import { ChartLineUpIcon } from 'phosphor-react-native/src/icons/ChartLineUp';
 import { ClockCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ClockCounterClockwise';
 import { HorseIcon } from 'phosphor-react-native/src/icons/Horse';
-import { useDatabaseQuery } from '../../state/queries';
-import { useRider } from '../../state/RiderContext';
 import { IconBadge } from '../../ui/badges';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
+import { useHiddenSessionCount } from '../sessions/useSessionPages';
 
 export function BenefitList() {
-  const { historyStartDate } = useRider();
-  const { data: olderSessionCount } = useDatabaseQuery(
-    ['olderOwnSessionCount', historyStartDate],
-    async (database) => (historyStartDate === null ? 0 : countOwnSessions(database, historyStartDate)),
-  );
+  const { data: olderSessionCount } = useHiddenSessionCount({ type: 'all' });
   const historyDetail = olderSessionCount
     ? `${formatCount(olderSessionCount, 'older session is', 'older sessions are')} safe and waiting`
     : `Every session, beyond the last ${FREE_HISTORY_DAY_COUNT} days`;

@@ -78,7 +78,7 @@ const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.surface },
   statusBarBackground: { backgroundColor: colors.night },
   content: { flexGrow: 1 },
-  scene: { flexGrow: 1, flexBasis: 0, minHeight: 190 },
+  scene: { flexGrow: 1, marginTop: -spacing.screen },
   sheet: {
     marginTop: -radius.sheet,
     paddingTop: spacing.screen,
@@ -86,6 +86,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.surface,
+    boxShadow: `0 -1px 0 ${colors.border}`,
   },
   actions: { marginTop: spacing.xs },
   links: { marginTop: -spacing.md },

@@ -15,7 +15,7 @@ export function ProfileCard() {
   const { account } = useRider();
   const displayName = account.displayName ?? '';
   return (
-    <Card accessibleLabel={`Edit profile, ${displayName}`} onPress={() => navigation.navigate('Profile')}>
+    <Card onPress={() => navigation.navigate('Profile')}>
       <Row gap="md">
         <RiderAvatar displayName={displayName} size={56} />
         <Column fill>

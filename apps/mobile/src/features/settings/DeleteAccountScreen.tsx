@@ -1,5 +1,4 @@
 import { countOwnSessions } from '@ride/client/accounts/countOwnSessions';
-import { formatCount } from '@ride/core/formatting/text';
 import { useMutation } from '@tanstack/react-query';
 import { CalendarBlankIcon } from 'phosphor-react-native/src/icons/CalendarBlank';
 import { HorseIcon } from 'phosphor-react-native/src/icons/Horse';
@@ -23,7 +22,7 @@ import { SettingIcon } from './SettingIcon';
 
 export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>) {
   const { dialogs } = useDependencies();
-  const { account, entitlement } = useRider();
+  const { account, entitlement, formatter } = useRider();
   const signedInAccount = useSignedInAccount();
   const { data: sessionCount } = useDatabaseQuery(['ownSessionCount'], countOwnSessions);
   const deletion = useMutation({ mutationFn: () => signedInAccount.deleteAccount() });
@@ -41,11 +40,12 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
   const deletedItems = [
     {
       icon: PathIcon,
-      title: sessionCount ? `Your ${formatCount(sessionCount, 'session')}` : 'Your sessions',
+      title: 'Sessions and routes',
+      value: sessionCount ? formatter.formatNumber(sessionCount) : undefined,
     },
-    { icon: HorseIcon, title: 'Your horses, photos and care dates' },
-    { icon: CalendarBlankIcon, title: 'Your plans and challenges' },
-    { icon: UsersIcon, title: 'Your profile, friends and shares' },
+    { icon: HorseIcon, title: 'Horses, photos and care' },
+    { icon: CalendarBlankIcon, title: 'Plans and challenges' },
+    { icon: UsersIcon, title: 'Profile, friends and shares' },
   ];
 
   return (
@@ -74,8 +74,13 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
         <Text color="textSecondary">We’ll delete all of this from our server and from this phone.</Text>
       </Column>
       <Card variant="list">
-        {deletedItems.map(({ icon, title }) => (
-          <ListRow key={title} leading={<SettingIcon icon={icon} tone="danger" />} title={title} />
+        {deletedItems.map(({ icon, title, value }) => (
+          <ListRow
+            key={title}
+            leading={<SettingIcon icon={icon} tone="danger" />}
+            title={title}
+            value={value}
+          />
         ))}
       </Card>
       <Text variant="detail" color="textSecondary">

@@ -59,21 +59,21 @@ export function PreferenceSections() {
           <SwitchRow
             leading={<SettingIcon icon={LockSimpleIcon} />}
             title="Private rides"
-            subtitle="Keep new rides out of your friends’ feed"
+            subtitle="Hide new rides from friends"
             isOn={preferences.areNewRidesPrivate}
             onChange={(areNewRidesPrivate) => saveChanges({ areNewRidesPrivate })}
           />
           <SwitchRow
             leading={<SettingIcon icon={MapTrifoldIcon} />}
             title="Detailed map"
-            subtitle="Loads roads and paths when you’re online"
+            subtitle="Roads and paths when online"
             isOn={preferences.isDetailedMapEnabled}
             onChange={(isDetailedMapEnabled) => saveChanges({ isDetailedMapEnabled })}
           />
           <SwitchRow
             leading={<SettingIcon icon={SpeakerHighIcon} />}
             title="Spoken cues"
-            subtitle="Reads each step of a plan aloud"
+            subtitle="Read plan steps aloud"
             isOn={preferences.areSpokenCuesEnabled}
             onChange={(areSpokenCuesEnabled) => saveChanges({ areSpokenCuesEnabled })}
           />

@@ -27,7 +27,10 @@ export function CodeScreen({ route }: SignInScreenProps<'Code'>) {
         await authClient.signInWithCode(email, enteredCode),
         isPasswordReset ? 'ResetPassword' : null,
       ),
-    onError: () => triggerHaptic('warning'),
+    onError(error) {
+      triggerHaptic('warning');
+      if (hasErrorCode(error, 'invalid_code') || hasErrorCode(error, 'expired_code')) setCode('');
+    },
   });
   const resendCode = useMutation({
     mutationFn: () => authClient.requestCode(email),
@@ -48,7 +51,7 @@ export function CodeScreen({ route }: SignInScreenProps<'Code'>) {
       <FormHeading
         icon={EnvelopeSimpleOpenIcon}
         title="Check your email"
-        message={`Enter the code we sent to ${email}. It works for ${SIGN_IN_CODE_LIFETIME_MINUTES} minutes.`}
+        message={`Enter the code we sent to ${email}.\nIt works for ${SIGN_IN_CODE_LIFETIME_MINUTES} minutes.`}
       />
       <CodeInput code={code} isInvalid={hasErrorCode(signIn.error, 'invalid_code')} onChange={changeCode} />
       <AccountErrorBanner error={signIn.error ?? resendCode.error} />
