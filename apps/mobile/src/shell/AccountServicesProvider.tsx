@@ -40,7 +40,7 @@ interface AccountServicesProviderProps {
   /** Supplies only this account's tokens, and keeps its identity while the account is signed in. */
   tokenSource: AccessTokenSource;
   /** Called once the database is closed, after which its file can be deleted. */
-  onClosed?: () => void;
+  onClosed: () => void;
   children: ReactNode;
 }
 

@@ -1,6 +1,7 @@
 import type { AccessTokenSource } from '@ride/client/api/ApiClient';
 import type { Account } from '@ride/core/accounts/account';
 import { ErrorBoundary } from 'react-error-boundary';
+import { AccountEffects } from '../features/accounts/AccountEffects';
 import { CareEffects } from '../features/care/CareEffects';
 import { ChallengeEffects } from '../features/challenges/ChallengeEffects';
 import { HealthEffects } from '../features/health/HealthEffects';
@@ -19,7 +20,7 @@ import { RiderProvider } from './RiderProvider';
 interface SignedInAppProps {
   account: Account;
   tokenSource: AccessTokenSource;
-  onClosed?: () => void;
+  onClosed: () => void;
 }
 
 /** The recorder lives above the error boundary, so a screen that fails to render does not stop a ride. */
@@ -40,6 +41,7 @@ export function SignedInApp({ account, tokenSource, onClosed }: SignedInAppProps
               <AppNavigationContainer
                 effects={
                   <>
+                    <AccountEffects />
                     <RejectionNotifier />
                     <RecordingEffects />
 

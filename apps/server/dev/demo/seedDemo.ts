@@ -9,6 +9,7 @@ import { createDevAccount } from '../createDevAccount';
 import { createHeadlessPhone } from '../createHeadlessPhone';
 import { DEMO_TIME_ZONE, type DemoContext, type DemoRider } from './DemoContext';
 import { seedCare } from './seedCare';
+import { seedCommunity } from './seedCommunity';
 import { seedHistory } from './seedHistory';
 import { seedPlans } from './seedPlans';
 
@@ -84,4 +85,5 @@ export async function seedDemo(server: DemoServer): Promise<void> {
   await seedHistory(context);
   await seedCare(context);
   await seedPlans(context);
+  await seedCommunity(context);
 }

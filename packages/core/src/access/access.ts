@@ -14,11 +14,9 @@ const grantShape = {
 };
 
 export const horseAccessSchema = z.object({ ...grantShape, horseId: idSchema, role: z.enum(ACCESS_ROLES) });
-export type HorseAccess = z.infer<typeof horseAccessSchema>;
 
 /** Lets a trainer see and write the owner's plans. */
 export const calendarAccessSchema = z.object(grantShape);
-export type CalendarAccess = z.infer<typeof calendarAccessSchema>;
 
 /** The public profile of the signed-in rider or of someone who shares with them. */
 export const riderSchema = z.object({

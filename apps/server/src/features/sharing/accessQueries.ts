@@ -36,14 +36,3 @@ export async function hasHorseAccess(
   );
   return rows.length > 0;
 }
-
-export async function hasCalendarAccess(
-  database: Database,
-  trainerId: string,
-  ownerId: string,
-): Promise<boolean> {
-  const { rows } = await database.execute(
-    sql`select 1 where ${ownerId}::uuid in ${selectTrainedRiderIds(trainerId)}`,
-  );
-  return rows.length > 0;
-}
