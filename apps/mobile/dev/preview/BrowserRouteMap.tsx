@@ -39,7 +39,10 @@ export function BrowserRouteMap(props: RouteMapProps) {
     });
     map.getCanvas().tabIndex = -1;
     map.on('moveend', ({ originalEvent }) => {
-      if (originalEvent) getProps().onCameraMove({ center: map.getCenter().toArray(), zoom: map.getZoom() });
+      // A single turn of a mouse wheel has no originalEvent, and shows only as a different zoom.
+      const zoom = map.getZoom();
+      if (originalEvent || zoom !== getProps().camera?.zoom)
+        getProps().onCameraMove({ center: map.getCenter().toArray(), zoom });
     });
     map.on('error', ({ error }) => {
       if (getProps().detailedStyleUrl === null) console.error(error);

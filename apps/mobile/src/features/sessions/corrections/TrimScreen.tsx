@@ -79,7 +79,7 @@ function TrimEditor({ session, track }: { session: Session; track: Track }) {
         />
       )}
       <TrimBar segments={track.gaitSegments} bounds={bounds} range={range} onMoveEdge={moveEdge} />
-      {track.gaitSegments.length > 0 && <GaitLegend gaits={['walk', 'trot', 'canter', 'halt']} />}
+      {track.gaitSegments.length > 0 && <GaitLegend />}
       <Column>
         <TrimEdgeRow
           label="Start"
