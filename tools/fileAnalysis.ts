@@ -10,6 +10,9 @@ import type { SessionAnalysis } from '@ride/core/sessions/sessionAnalysis';
 import { createReadStream } from 'node:fs';
 import { resolve } from 'node:path';
 
+/** About 48 hours of samples. */
+const MAX_MOTION_FILE_MEGABYTES = 500;
+
 /** npm runs a script in the project's root, and names the caller's directory in INIT_CWD. */
 export function resolveArgumentPath(path: string): string {
   return resolve(process.env.INIT_CWD ?? '.', path);
@@ -20,7 +23,9 @@ export function isMotionFile(path: string): boolean {
 }
 
 export async function readMotionFile(path: string): Promise<LabelledMotionSample[]> {
-  return readMotionCsv(new TextDecoder().decode(await readFileBytes(createReadStream(path))));
+  return readMotionCsv(
+    new TextDecoder().decode(await readFileBytes(createReadStream(path), MAX_MOTION_FILE_MEGABYTES)),
+  );
 }
 
 export function analyzeMotionSamples(motionSamples: MotionSample[]): SessionAnalysis {

@@ -21,8 +21,9 @@ export interface Activity {
   /** Null when the file names no sport, or one that is not a session kind. */
   kind: SessionKind | null;
   energyKcal: number | null;
-  /** The recording was paused between two segments. */
   segments: ActivityPoint[][];
+  /** Exporters also start a segment at each lap, so a shorter interval between segments is not a pause. */
+  minPauseSec: number;
 }
 
 export class ActivityFileError extends Error {

@@ -21,8 +21,6 @@ type TimedPoint = ActivityPoint & { timeMs: number; segmentIndex: number };
 // Route planners and devices without a clock write dates such as 1970 or 1989.
 const MIN_TIME_MS = Date.UTC(2000, 0, 1);
 const MAX_TIME_MS = Date.UTC(2100, 0, 1);
-/** Many exporters start a segment at each lap, so a shorter interval between segments is not a pause. */
-const MIN_PAUSE_SEC = 3;
 
 function hasPosition({ latitude, longitude }: ActivityPoint): boolean {
   if (latitude === null || longitude === null) return false;
@@ -70,7 +68,10 @@ export function convertActivity(activity: Activity): ActivityTrack {
   timedPoints.forEach((point, index) => {
     const offsetSec = getOffsetSec(point);
     const previous = timedPoints[index - 1] ?? point;
-    if (previous.segmentIndex !== point.segmentIndex && offsetSec - getOffsetSec(previous) >= MIN_PAUSE_SEC)
+    if (
+      previous.segmentIndex !== point.segmentIndex &&
+      offsetSec - getOffsetSec(previous) >= activity.minPauseSec
+    )
       track.pauses.push({ startOffsetSec: getOffsetSec(previous), endOffsetSec: offsetSec });
     const { latitude, longitude, altitudeM, horizontalAccuracyM, courseDeg, heartRateBpm } = point;
     const speedMps = hasSpeeds ? point.speedMps : null;

@@ -82,6 +82,12 @@ it('reads a stopped FIT timer as a pause', async () => {
   ]);
 });
 
+it('does not read the interval between two TCX laps as a pause', async () => {
+  const tcx = buildTcx().replace(/<Trackpoint><Time>[^<]*:00:3\d.*/g, '</Track></Lap><Lap><Track>');
+
+  expect((await readContent(tcx)).pauses).toEqual([]);
+});
+
 it('keeps the time and heart rate of an indoor activity', async () => {
   expect((await readContent(buildTcx({ hasPositions: false }))).analysis).toMatchObject({
     movingSec: 60,

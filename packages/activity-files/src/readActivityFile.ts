@@ -1,4 +1,4 @@
-import { MAX_ACTIVITY_FILE_BYTES, MAX_ACTIVITY_FILE_MEGABYTES } from '@ride/core/imports/importLimits';
+import { BYTES_PER_MEGABYTE, MAX_ACTIVITY_FILE_MEGABYTES } from '@ride/core/imports/importLimits';
 import type { Readable } from 'node:stream';
 import { setImmediate } from 'node:timers/promises';
 import { createGunzip } from 'node:zlib';
@@ -13,23 +13,26 @@ function isFit(bytes: Buffer): boolean {
   return bytes.toString('latin1', 8, 12) === '.FIT';
 }
 
-async function collectBytes(stream: AsyncIterable<Buffer>): Promise<Buffer> {
+async function collectBytes(stream: AsyncIterable<Buffer>, maxMegabytes: number): Promise<Buffer> {
   const chunks: Buffer[] = [];
   let byteCount = 0;
   for await (const chunk of stream) {
     byteCount += chunk.length;
-    if (byteCount > MAX_ACTIVITY_FILE_BYTES)
-      throw new ActivityFileError('file_too_large', `The file exceeds ${MAX_ACTIVITY_FILE_MEGABYTES} MB`);
+    if (byteCount > maxMegabytes * BYTES_PER_MEGABYTE)
+      throw new ActivityFileError('file_too_large', `The file exceeds ${maxMegabytes} MB`);
     chunks.push(chunk);
   }
   return Buffer.concat(chunks);
 }
 
-/** Reads a file of up to 50 MB, and decompresses it within the same limit if it is gzipped. */
-export async function readFileBytes(stream: Readable): Promise<Buffer> {
-  const bytes = await collectBytes(stream);
+/** Reads a file of up to `maxMegabytes`, and decompresses it within the same limit if it is gzipped. */
+export async function readFileBytes(
+  stream: Readable,
+  maxMegabytes = MAX_ACTIVITY_FILE_MEGABYTES,
+): Promise<Buffer> {
+  const bytes = await collectBytes(stream, maxMegabytes);
   if (!bytes.subarray(0, GZIP_SIGNATURE.length).equals(GZIP_SIGNATURE)) return bytes;
-  return collectBytes(createGunzip().end(bytes)).catch((error: unknown) => {
+  return collectBytes(createGunzip().end(bytes), maxMegabytes).catch((error: unknown) => {
     throw error instanceof ActivityFileError
       ? error
       : new ActivityFileError('damaged', 'Truncated or malformed gzip data');
@@ -38,6 +41,7 @@ export async function readFileBytes(stream: Readable): Promise<Buffer> {
 
 /** Recognizes GPX, TCX and FIT by content. It yields to the event loop, so other requests continue. */
 export async function readActivity(bytes: Buffer): Promise<Activity> {
+  if (bytes.length === 0) throw new ActivityFileError('not_an_activity', 'The file is empty');
   if (isFit(bytes)) return readFit(bytes);
   const reader = new XmlActivityReader();
   const decoder = new TextDecoder();

@@ -14,6 +14,7 @@ it('reads samples with offsets from the first row', () => {
 it.each([
   ['a byte order mark', `\ufeff${CSV}`],
   ['CRLF', CSV.replaceAll('\n', '\r\n')],
+  ['mixed line endings', CSV.replace('\n', '\r\n')],
   ['semicolons', CSV.replaceAll(',', ';')],
   ['empty rows', `${CSV},,,,,\n\n`],
 ])('reads a file with %s like the clean one', (_, text) => {

@@ -7,6 +7,7 @@ import {
 } from '../Activity';
 import { decodeFit, type FitMessages } from './decodeFit';
 
+const MIN_PAUSE_SEC = 3;
 const TIMER_STOP_TYPES = new Set<unknown>(['stop', 'stop_all', 'stop_disable', 'stop_disable_all']);
 
 function getTimeMs(timestamp: unknown): number | null {
@@ -51,5 +52,6 @@ export async function readFit(bytes: Uint8Array): Promise<Activity> {
     kind: session ? parseSport(`${session.sport ?? ''} ${session.sub_sport ?? ''}`) : null,
     energyKcal: messages.sessions.reduce((sum, { total_calories }) => sum + (total_calories ?? 0), 0),
     segments: listSegments(messages),
+    minPauseSec: MIN_PAUSE_SEC,
   };
 }

@@ -19,7 +19,13 @@ const MAX_ELEMENT_DEPTH = 32;
 /** Reads a GPX or TCX document in pieces, without building a tree. Its methods throw ActivityFileError. */
 export class XmlActivityReader {
   private readonly parser = new SaxesParser();
-  private readonly activity: Activity = { name: null, kind: null, energyKcal: null, segments: [] };
+  private readonly activity: Activity = {
+    name: null,
+    kind: null,
+    energyKcal: null,
+    segments: [],
+    minPauseSec: 0,
+  };
   private readonly openNames: string[] = [];
   private format: XmlFormat | undefined;
   private segment: ActivityPoint[] = [];
@@ -53,7 +59,7 @@ export class XmlActivityReader {
 
   finishReading(): Activity {
     this.parser.close();
-    return this.activity;
+    return { ...this.activity, minPauseSec: this.format?.minPauseSec ?? 0 };
   }
 
   private openElement(qualifiedName: string, attributes: Record<string, string>): void {

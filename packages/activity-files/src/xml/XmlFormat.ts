@@ -11,6 +11,7 @@ export interface XmlFormat {
   /** The elements that start a segment and a point. */
   segmentName: string;
   pointName: string;
+  minPauseSec: number;
   readAttributes(
     name: string,
     attributes: Record<string, string>,

@@ -20,6 +20,7 @@ function parseCoordinate(text: string | undefined): number | null {
 export const gpxFormat: XmlFormat = {
   segmentName: 'trkseg',
   pointName: 'trkpt',
+  minPauseSec: 3,
   readAttributes(name, attributes, point) {
     if (name !== 'trkpt' || !point) return;
     point.latitude = parseCoordinate(attributes.lat);

@@ -11,6 +11,8 @@ const POINT_FIELDS = new Map<string, keyof ActivityPoint>([
 export const tcxFormat: XmlFormat = {
   segmentName: 'Track',
   pointName: 'Trackpoint',
+  // Every lap has its own Track, and a device can record as rarely as every 15 seconds.
+  minPauseSec: 20,
   readAttributes(name, attributes, _point, activity) {
     if (name === 'Activity') activity.kind ??= parseSport(attributes.Sport ?? '');
   },
