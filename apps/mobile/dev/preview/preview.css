@@ -167,3 +167,23 @@ body {
 #device-panel a {
   color: var(--primary);
 }
+
+/* react-native-web draws a Material switch. These rules give it the size and look of the iPhone's. */
+#phone div:has(> input[role='switch']) {
+  width: 51px !important;
+  height: 31px !important;
+}
+#phone div:has(> input[role='switch']) > div:first-child {
+  top: 0;
+  height: 100%;
+  border-radius: 16px !important;
+}
+#phone div:has(> input[role='switch']) > div:nth-child(2) {
+  width: 27px !important;
+  height: 27px !important;
+  margin: 2px !important;
+  background: #fff !important;
+}
+#phone div:has(> input[role='switch']:checked) > div:nth-child(2) {
+  margin-left: -29px !important;
+}
