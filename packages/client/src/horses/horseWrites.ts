@@ -1,13 +1,14 @@
 import type { HorseDetails, HorseFields } from '@ride/core/horses/horse';
+import { createHorseId } from '@ride/core/horses/coatIndex';
 import { eq } from 'drizzle-orm';
-import { v4 as createUuid } from 'uuid';
 import type { ClientDatabase } from '../database/ClientDatabase';
 import { writeMutation } from '../sync/writeMutation';
 import { horses } from './horseSchema';
 
 /** Returns the new horse's id. */
 export async function createHorse(database: ClientDatabase, fields: HorseFields): Promise<string> {
-  const id = createUuid();
+  const knownHorses = await database.orm.select({ id: horses.id }).from(horses);
+  const id = createHorseId(knownHorses.map((horse) => horse.id));
   await writeMutation(database, { type: 'horse.create', rowId: id, fields }, ({ orm }) =>
     orm.insert(horses).values({ ...fields, id, ownerId: database.accountId, projection: 'full' }),
   );

@@ -48,7 +48,10 @@ function CareRow({ careEvent, horse }: { careEvent: CareEvent; horse: LockableHo
     dialogs.showMenu({
       title: CARE_TYPE_LABELS[type],
       items: [
-        { label: 'Log it as done', onSelect: () => navigation.navigate('CareForm', { horseId, type }) },
+        {
+          label: 'Log it as done',
+          onSelect: () => navigation.navigate('CareForm', { horseId, previousDetails: careEvent }),
+        },
         {
           label: 'Edit the last entry',
           onSelect: () => navigation.navigate('CareForm', { horseId, careEventId: id }),

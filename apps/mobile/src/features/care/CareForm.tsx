@@ -37,19 +37,20 @@ const SET_VALUE_OPTIONS = { shouldDirty: true, shouldValidate: true };
 
 interface CareFormProps {
   horseId: string;
-  /** Null adds an entry of `initialType`. */
+  /** Null adds an entry. */
   careEvent: CareEvent | null;
-  initialType: CareType;
+  /** The entry that a new one repeats. */
+  previousDetails?: CareDetails;
 }
 
-export function CareForm({ horseId, careEvent, initialType }: CareFormProps) {
+export function CareForm({ horseId, careEvent, previousDetails }: CareFormProps) {
   const navigation = useAppNavigation();
   const { clock, dialogs } = useDependencies();
   const { database } = useAccountServices();
   const { today } = useRider();
   const { requestPermission } = useNotificationPermission();
   // Changes are measured against the entry as it was opened, so an edit that syncs in meanwhile survives.
-  const [openedDetails] = useState(careEvent ?? buildNewCareDetails(initialType, today));
+  const [openedDetails] = useState(careEvent ?? buildNewCareDetails(today, previousDetails));
   const form = useForm({
     mode: 'onChange',
     resolver: zodResolver(createCareFormSchema(today)),

@@ -8,7 +8,7 @@ import { HorseGate } from '../horses/HorseGate';
 import { CareForm } from './CareForm';
 
 export function CareFormScreen({ route, navigation }: ScreenProps<'CareForm'>) {
-  const { horseId, careEventId, type = 'farrier' } = route.params;
+  const { horseId, careEventId, previousDetails } = route.params;
   // The form copies its values once. The route's key keeps it from starting with an earlier visit's cached entry.
   const query = useDatabaseQuery(['careEvent', route.key], async (database) =>
     careEventId ? findCareEvent(database, careEventId) : null,
@@ -16,7 +16,9 @@ export function CareFormScreen({ route, navigation }: ScreenProps<'CareForm'>) {
   if (!careEventId || query.data) {
     return (
       <HorseGate horseId={horseId}>
-        {() => <CareForm horseId={horseId} careEvent={query.data ?? null} initialType={type} />}
+        {() => (
+          <CareForm horseId={horseId} careEvent={query.data ?? null} previousDetails={previousDetails} />
+        )}
       </HorseGate>
     );
   }

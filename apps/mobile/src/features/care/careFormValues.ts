@@ -26,7 +26,7 @@ export function createCareFormSchema(today: string) {
     })
     .refine(({ doneOn, nextDueDate }) => nextDueDate === null || nextDueDate > doneOn, {
       path: ['nextDueDate'],
-      message: 'Choose a day after it was done.',
+      error: 'Choose a day after it was done.',
     });
 }
 
@@ -37,7 +37,11 @@ export function getSuggestedDueDate(type: CareType, doneOn: string): string {
 }
 
 /** The usual interval that leads from doneOn to nextDueDate. */
-export function findUsualInterval({ type, doneOn, nextDueDate }: CareFormValues): CareInterval | undefined {
+export function findUsualInterval({
+  type,
+  doneOn,
+  nextDueDate,
+}: Pick<CareDetails, 'type' | 'doneOn' | 'nextDueDate'>): CareInterval | undefined {
   return USUAL_CARE_INTERVALS[type].choices.find(
     (interval) => addCareInterval(doneOn, interval) === nextDueDate,
   );
@@ -53,12 +57,15 @@ export function toFormValues({
   return { type, doneOn, nextDueDate, remindDaysBefore: String(remindDaysBefore), note };
 }
 
-export function buildNewCareDetails(type: CareType, today: string): CareDetails {
+/** A repeat keeps the type, lead time and usual interval of `previous`. */
+export function buildNewCareDetails(today: string, previous?: CareDetails): CareDetails {
+  const type = previous?.type ?? 'farrier';
+  const interval = previous && findUsualInterval(previous);
   return {
     type,
     doneOn: today,
-    nextDueDate: getSuggestedDueDate(type, today),
-    remindDaysBefore: DEFAULT_REMIND_DAY_COUNT,
+    nextDueDate: interval ? addCareInterval(today, interval) : getSuggestedDueDate(type, today),
+    remindDaysBefore: previous?.remindDaysBefore ?? DEFAULT_REMIND_DAY_COUNT,
     note: '',
   };
 }

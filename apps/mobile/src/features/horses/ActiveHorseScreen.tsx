@@ -12,7 +12,7 @@ import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
 import { Column } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
-import { ScrollScreen } from '../../ui/screens';
+import { FormScreen } from '../../ui/screens';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 import { HorseAvatar } from './HorseAvatar';
@@ -48,7 +48,7 @@ export function ActiveHorseScreen({ navigation }: ScreenProps<'ActiveHorse'>) {
     </>
   );
   return (
-    <ScrollScreen footer={footer}>
+    <FormScreen footer={footer}>
       <Text variant="heading" role="heading">
         Who are you riding most?
       </Text>
@@ -85,6 +85,6 @@ export function ActiveHorseScreen({ navigation }: ScreenProps<'ActiveHorse'>) {
           );
         })}
       </Column>
-    </ScrollScreen>
+    </FormScreen>
   );
 }

@@ -1,5 +1,6 @@
 import type { HorseWithRoles } from '@ride/client/horses/horseQueries';
 import { joinDetails } from '@ride/core/formatting/text';
+import { useId } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
@@ -17,17 +18,23 @@ const HEIGHT_WITH_PHOTO = 300;
 const NAVIGATION_BAR_CLEARANCE = 64;
 const OVERSCROLL_HEIGHT = 1000;
 
-/** Darkens the top for the navigation bar and the bottom for the name, so that white text reads on any photo. */
-function Scrim({ hasPhoto }: { hasPhoto: boolean }) {
-  const gradientId = hasPhoto ? 'photoScrim' : 'coatScrim';
+/** A scrim's opacity at its top, at a third of its height, and at its bottom. White text reads on any photo. */
+const SCRIM_OPACITIES = {
+  coat: [0, 0.13, 0.4],
+  photoTop: [0.6, 0.15, 0],
+  photoCaption: [0, 0.5, 0.75],
+} as const;
+
+function Scrim({ variant }: { variant: keyof typeof SCRIM_OPACITIES }) {
+  const [topOpacity, middleOpacity, bottomOpacity] = SCRIM_OPACITIES[variant];
+  const gradientId = useId();
   return (
     <Svg style={StyleSheet.absoluteFill} width="100%" height="100%" aria-hidden>
       <Defs>
         <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
-          <Stop offset={0} stopColor="black" stopOpacity={hasPhoto ? 0.55 : 0} />
-          <Stop offset={0.4} stopColor="black" stopOpacity={hasPhoto ? 0 : 0.14} />
-          <Stop offset={0.7} stopColor="black" stopOpacity={hasPhoto ? 0.5 : 0.27} />
-          <Stop offset={1} stopColor="black" stopOpacity={hasPhoto ? 0.8 : 0.4} />
+          <Stop offset={0} stopColor="black" stopOpacity={topOpacity} />
+          <Stop offset={1 / 3} stopColor="black" stopOpacity={middleOpacity} />
+          <Stop offset={1} stopColor="black" stopOpacity={bottomOpacity} />
         </LinearGradient>
       </Defs>
       <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
@@ -45,7 +52,7 @@ export function HorseHero({ horse }: { horse: HorseWithRoles }) {
   const description = joinDetails([describeHorse(horse, today), describeSharedRoles(horse)]);
   const minHeight = top + (horse.photoId === null ? HEIGHT_WITHOUT_PHOTO : HEIGHT_WITH_PHOTO);
   return (
-    <View style={[styles.hero, { backgroundColor, minHeight, paddingTop: top + NAVIGATION_BAR_CLEARANCE }]}>
+    <View style={[styles.hero, { backgroundColor, minHeight, paddingTop: top }]}>
       <View style={[styles.overscroll, { backgroundColor }]} />
       {photoUri === null ? (
         <View style={styles.watermark}>
@@ -54,23 +61,27 @@ export function HorseHero({ horse }: { horse: HorseWithRoles }) {
       ) : (
         <Image
           source={{ uri: photoUri }}
-          alt={`Photo of ${horse.name}`}
+          accessible
+          aria-label={`Photo of ${horse.name}`}
           style={StyleSheet.absoluteFill}
           accessibilityIgnoresInvertColors
         />
       )}
-      <Scrim hasPhoto={photoUri !== null} />
-      <View style={styles.caption}>
-        <Text variant={hasLongName(horse) ? 'title' : 'hero'} color="onHero" role="heading">
-          {horse.name}
-        </Text>
-        {description !== '' && (
-          <Text variant="detail" color="onHero">
-            {description}
+      <Scrim variant={photoUri === null ? 'coat' : 'photoTop'} />
+      <View>
+        {photoUri !== null && <Scrim variant="photoCaption" />}
+        <View style={styles.caption}>
+          <Text variant={hasLongName(horse) ? 'title' : 'hero'} color="onHero" role="heading">
+            {horse.name}
           </Text>
-        )}
+          {description !== '' && (
+            <Text variant="detail" color="onHero">
+              {description}
+            </Text>
+          )}
+        </View>
+        <View style={styles.sheetEdge} />
       </View>
-      <View style={styles.sheetEdge} />
     </View>
   );
 }
@@ -79,7 +90,12 @@ const useStyles = createThemedStyles((colors) => ({
   hero: { marginHorizontal: -spacing.screen, marginBottom: -spacing.xl, justifyContent: 'flex-end' },
   overscroll: { position: 'absolute', left: 0, right: 0, top: -OVERSCROLL_HEIGHT, height: OVERSCROLL_HEIGHT },
   watermark: { position: 'absolute', right: spacing.md, bottom: spacing.xs, opacity: 0.2 },
-  caption: { gap: spacing.xs, paddingHorizontal: spacing.screen, paddingBottom: spacing.lg },
+  caption: {
+    gap: spacing.xs,
+    paddingTop: NAVIGATION_BAR_CLEARANCE,
+    paddingHorizontal: spacing.screen,
+    paddingBottom: spacing.lg,
+  },
   sheetEdge: {
     height: spacing.xxl,
     borderTopLeftRadius: radius.sheet,

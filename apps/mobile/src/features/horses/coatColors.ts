@@ -1,3 +1,6 @@
+import { getCoatIndex } from '@ride/core/horses/coatIndex';
+
+/** One for each coat index. */
 const COAT_COLORS = [
   '#8A5433',
   '#64778A',
@@ -11,5 +14,5 @@ const COAT_COLORS = [
 
 /** A stable color for a horse without a photo, and for its marks on the calendar. */
 export function getCoatColor(horseId: string): string {
-  return COAT_COLORS[Number.parseInt(horseId.slice(0, 2), 16) % COAT_COLORS.length] ?? COAT_COLORS[0];
+  return COAT_COLORS[getCoatIndex(horseId)] ?? COAT_COLORS[0];
 }

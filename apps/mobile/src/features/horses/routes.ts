@@ -1,4 +1,4 @@
-import type { CareType } from '@ride/core/care/careEvent';
+import type { CareDetails } from '@ride/core/care/careEvent';
 
 export type HorseRoutes = {
   HorseDetail: { horseId: string };
@@ -6,6 +6,6 @@ export type HorseRoutes = {
   HorseForm: { horseId?: string };
   ActiveHorse: undefined;
   CareLog: { horseId: string };
-  /** Without careEventId it adds an entry, which starts with `type`. */
-  CareForm: { horseId: string; careEventId?: string; type?: CareType };
+  /** Without careEventId it adds an entry, which repeats `previousDetails`. */
+  CareForm: { horseId: string; careEventId?: string; previousDetails?: CareDetails };
 };

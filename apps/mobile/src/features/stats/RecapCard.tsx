@@ -17,7 +17,7 @@ import { IconButton } from '../../ui/IconButton';
 import { Column, Row } from '../../ui/layout';
 import { QueryView } from '../../ui/QueryView';
 import { Text } from '../../ui/Text';
-import { useColors } from '../../ui/theme';
+import { useColors, useIsLargeText } from '../../ui/theme';
 import { radius, spacing } from '../../ui/tokens';
 import { ChartLegend } from './ChartLegend';
 import { describeRecap, type RecapDescription } from './describeRecap';
@@ -72,6 +72,7 @@ function LockedRecap() {
 /** One month's totals, from the month of `firstDate` to the current one. */
 export function RecapCard({ scope, firstDate }: { scope: SessionScope; firstDate: string }) {
   const { formatter, today, historyStartDate } = useRider();
+  const isLargeText = useIsLargeText();
   const currentMonthStart = getMonthStart(today);
   const [monthStart, setMonthStart] = useState(currentMonthStart);
   const query = useDatabaseQuery(
@@ -95,8 +96,13 @@ export function RecapCard({ scope, firstDate }: { scope: SessionScope; firstDate
         const buttonProps = { variant: 'plain', color: 'onHero' } as const;
         return (
           <Card variant="hero">
-            <Row style={styles.header}>
-              <Text variant="title" color="onHero" role="heading" style={styles.title}>
+            <Row wrap style={styles.header}>
+              <Text
+                variant="title"
+                color="onHero"
+                role="heading"
+                style={isLargeText ? styles.fullWidthTitle : styles.title}
+              >
                 {formatTitle(recap.monthStart)}
               </Text>
               <IconButton
@@ -132,6 +138,7 @@ export function RecapCard({ scope, firstDate }: { scope: SessionScope; firstDate
 const styles = StyleSheet.create({
   header: { marginVertical: -spacing.sm, marginRight: -spacing.sm },
   title: { flex: 1 },
+  fullWidthTitle: { width: '100%' },
   gaitBar: {
     flexDirection: 'row',
     gap: spacing.xxs,

@@ -13,7 +13,7 @@ import { DragArea } from '../sessions/charts/DragArea';
 import { useLayoutWidth } from '../sessions/charts/useLayoutWidth';
 import type { WeekSelection } from './useWeekSelection';
 
-const VALUE_AXIS_WIDTH = 44;
+const VALUE_AXIS_WIDTH = 48;
 const DATE_LABEL_WIDTH = 56;
 const LABEL_HEIGHT = 17;
 const BAR_WIDTH_FRACTION = 0.64;

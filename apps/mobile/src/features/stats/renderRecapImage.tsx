@@ -55,6 +55,8 @@ function measureWidth(font: SkFont, text: string): number {
   return font.getGlyphWidths(font.getGlyphIDs(text)).reduce((sum, width) => sum + width, 0);
 }
 
+const SILHOUETTE_TRANSFORM = [{ translateX: 164 }, { translateY: 90 }, { scale: 4.4 }];
+
 function Illustration() {
   const { sun, hills } = LANDSCAPE;
   return (
@@ -62,7 +64,7 @@ function Illustration() {
       <Circle {...sun} color={PALETTE.sun} />
       <Path path={hills.back} color={PALETTE.backHill} />
       <Path path={hills.middle} color={PALETTE.middleHill} />
-      <Group transform={[{ translate: [164, 90] }, { scale: 4.4 }]}>
+      <Group transform={SILHOUETTE_TRANSFORM}>
         <Path path={GLYPH_PATHS.horseAndRider} color={PALETTE.silhouette} />
       </Group>
       <Path path={hills.front} color={PALETTE.frontHill} />

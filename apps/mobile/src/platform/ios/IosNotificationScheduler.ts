@@ -21,7 +21,10 @@ export class IosNotificationScheduler implements NotificationScheduler {
 
   /** The library queues a cold start's tap until a listener exists, and uses the background channel while the app is inactive. */
   constructor() {
-    notifee.onBackgroundEvent((event) => Promise.resolve(this.handleEvent(event)));
+    notifee.onBackgroundEvent((event) => {
+      this.handleEvent(event);
+      return Promise.resolve();
+    });
     notifee.onForegroundEvent((event) => this.handleEvent(event));
   }
 
