@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { createTextSchema, idSchema, instantSchema } from '../validation/commonSchemas';
 
-export const MAX_HORSE_NAME_LENGTH = 40;
-export const MAX_BREED_LENGTH = 60;
-export const MIN_BIRTH_YEAR = 1950;
+const MAX_HORSE_NAME_LENGTH = 40;
+const MAX_BREED_LENGTH = 60;
+const MIN_BIRTH_YEAR = 1950;
 const MAX_BIRTH_YEAR = 2200;
 export const HORSE_PROJECTIONS = ['full', 'name_only'] as const;
 
