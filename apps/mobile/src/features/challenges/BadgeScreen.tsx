@@ -50,6 +50,7 @@ function Celebration({ challenge }: { challenge: ChallengeWithProgress }) {
   const verb =
     challenge.countedSessions === 'rides' && challenge.metric !== 'ride_count' ? 'rode' : 'completed';
   const subject = horseName ? `You and ${horseName}` : 'You';
+  const summary = `${subject} ${verb} ${describeAmount(formatter, challenge, challenge.progress)}.`;
   return (
     <>
       <View>
@@ -66,7 +67,7 @@ function Celebration({ challenge }: { challenge: ChallengeWithProgress }) {
           {challenge.title}
         </Text>
         <Text color="onHeroSecondary" align="center">
-          {`${subject} ${verb} ${describeAmount(formatter, challenge, challenge.progress)}.`}
+          {horseName === undefined ? ' ' : summary}
         </Text>
       </Column>
     </>

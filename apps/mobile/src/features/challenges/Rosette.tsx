@@ -46,7 +46,7 @@ export function Rosette({ challenge, width, isMuted = false }: RosetteProps) {
         <Circle {...ROSETTE.face} fill={isMuted ? colors.background : ROSETTE.face.fill} />
         <SvgText
           {...textProps}
-          y={ROSETTE.valueBaseline}
+          transform={`translate(0 ${ROSETTE.valueBaseline})`}
           fontFamily={fonts.title}
           fontSize={getRosetteFontSize(value)}
         >
@@ -54,7 +54,7 @@ export function Rosette({ challenge, width, isMuted = false }: RosetteProps) {
         </SvgText>
         <SvgText
           {...textProps}
-          y={ROSETTE.unitBaseline}
+          transform={`translate(0 ${ROSETTE.unitBaseline})`}
           fontFamily={fonts.semibold}
           fontSize={ROSETTE.unitFontSize}
         >

@@ -44,17 +44,17 @@ export function createChallengeFormSchema(formatter: Formatter, today: string) {
   return formValuesSchema
     .refine(({ kind, opponentId }) => kind === 'personal' || opponentId !== '', {
       path: ['opponentId'],
-      message: 'Choose a friend.',
+      error: 'Choose a friend.',
     })
     .refine(
       ({ kind, metric, targetValue }) =>
         kind !== 'personal' || metric !== 'ride_count' || /^\s*\d+\s*$/.test(targetValue),
       {
         path: ['targetValue'],
-        message: 'Enter a whole number.',
+        error: 'Enter a whole number.',
       },
     )
-    .refine(({ endsOn }) => endsOn >= today, { path: ['endsOn'], message: 'Choose today or a later day.' })
+    .refine(({ endsOn }) => endsOn >= today, { path: ['endsOn'], error: 'Choose today or a later day.' })
     .transform((values): ChallengeFields => ({
       ...values,
       title: values.title.trim() || suggestTitle(formatter, values),

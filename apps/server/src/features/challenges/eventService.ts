@@ -27,7 +27,7 @@ const eventFieldsSchema = z
   .superRefine(validateChallengeDates)
   .refine(({ joinOpensOn, endsOn }) => joinOpensOn === null || joinOpensOn <= endsOn, {
     path: ['joinOpensOn'],
-    message: 'Expected a date up to endsOn.',
+    error: 'Expected a date up to endsOn.',
   });
 
 /** `targetValue` is in kilometers. */

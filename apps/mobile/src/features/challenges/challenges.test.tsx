@@ -1,0 +1,65 @@
+import { listChallenges } from '@ride/client/challenges/challengeQueries';
+import { createChallenge } from '@ride/client/challenges/challengeWrites';
+import { createSession } from '@ride/client/sessions/sessionWrites';
+import { buildSessionFields } from '@ride/core/test/factories';
+import { act, screen } from '@testing-library/react-native';
+import { v4 as createUuid } from 'uuid';
+import { createSignedInDevice } from '../../../test/createTestDevice';
+import { fillField, pressControl, renderApp } from '../../../test/renderApp';
+
+async function openGoalForm(signedIn: Awaited<ReturnType<typeof createSignedInDevice>>) {
+  renderApp(signedIn.device);
+  await pressControl('Community', 'tab');
+  await pressControl(/^Set a goal/);
+}
+
+it('stores a goal in miles as kilometers', async () => {
+  const signedIn = await createSignedInDevice();
+  signedIn.device.locale = { languageTag: 'en-US', usesMetricSystem: false };
+  await openGoalForm(signedIn);
+
+  await fillField('Goal', '50');
+  await pressControl('Set goal');
+
+  await screen.findByText('50.0 mi to go');
+  expect(await listChallenges(signedIn.database)).toMatchObject([
+    { title: 'My 50 mi', targetValue: expect.closeTo(80.4672) },
+  ]);
+});
+
+it.each([
+  ['Goal', '0', 'Enter a goal of at least 0.1.'],
+  ['Last day', '2027-05-13', 'Choose today or a later day.'],
+  ['First day', '2027-07-01', 'The last day can’t be before the first.'],
+  ['Last day', '2028-07-01', 'A challenge can last a year at most.'],
+])('with %s %s shows "%s"', async (label, text, expectedMessage) => {
+  await openGoalForm(await createSignedInDevice());
+  await fillField('Goal', '50');
+
+  await fillField(label, text);
+  await pressControl('Set goal');
+
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+});
+
+it('defers a badge until the app is in the foreground', async () => {
+  const { device, database } = await createSignedInDevice();
+  await createSession(database, { ...buildSessionFields(), id: createUuid() }, []);
+  await createChallenge(database, {
+    kind: 'personal',
+    title: 'First ride',
+    metric: 'ride_count',
+    targetValue: 1,
+    countedSessions: 'rides',
+    startsOn: '2027-05-14',
+    endsOn: '2027-05-16',
+  });
+  device.appLifecycle.setInForeground(false);
+  renderApp(device);
+  await screen.findByText('Morning ride');
+  expect(screen.queryByText('Challenge complete')).toBeNull();
+
+  act(() => device.appLifecycle.setInForeground(true));
+
+  expect(await screen.findByText('You completed 1 ride.')).toBeOnTheScreen();
+});
