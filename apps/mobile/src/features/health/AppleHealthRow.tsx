@@ -46,9 +46,16 @@ export function AppleHealthRow() {
 
   const leading = <IconBadge icon={HeartIcon} size={32} />;
   if (permissionStatus === 'unavailable')
-    return <ListRow title={TITLE} leading={leading} value="Not available" />;
+    return <ListRow title={TITLE} leading={leading} subtitle="Not available on this phone" />;
   if (permissionStatus === 'denied') {
-    return <ListRow title={TITLE} leading={leading} value="Not allowed" onPress={explainPermission.mutate} />;
+    return (
+      <ListRow
+        title={TITLE}
+        leading={leading}
+        subtitle="Allow access to save workouts"
+        onPress={explainPermission.mutate}
+      />
+    );
   }
   const isOn = preferences.isHealthExportEnabled && permissionStatus === 'granted';
   const pendingCount = isOn ? (pendingExports.data?.length ?? 0) : 0;

@@ -1,7 +1,10 @@
-import { ACCESSIBLE } from 'react-native-keychain/src/enums';
+import type * as Keychain from 'react-native-keychain';
 import { buildCredentials } from '../../../test/buildCredentials';
 import { createDatabaseStorage } from './createDatabaseStorage';
 import { createTokenStorage } from './createTokenStorage';
+
+// The package's entry point requires its native module, which Jest does not have.
+const { ACCESSIBLE } = jest.requireActual<typeof Keychain>('react-native-keychain/src/enums');
 
 describe('createTokenStorage', () => {
   const credentials = buildCredentials();
