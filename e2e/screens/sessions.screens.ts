@@ -1,3 +1,4 @@
+import { deleteHorse } from '@ride/client/horses/horseWrites';
 import { deleteSession } from '@ride/client/sessions/sessionWrites';
 import {
   createRider,
@@ -11,6 +12,20 @@ import { expect, test } from '../support/fixtures';
 import type { Phone } from '../support/Phone';
 
 const NAVIGATION_BAR_MARGIN = '140px';
+const WITHOUT_GAITS = {
+  gaitSegments: [],
+  haltSec: 0,
+  walkSec: 0,
+  trotSec: 0,
+  canterSec: 0,
+  transitionCount: 0,
+};
+
+async function openManualEntry(phone: Phone) {
+  await phone.getControl('Record your first ride').waitFor();
+  await phone.pressControl('Add a past session');
+  await phone.pressDialogButton('Enter it by hand');
+}
 
 async function scrollToHeading(phone: Phone, name: string) {
   await phone.getControl(name, 'heading').evaluate((element, margin) => {
@@ -119,18 +134,10 @@ test('detail of sessions with less data', async ({ rider, openPhone }) => {
     { script: 'arena', durationSec: 1500, isIndoors: true },
     { title: 'Indoor school' },
   );
-  const withoutGaits = {
-    gaitSegments: [],
-    haltSec: 0,
-    walkSec: 0,
-    trotSec: 0,
-    canterSec: 0,
-    transitionCount: 0,
-  };
   await createSimulatedSession(
     rider,
     { seed: 4, durationSec: 1500 },
-    { title: 'Beacon Hill', source: 'import', ...withoutGaits },
+    { title: 'Beacon Hill', source: 'import', ...WITHOUT_GAITS },
   );
   const run = await createSimulatedSession(rider, { script: 'run', durationSec: 1500, hasWatch: true });
   const phone = await openPhone(rider);
@@ -184,12 +191,37 @@ test('detail of a co-rider’s rides', async ({ server, rider, openPhone }) => {
   await captureScreen(phone, 'session', 'totals-only');
 });
 
+test('detail of a ride with weak GPS and no gaits, on a deleted horse', async ({ rider, openPhone }) => {
+  const horseId = await createSyncedHorse(rider);
+  await createSyncedSession(rider, { horseId, hasWeakGps: true, distanceM: 640, ...WITHOUT_GAITS });
+  await deleteHorse(rider.database, horseId);
+  await rider.sync();
+  const phone = await openPhone(rider);
+  await phone.pressControl(/Deleted horse/);
+  await phone.getText('No gaits').waitFor();
+  await captureScreen(phone, 'session', 'weak-gps');
+});
+
+test('detail of a rejected upload', async ({ rider, openPhone }) => {
+  const phone = await openPhone(rider);
+  await phone.page.route('**/sync/push', (route) =>
+    route.fulfill({
+      headers: { 'access-control-allow-origin': '*' },
+      json: { results: [{ status: 'rejected', code: 'invalid_mutation', message: 'rejected by the test' }] },
+    }),
+  );
+  await openManualEntry(phone);
+  await phone.fillField('Minutes', '45');
+  await phone.pressControl('Save session');
+  await phone.pressDialogButton('OK');
+  await phone.getText('This session wasn’t uploaded').waitFor();
+  await captureScreen(phone, 'session', 'rejected');
+});
+
 test('manual entry', async ({ rider, openPhone }) => {
   await createSyncedHorse(rider);
   const phone = await openPhone(rider);
-  await phone.getControl('Record your first ride').waitFor();
-  await phone.pressControl('Add a past session');
-  await phone.pressDialogButton('Enter it by hand');
+  await openManualEntry(phone);
   await phone.getControl('Juniper', 'radio').waitFor();
   await captureScreen(phone, 'manual-session', 'empty');
 

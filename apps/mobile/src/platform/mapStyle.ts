@@ -19,7 +19,7 @@ const MAX_BASEMAP_ZOOM = 12;
 
 const BASEMAP_COLORS = {
   light: { land: LIGHT_COLORS.mapBackground, water: '#CFE0E8', border: LIGHT_COLORS.halt },
-  dark: { land: DARK_COLORS.mapBackground, water: '#0E1A22', border: DARK_COLORS.halt },
+  dark: { land: DARK_COLORS.mapBackground, water: '#172E3D', border: DARK_COLORS.halt },
 };
 
 const getProperty = (name: string): ['get', string] => ['get', name];

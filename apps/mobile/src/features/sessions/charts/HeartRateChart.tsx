@@ -48,7 +48,7 @@ export function HeartRateChart({
   const buildArea = (stretch: HeartRateSample[]) =>
     `${buildLine(stretch)}V${HEIGHT}H${stretch[0] ? getX(stretch[0]) : 0}Z`;
 
-  const inspectAt = (x: number) =>
+  const inspectNearestSample = (x: number) =>
     onInspect(
       samples.reduce((nearest, sample) =>
         Math.abs(getX(sample) - x) < Math.abs(getX(nearest) - x) ? sample : nearest,
@@ -58,7 +58,11 @@ export function HeartRateChart({
   return (
     <Row gap="sm" align="flex-start" accessible role="img" aria-label={accessibleLabel}>
       <Column fill gap="xs" onLayout={onLayout}>
-        <DragArea onTouch={inspectAt} onDrag={inspectAt} onRelease={() => onInspect(null)}>
+        <DragArea
+          onTouch={inspectNearestSample}
+          onDrag={inspectNearestSample}
+          onRelease={() => onInspect(null)}
+        >
           <Canvas style={styles.plot}>
             {ticks.map((tick) => (
               <Rect key={tick} x={0} y={getY(tick)} width={width} height={1} color={colors.border} />

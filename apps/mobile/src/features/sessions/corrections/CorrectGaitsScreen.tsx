@@ -13,6 +13,12 @@ import { ListRow } from '../../../ui/ListRow';
 import { GaitListScreen } from '../GaitListScreen';
 import { TrackLoader } from '../TrackLoader';
 
+interface GaitChange {
+  segment: GaitSegment;
+  /** Null for an undo, which cannot itself be undone. */
+  previous: GaitSegment | null;
+}
+
 function GaitCorrections({ session }: { session: Session }) {
   const { dialogs, triggerHaptic } = useDependencies();
   const { database } = useAccountServices();
@@ -20,8 +26,7 @@ function GaitCorrections({ session }: { session: Session }) {
   const [undoSegment, setUndoSegment] = useState<GaitSegment | null>(null);
   const change = useAction({
     errorTitle: 'Couldn’t change the gait',
-    run: ({ segment }: { segment: GaitSegment; previous: GaitSegment | null }) =>
-      replaceGait(database, session.id, segment),
+    run: ({ segment }: GaitChange) => replaceGait(database, session.id, segment),
     onSuccess(_result, { previous }) {
       triggerHaptic('success');
       setUndoSegment(previous);
