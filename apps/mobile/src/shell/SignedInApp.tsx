@@ -23,7 +23,7 @@ interface SignedInAppProps {
   onClosed: () => void;
 }
 
-/** The recorder lives above the error boundary, so a screen that fails to render does not stop a ride. */
+/** The recorder and the effects are outside the error boundary, so a screen that fails to render stops neither. */
 export function SignedInApp({ account, tokenSource, onClosed }: SignedInAppProps) {
   return (
     <AccountServicesProvider
@@ -35,27 +35,26 @@ export function SignedInApp({ account, tokenSource, onClosed }: SignedInAppProps
       <RiderProvider account={account}>
         <RecordingProvider>
           <WatchProvider>
-            <ErrorBoundary
-              fallbackRender={({ resetErrorBoundary }) => <LaunchView onRetry={resetErrorBoundary} />}
+            <AppNavigationContainer
+              effects={
+                <>
+                  <AccountEffects />
+                  <RejectionNotifier />
+                  <RecordingEffects />
+                  <HorseEffects />
+                  <CareEffects />
+                  <HealthEffects />
+                  <ChallengeEffects />
+                  <PremiumEffects />
+                </>
+              }
             >
-              <AppNavigationContainer
-                effects={
-                  <>
-                    <AccountEffects />
-                    <RejectionNotifier />
-                    <RecordingEffects />
-
-                    <HorseEffects />
-                    <CareEffects />
-                    <HealthEffects />
-                    <ChallengeEffects />
-                    <PremiumEffects />
-                  </>
-                }
+              <ErrorBoundary
+                fallbackRender={({ resetErrorBoundary }) => <LaunchView onRetry={resetErrorBoundary} />}
               >
                 <RootNavigator />
-              </AppNavigationContainer>
-            </ErrorBoundary>
+              </ErrorBoundary>
+            </AppNavigationContainer>
           </WatchProvider>
         </RecordingProvider>
       </RiderProvider>

@@ -8,6 +8,8 @@ const WITHOUT_PERSONAL_DATA = {
   maxHeartRateBpm: null,
 };
 
+const WITHOUT_PLAN = { planId: null, planStepRanges: [] };
+
 const WITHOUT_TRACK = { title: null, routePreview: [], trackChunkCount: 0 };
 
 const WITHOUT_TOTALS = {
@@ -21,18 +23,23 @@ const WITHOUT_TOTALS = {
 };
 
 /** The session as a viewer with `projection` receives it. */
-export function projectSession({ version, ...row }: SessionRow, projection: SessionProjection): Session {
+export function projectSession(
+  { version, ...row }: SessionRow,
+  projection: SessionProjection,
+  canSeePlan: boolean,
+): Session {
   const session = { ...row, projection };
-  // Whoever may see a plan sees its per-step results, which are computed from the gait segments.
-  const gaitSegments = row.planStepRanges.length > 0 ? row.gaitSegments : [];
+  const sharedSession = { ...session, ...WITHOUT_PERSONAL_DATA, ...(!canSeePlan && WITHOUT_PLAN) };
+  // Whoever may see the plan sees its per-step results, which are computed from the gait segments.
+  const gaitSegments = canSeePlan ? row.gaitSegments : [];
   switch (projection) {
     case 'full':
       return session;
     case 'shared':
-      return { ...session, ...WITHOUT_PERSONAL_DATA };
+      return sharedSession;
     case 'totals_only':
-      return { ...session, ...WITHOUT_PERSONAL_DATA, ...WITHOUT_TRACK, gaitSegments };
+      return { ...sharedSession, ...WITHOUT_TRACK, gaitSegments };
     case 'plan_result':
-      return { ...session, ...WITHOUT_PERSONAL_DATA, ...WITHOUT_TRACK, ...WITHOUT_TOTALS, gaitSegments };
+      return { ...sharedSession, ...WITHOUT_TRACK, ...WITHOUT_TOTALS, gaitSegments };
   }
 }

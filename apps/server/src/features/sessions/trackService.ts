@@ -4,6 +4,7 @@ import { decodeTrackChunk, encodeTrackChunk, type TrackChunk } from '@ride/core/
 import { and, eq, gte } from 'drizzle-orm';
 import type { Database } from '../../database/Database';
 import { createNotFoundError } from '../../http/errors';
+import { hasBlockBetween } from '../friends/friendQueries';
 import { hasHorseAccess } from '../sharing/accessQueries';
 import { sessions, trackChunks, type SessionRow } from './sessionSchema';
 
@@ -77,6 +78,7 @@ async function completeTrack(
 async function canSeeTrack(database: Database, userId: string, session: SessionRow): Promise<boolean> {
   if (session.userId === userId) return true;
   if (session.isPrivate || !session.isInHorseHistory || session.horseId === null) return false;
+  if (await hasBlockBetween(database, userId, session.userId)) return false;
   return hasHorseAccess(database, userId, session.horseId);
 }
 

@@ -1,6 +1,7 @@
 import { calendarAccessSchema, horseAccessSchema, riderSchema } from '@ride/core/access/access';
 import { inArray, sql } from 'drizzle-orm';
 import { users } from '../accounts/accountSchema';
+import { selectBlockedUserIds } from '../friends/selectBlockedUserIds';
 import { sessions } from '../sessions/sessionSchema';
 import type { SyncSource } from '../sync/SyncSource';
 import { isActiveHorseGrant, selectAccessibleHorseIds, selectTrainedRiderIds } from './accessQueries';
@@ -37,7 +38,7 @@ const riderSyncSource: SyncSource = {
       select owner_id from ${horseAccess} where grantee_id = ${userId} and role = 'trainer' and ${isActiveHorseGrant}
       union ${selectTrainedRiderIds(userId)}) then 'with_entitlement' else 'profile' end
     from ${users}
-    where handle is not null and id in (
+    where handle is not null and id not in ${selectBlockedUserIds(userId)} and id in (
       select ${userId}::uuid
       union select unnest(array[owner_id, grantee_id]) from ${calendarAccess}
         where owner_id = ${userId} or grantee_id = ${userId}

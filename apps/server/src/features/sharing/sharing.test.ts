@@ -2,6 +2,7 @@ import { endShare, listShares } from '@ride/client/access/shares';
 import { findHorse } from '@ride/client/horses/horseQueries';
 import { deleteHorse } from '@ride/client/horses/horseWrites';
 import { findSession } from '@ride/client/sessions/findSession';
+import { findSessionWithRelations } from '@ride/client/sessions/listSessionPage';
 import { loadTrack } from '@ride/client/sessions/loadTrack';
 import { findLocalTrack } from '@ride/client/sessions/trackStorage';
 import { acceptInvitationRoute, inviteRiderRoute } from '@ride/core/access/sharingRoutes';
@@ -15,6 +16,8 @@ import {
   grantAccess,
   type TestRider,
 } from '../../../test/factories';
+import { blockRider } from '../../../test/friendFactories';
+import { createSyncedPlan } from '../../../test/planFactories';
 import { setUpTestServer } from '../../../test/setUpTestServer';
 
 const server = await setUpTestServer();
@@ -157,6 +160,56 @@ describe('after a revocation', () => {
       name: 'Juniper',
       breed: null,
       roles: [],
+    });
+  });
+});
+
+it('gives a co-rider nothing of a plan that they may not see', async () => {
+  const { owner, coRider, horseId } = await createSharedHorse();
+  const planId = await createSyncedPlan(owner, { horseId: null });
+  const step = { text: 'Only for me', durationSec: 60, gait: 'walk' } as const;
+  const planStepRanges = [{ startOffsetSec: 0, endOffsetSec: 60, step }];
+  const sessionId = await createSyncedSession(owner, { horseId, planId, planStepRanges, isPrivate: true });
+
+  await coRider.sync();
+
+  expect(await findSession(coRider.database, sessionId)).toMatchObject({
+    planId: null,
+    planStepRanges: [],
+    gaitSegments: [],
+  });
+});
+
+describe('after a block between two co-riders of one horse', async () => {
+  const { owner, coRider, horseId } = await createSharedHorse();
+  const blockedRider = await createRider(server);
+  await grantAccess(server, owner, blockedRider, { horseId, role: 'co_rider' });
+  const routePreview = [{ offsetSec: 0, latitude: 50, longitude: 8 }];
+  const id = await createSyncedSession(coRider, { horseId, routePreview }, buildTrackPoints(3));
+  await blockRider(coRider, blockedRider);
+  await blockedRider.sync();
+
+  it('leaves only the unnamed totals of the other’s rides', async () => {
+    expect(await findSessionWithRelations(blockedRider.database, id)).toMatchObject({
+      distanceM: 4000,
+      routePreview: [],
+      riderName: null,
+    });
+  });
+
+  it('refuses the other’s track', async () => {
+    const download = loadTrack(blockedRider.database, blockedRider.apiClient, {
+      id,
+      trackRevision: 0,
+      trackChunkCount: 1,
+    });
+
+    await expect(download).rejects.toMatchObject({ code: 'not_found' });
+  });
+
+  it('refuses an invitation as it does for an unknown handle', async () => {
+    await expect(inviteToCalendar(blockedRider, coRider.handle)).rejects.toMatchObject({
+      code: 'rider_not_found',
     });
   });
 });
