@@ -33,7 +33,7 @@ async function startRecording() {
   });
   const simulator = new SensorSimulator({ seed: 1 });
 
-  async function simulate(movement: Movement, durationSec: number, target = recorder) {
+  async function simulateMovement(movement: Movement, durationSec: number, target = recorder) {
     for (const step of buildSteps(movement, durationSec)) {
       clock.advanceMs(1000);
       target.addBatch(simulator.createBatch(step, target.analyzer.offsetSec));
@@ -42,7 +42,7 @@ async function startRecording() {
     }
   }
 
-  async function recover() {
+  async function recoverRecorder() {
     const checkpoint = await findCheckpoint(database);
     if (!checkpoint) throw new Error('the database holds no checkpoint');
     return new Recorder(dependencies, checkpoint);
@@ -57,14 +57,14 @@ async function startRecording() {
     return session;
   }
 
-  return { connection, database, clock, recorder, simulate, recover, finishAndSave };
+  return { connection, database, clock, recorder, simulateMovement, recoverRecorder, finishAndSave };
 }
 
 describe('saving', () => {
   it('stores a minute of walk and a minute of trot with one transition', async () => {
-    const { simulate, finishAndSave } = await startRecording();
-    await simulate('walk', 60);
-    await simulate('trot', 60);
+    const { simulateMovement, finishAndSave } = await startRecording();
+    await simulateMovement('walk', 60);
+    await simulateMovement('trot', 60);
     expect(await finishAndSave()).toMatchObject({
       elapsedSec: 120,
       walkSec: expect.closeTo(60, -0.5),
@@ -74,34 +74,34 @@ describe('saving', () => {
   });
 
   it('stores the totals that the live view showed', async () => {
-    const { recorder, simulate, finishAndSave } = await startRecording();
-    await simulate('canter', 90);
+    const { recorder, simulateMovement, finishAndSave } = await startRecording();
+    await simulateMovement('canter', 90);
     const { distanceM, elapsedSec } = recorder.analyzer.getLiveFigures();
     expect(await finishAndSave()).toMatchObject({ distanceM, elapsedSec });
   });
 
   it('counts 600 s for a pause at 600 s and a finish at 7,200 s', async () => {
-    const { recorder, simulate, finishAndSave } = await startRecording();
-    await simulate('walk', 600);
+    const { recorder, simulateMovement, finishAndSave } = await startRecording();
+    await simulateMovement('walk', 600);
     await recorder.pause();
     recorder.addBatch({ ...NO_SAMPLES, endOffsetSec: 7200 });
     expect(await finishAndSave()).toMatchObject({ elapsedSec: 600, durationSec: 7200 });
   });
 
   it('keeps 120 ordered seconds when the wall clock is set back an hour', async () => {
-    const { database, clock, simulate, finishAndSave } = await startRecording();
-    await simulate('trot', 60);
+    const { database, clock, simulateMovement, finishAndSave } = await startRecording();
+    await simulateMovement('trot', 60);
     clock.advanceMs(-3_600_000);
-    await simulate('trot', 60);
+    await simulateMovement('trot', 60);
     const points = await findLocalTrack(database, await finishAndSave());
     expect(points?.map((point) => point.offsetSec)).toEqual(Array.from({ length: 120 }, (_, index) => index));
   });
 
   it('leaves the drive home out of the maximum speed', async () => {
-    const { simulate, finishAndSave } = await startRecording();
-    await simulate('trot', 600);
-    await simulate('halt', 30);
-    await simulate('driving', 180);
+    const { simulateMovement, finishAndSave } = await startRecording();
+    await simulateMovement('trot', 600);
+    await simulateMovement('halt', 30);
+    await simulateMovement('driving', 180);
     expect((await finishAndSave()).maxSpeedMps).toBeLessThan(4);
   });
 
@@ -113,8 +113,8 @@ describe('saving', () => {
   });
 
   it('leaves no checkpoint', async () => {
-    const { database, recorder, simulate, finishAndSave } = await startRecording();
-    await simulate('walk', 10);
+    const { database, recorder, simulateMovement, finishAndSave } = await startRecording();
+    await simulateMovement('walk', 10);
     await finishAndSave();
     await recorder.writeCheckpoint();
     expect(await findCheckpoint(database)).toBeNull();
@@ -129,60 +129,63 @@ describe('saving', () => {
 
 describe('recovery', () => {
   it.each([5, 21, 24, 59])('loses less than 5 s in a kill after %i s', async (durationSec) => {
-    const { simulate, recover } = await startRecording();
-    await simulate('trot', durationSec);
-    expect((await recover()).analyzer.points.length).toBeGreaterThan(durationSec - 5);
+    const { simulateMovement, recoverRecorder } = await startRecording();
+    await simulateMovement('trot', durationSec);
+    expect((await recoverRecorder()).analyzer.points.length).toBeGreaterThan(durationSec - 5);
   });
 
   it('restores the live totals', async () => {
-    const { recorder, simulate, recover } = await startRecording();
-    await simulate('walk', 30);
-    await simulate('canter', 30);
+    const { recorder, simulateMovement, recoverRecorder } = await startRecording();
+    await simulateMovement('walk', 30);
+    await simulateMovement('canter', 30);
     const { distanceM, elapsedSec } = recorder.analyzer.getLiveFigures();
-    expect((await recover()).analyzer.getLiveFigures()).toMatchObject({ distanceM, elapsedSec });
+    expect((await recoverRecorder()).analyzer.getLiveFigures()).toMatchObject({ distanceM, elapsedSec });
   });
 
   it('restores a finished recording with the same result', async () => {
-    const { recorder, simulate, recover } = await startRecording();
-    await simulate('walk', 33);
+    const { recorder, simulateMovement, recoverRecorder } = await startRecording();
+    await simulateMovement('walk', 33);
     await recorder.pause();
-    await simulate('walk', 20);
+    await simulateMovement('walk', 20);
     await recorder.resume();
-    await simulate('trot', 41);
+    await simulateMovement('trot', 41);
     await recorder.finish();
-    expect((await recover()).state).toEqual(recorder.state);
+    expect((await recoverRecorder()).state).toEqual(recorder.state);
   });
 
   it.each([
     [600_000, 660],
     [-3_600_000, 60],
   ])('counts no time while the app was closed for %i ms', async (closedMs, durationSec) => {
-    const { clock, simulate, recover, finishAndSave } = await startRecording();
-    await simulate('trot', 30);
+    const { clock, simulateMovement, recoverRecorder, finishAndSave } = await startRecording();
+    await simulateMovement('trot', 30);
     clock.advanceMs(closedMs);
-    const recovered = await recover();
+    const recovered = await recoverRecorder();
     await recovered.resume(recovered.estimateOffsetSec());
-    await simulate('trot', 30, recovered);
+    await simulateMovement('trot', 30, recovered);
     expect(await finishAndSave(recovered)).toMatchObject({ elapsedSec: 60, durationSec });
   });
 
   it('finishes a recording that started over 48 hours ago', async () => {
-    const { clock, simulate, recover } = await startRecording();
-    await simulate('trot', 30);
+    const { clock, simulateMovement, recoverRecorder } = await startRecording();
+    await simulateMovement('trot', 30);
     clock.advanceMs(48 * 3_600_000);
-    expect((await recover()).state).toMatchObject({ status: 'finished', result: { durationSec: 30 } });
+    expect((await recoverRecorder()).state).toMatchObject({
+      status: 'finished',
+      result: { durationSec: 30 },
+    });
   });
 
   it('finds nothing after a discard', async () => {
-    const { database, recorder, simulate } = await startRecording();
-    await simulate('trot', 10);
+    const { database, recorder, simulateMovement } = await startRecording();
+    await simulateMovement('trot', 10);
     await recorder.discard();
     expect(await findCheckpoint(database)).toBeNull();
   });
 
   it('stores only the 5 new points in each checkpoint', async () => {
-    const { database, simulate } = await startRecording();
-    await simulate('trot', 300);
+    const { database, simulateMovement } = await startRecording();
+    await simulateMovement('trot', 300);
     const increments = await database.orm.select().from(recordingIncrements);
     expect(new Set(increments.map(({ points }) => points.offsetSec.length))).toEqual(new Set([5]));
   });
@@ -190,25 +193,25 @@ describe('recovery', () => {
 
 describe('a full disk', () => {
   it('is reported', async () => {
-    const { connection, recorder, simulate } = await startRecording();
+    const { connection, recorder, simulateMovement } = await startRecording();
     connection.isDiskFull = true;
-    await simulate('trot', 5);
+    await simulateMovement('trot', 5);
     expect(recorder.storageError).toBeInstanceOf(Error);
   });
 
   it('loses no point once a checkpoint succeeds again', async () => {
-    const { connection, simulate, recover } = await startRecording();
-    await simulate('trot', 10);
+    const { connection, simulateMovement, recoverRecorder } = await startRecording();
+    await simulateMovement('trot', 10);
     connection.isDiskFull = true;
-    await simulate('trot', 30);
+    await simulateMovement('trot', 30);
     connection.isDiskFull = false;
-    await simulate('trot', 5);
-    expect((await recover()).analyzer.points).toHaveLength(45);
+    await simulateMovement('trot', 5);
+    expect((await recoverRecorder()).analyzer.points).toHaveLength(45);
   });
 
   it('keeps the recording for a second attempt to save', async () => {
-    const { connection, simulate, finishAndSave } = await startRecording();
-    await simulate('trot', 20);
+    const { connection, simulateMovement, finishAndSave } = await startRecording();
+    await simulateMovement('trot', 20);
     connection.isDiskFull = true;
     await expect(finishAndSave()).rejects.toThrow();
     connection.isDiskFull = false;

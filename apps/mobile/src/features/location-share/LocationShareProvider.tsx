@@ -50,15 +50,18 @@ export function LocationShareProvider({ children }: { children: ReactNode }) {
   useEffect(() => {
     const { publisher, state } = sharing;
     // Until the checkpoint is loaded, a recording that is about to be recovered would look finished.
-    const publish = () => store.status !== 'restoring' && void publisher.publish();
-    const retryInterval = setInterval(() => state.isEndPending && publish(), MS_PER_MINUTE);
+    const publishShares = () => store.status !== 'restoring' && void publisher.publish();
+    const retryInterval = setInterval(() => state.isEndPending && publishShares(), MS_PER_MINUTE);
     const unsubscribers = [
-      reaction(() => store.status, publish),
-      reaction(() => state.isEndPending, publish),
+      reaction(() => store.status, publishShares),
+      reaction(() => state.isEndPending, publishShares),
       // Batches drive the updates, so they continue in the background.
-      reaction(() => state.shareId && Math.floor(store.figures.offsetSec / PUBLISH_INTERVAL_SEC), publish),
-      networkMonitor.subscribe(publish),
-      subscribeToForeground(appLifecycle, publish),
+      reaction(
+        () => state.shareId && Math.floor(store.figures.offsetSec / PUBLISH_INTERVAL_SEC),
+        publishShares,
+      ),
+      networkMonitor.subscribe(publishShares),
+      subscribeToForeground(appLifecycle, publishShares),
     ];
     return () => {
       clearInterval(retryInterval);

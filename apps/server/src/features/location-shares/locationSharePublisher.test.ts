@@ -33,7 +33,7 @@ async function startSharing() {
     createPublisher,
     shareId,
     getPageText: async () => (await server.app.inject(`/live/${shareId}`)).body,
-    setOnline(isOnline: boolean) {
+    setOnline: (isOnline: boolean) => {
       rider.network.send = isOnline ? fetch : () => Promise.reject(new TypeError('Network request failed'));
     },
   };

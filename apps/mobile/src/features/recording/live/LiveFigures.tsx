@@ -64,6 +64,8 @@ const SpeedFigure = observer(function SpeedFigure() {
 
 const HeartRateFigure = observer(function HeartRateFigure() {
   const { heartRateBpm } = useRecordingStore().figures;
+  // With large text the figure takes a row of its own, which a dash does not justify.
+  if (useIsLargeText() && heartRateBpm === null) return null;
   return <Figure label="Heart rate" value={heartRateBpm?.toString() ?? null} unit="bpm" />;
 });
 

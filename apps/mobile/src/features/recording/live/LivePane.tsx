@@ -49,14 +49,20 @@ interface LivePaneProps {
 export const LivePane = observer(function LivePane({ setup, guide, topBar, isLocked }: LivePaneProps) {
   const { hasRoute } = useRecordingStore().figures;
   const { top } = useSafeAreaInsets();
-  const [topInset, setTopInset] = useState(top);
+  const [paneHeight, setPaneHeight] = useState(0);
+  const [noticesBottom, setNoticesBottom] = useState(top);
+  // Tall notices cover the route instead of squeezing it out of view.
+  const topInset = Math.min(noticesBottom, paneHeight / 2);
   const isExplained = !guide && !hasRoute;
   return (
-    <View style={[styles.pane, isLocked && styles.locked, { paddingTop: top }]}>
+    <View
+      onLayout={({ nativeEvent }) => setPaneHeight(nativeEvent.layout.height)}
+      style={[styles.pane, isLocked && styles.locked, { paddingTop: top }]}
+    >
       {!guide && hasRoute && <LiveMap topInset={topInset} />}
       {topBar}
       <ScrollView
-        onLayout={({ nativeEvent: { layout } }) => setTopInset(layout.y + layout.height)}
+        onLayout={({ nativeEvent: { layout } }) => setNoticesBottom(layout.y + layout.height)}
         style={!isExplained && styles.notices}
         contentContainerStyle={[styles.content, isExplained && styles.explanation]}
       >

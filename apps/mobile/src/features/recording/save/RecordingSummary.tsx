@@ -1,7 +1,10 @@
+import { findRangeAt } from '@ride/core/analysis/offsetRanges';
+import { isUsableFix } from '@ride/core/analysis/Track';
 import { formatDuration } from '@ride/core/formatting/text';
 import type { OffsetRange } from '@ride/core/sessions/offsetRange';
 import type { SessionAnalysis } from '@ride/core/sessions/sessionAnalysis';
-import { useState } from 'react';
+import type { TrackPoint } from '@ride/core/sessions/trackPoint';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRider } from '../../../state/RiderContext';
 import { Card } from '../../../ui/Card';
@@ -12,12 +15,24 @@ import { GaitTimes } from '../GaitTimes';
 
 const MAP_HEIGHT = 132;
 
-export function RecordingSummary({ analysis, pauses }: { analysis: SessionAnalysis; pauses: OffsetRange[] }) {
+interface RecordingSummaryProps {
+  analysis: SessionAnalysis;
+  points: TrackPoint[];
+  pauses: OffsetRange[];
+}
+
+/** Memoized, because drawing the route is too slow to repeat for each keystroke in the form. */
+export const RecordingSummary = memo(function RecordingSummary({
+  analysis,
+  points,
+  pauses,
+}: RecordingSummaryProps) {
   const { formatter } = useRider();
   const [mapWidth, setMapWidth] = useState(0);
-  const { routePreview, gaitSegments, distanceM, movingSec, averageHeartRateBpm } = analysis;
+  const { gaitSegments, distanceM, movingSec, averageHeartRateBpm } = analysis;
   const hasRoute = distanceM > 0;
   const range = { startOffsetSec: analysis.trimStartOffsetSec, endOffsetSec: analysis.trimEndOffsetSec };
+  const fixes = points.filter(isUsableFix).filter(({ offsetSec }) => findRangeAt([range], offsetSec));
   return (
     <Card>
       {hasRoute && (
@@ -26,7 +41,7 @@ export function RecordingSummary({ analysis, pauses }: { analysis: SessionAnalys
             <RouteThumbnail
               width={mapWidth}
               height={MAP_HEIGHT}
-              points={routePreview}
+              points={fixes}
               gaitSegments={gaitSegments}
               pauses={pauses}
             />
@@ -55,6 +70,6 @@ export function RecordingSummary({ analysis, pauses }: { analysis: SessionAnalys
       )}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({ map: { height: MAP_HEIGHT } });

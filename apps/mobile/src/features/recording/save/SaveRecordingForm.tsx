@@ -26,10 +26,6 @@ export function SaveRecordingForm({ setup, result }: { setup: RecordingSetup; re
   const noun = SESSION_NOUNS[kind];
   const trim = isTrimApplied ? result.trimProposal : null;
   const analysis = useMemo(() => getTrimmedAnalysis(kind, result, trim), [kind, result, trim]);
-  const summary = useMemo(
-    () => <RecordingSummary analysis={analysis} pauses={result.pauses} />,
-    [analysis, result],
-  );
 
   const save = useAction({
     errorTitle: `Couldn’t save your ${noun}`,
@@ -55,7 +51,7 @@ export function SaveRecordingForm({ setup, result }: { setup: RecordingSetup; re
     },
   });
 
-  function submit() {
+  function submitForm() {
     const { title, notes } = getTextErrors(setup);
     const message = title ?? notes;
     if (message) void dialogs.showAlert({ title: title ? 'Check the title' : 'Check your notes', message });
@@ -63,7 +59,7 @@ export function SaveRecordingForm({ setup, result }: { setup: RecordingSetup; re
   }
 
   return (
-    <ScrollScreen footer={<Button label={`Save ${noun}`} isLoading={save.isPending} onPress={submit} />}>
+    <ScrollScreen footer={<Button label={`Save ${noun}`} isLoading={save.isPending} onPress={submitForm} />}>
       <StorageErrorBanner />
       {result.durationSec >= MAX_SESSION_DURATION_SEC && (
         <Banner title="Finished at the 48-hour limit" message="Everything up to then has been kept." />
@@ -76,7 +72,7 @@ export function SaveRecordingForm({ setup, result }: { setup: RecordingSetup; re
           onChange={setIsTrimApplied}
         />
       )}
-      {summary}
+      <RecordingSummary analysis={analysis} points={result.points} pauses={result.pauses} />
       <NewBestCard session={{ id, kind, ...analysis }} />
       <RecordingDetailsFields
         setup={setup}
