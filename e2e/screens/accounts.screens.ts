@@ -159,3 +159,31 @@ test('the code email and the legal pages', async ({ server, page }) => {
     await capturePage(page, 'page', name);
   }
 });
+
+test('settings with a password and Apple linked', async ({ rider, openPhone }) => {
+  const phone = await openPhone(rider);
+  await phone.pressControl('Settings');
+  await phone.pressControl('Private rides', 'switch');
+  await phone.pressControl(/^Password/);
+  await phone.fillField('New password', 'bridle path 42');
+  await phone.pressControl('Save password');
+  await phone.pressControl(/^Sign in with Apple/);
+  await phone.getText(/^Linked$/).waitFor();
+  await captureScreen(phone, 'settings', 'linked');
+});
+
+test('Premium after a subscription', async ({ server, openPhone }) => {
+  const phone = await openPhone(await createRider(server, EXPIRED_TRIAL));
+  await openPremium(phone);
+  await phone.page.route('**/v1/subscriptions/transactions', (route) => route.abort());
+  await phone.pressControl('Subscribe');
+  await phone.getText(/couldn’t confirm it yet/).waitFor();
+  await captureScreen(phone, 'premium', 'unconfirmed');
+
+  await phone.page.unrouteAll();
+  await phone.pressControl('Restore purchases');
+  await phone.getText('You have Premium').waitFor();
+  await phone.pressPanelButton('Expire subscription');
+  await phone.getText('Your subscription has ended').first().waitFor();
+  await captureScreen(phone, 'premium', 'subscription-ended');
+});

@@ -16,6 +16,7 @@ export function buildCredentials(accountOverrides: Partial<Account> = {}): Crede
       displayName: 'Maya Reed',
       hasPassword: false,
       isAppleLinked: false,
+      areNewRidesPrivate: false,
       trialEndsAt: '2027-05-28T09:00:00.000Z',
       premiumUntil: null,
       checkedAt: TEST_INSTANT,

@@ -29,6 +29,7 @@ CREATE TABLE "users" (
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"trial_ends_at" timestamp (3) with time zone NOT NULL,
 	"premium_until" timestamp (3) with time zone,
+	"are_new_rides_private" boolean DEFAULT false NOT NULL,
 	"password_hash" text,
 	"apple_subject" text,
 	"apple_refresh_token" text,

@@ -28,11 +28,14 @@ const purchaseRoute = {
   },
 } as const;
 
+function createTransaction(signedTransaction: string): StoreTransaction {
+  return { signedTransaction, finish: () => Promise.resolve() };
+}
+
 /** Gets its transactions from the dev server's fake App Store, which signs them with a development CA. */
 export class FakeEntitlements implements Entitlements {
   purchaseOutcome: (typeof PURCHASE_OUTCOMES)[number] = 'purchased';
   isStoreAvailable = true;
-  hasUnfinishedTransaction = false;
   private pendingPurchase: { period: BillingPeriod; accountId: string } | null = null;
   private readonly updates = new Emitter<StoreTransaction>();
   private readonly apiClient: ApiClient;
@@ -69,7 +72,7 @@ export class FakeEntitlements implements Entitlements {
 
   listTransactions(): Promise<StoreTransaction[]> {
     const signedTransaction = this.storage.getItem(STORAGE_KEY);
-    return Promise.resolve(signedTransaction === null ? [] : [this.createTransaction(signedTransaction)]);
+    return Promise.resolve(signedTransaction === null ? [] : [createTransaction(signedTransaction)]);
   }
 
   restorePurchases(): Promise<boolean> {
@@ -83,17 +86,6 @@ export class FakeEntitlements implements Entitlements {
   private async completePurchase(body: { period: BillingPeriod; accountId: string }) {
     const { signedTransaction } = await this.apiClient.request(purchaseRoute, { body });
     this.storage.setItem(STORAGE_KEY, signedTransaction);
-    this.hasUnfinishedTransaction = true;
-    return this.createTransaction(signedTransaction);
-  }
-
-  private createTransaction(signedTransaction: string): StoreTransaction {
-    return {
-      signedTransaction,
-      finish: () => {
-        this.hasUnfinishedTransaction = false;
-        return Promise.resolve();
-      },
-    };
+    return createTransaction(signedTransaction);
   }
 }

@@ -13,14 +13,15 @@ const splitList = (text: string) => text.split(',').map((item) => item.trim());
 
 /** A path, replaced by what `read` returns for it. */
 function createPathSchema<Value>(read: (path: string) => Value) {
-  return requiredText.transform((path, context) => {
-    try {
-      return read(path);
-    } catch (error) {
-      context.addIssue(`cannot use ${path}: ${String(error)}`);
-      return z.NEVER;
-    }
-  });
+  return requiredText
+    .superRefine((path, context) => {
+      try {
+        read(path);
+      } catch (error) {
+        context.addIssue(`cannot use ${path}: ${String(error)}`);
+      }
+    })
+    .transform(read);
 }
 
 function resolveWritableDirectory(path: string): string {

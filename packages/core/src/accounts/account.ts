@@ -9,6 +9,7 @@ export const accountSchema = z.object({
   displayName: z.string().nullable(),
   hasPassword: z.boolean(),
   isAppleLinked: z.boolean(),
+  areNewRidesPrivate: z.boolean(),
   trialEndsAt: instantSchema,
   premiumUntil: instantSchema.nullable(),
   /** The server's time when it sent this record. */
@@ -19,5 +20,11 @@ export type Account = z.infer<typeof accountSchema>;
 export const tokensSchema = z.object({ accessToken: z.string(), refreshToken: z.string() });
 export type Tokens = z.infer<typeof tokensSchema>;
 
-export const credentialsSchema = tokensSchema.extend({ account: accountSchema });
+export const signInResponseSchema = tokensSchema.extend({ account: accountSchema });
+
+/** What the phone's keychain holds. */
+export const credentialsSchema = signInResponseSchema.extend({
+  /** Set from the account's deletion on the server until the phone has erased its copy. */
+  isErasurePending: z.boolean().optional(),
+});
 export type Credentials = z.infer<typeof credentialsSchema>;

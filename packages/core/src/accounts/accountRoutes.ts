@@ -22,6 +22,16 @@ export const updateProfileRoute = {
   schema: { summary: 'Set the display name and the handle.', body: profileSchema, response },
 } as const satisfies RouteDefinition;
 
+export const setRidePrivacyRoute = {
+  method: 'PUT',
+  url: '/v1/account/ride-privacy',
+  schema: {
+    summary: 'Set whether new rides start as private, for all of the user’s phones.',
+    body: z.object({ areNewRidesPrivate: z.boolean() }),
+    response,
+  },
+} as const satisfies RouteDefinition;
+
 export const setPasswordRoute = {
   method: 'PUT',
   url: '/v1/account/password',

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { emptyResponseSchema, type RouteDefinition } from '../api/RouteDefinition';
-import { credentialsSchema, tokensSchema } from './account';
+import { signInResponseSchema, tokensSchema } from './account';
 import {
   appleCredentialSchema,
   emailSchema,
@@ -29,7 +29,7 @@ export const signInWithCodeRoute = {
   schema: {
     summary: 'Sign in with an emailed code, and create the account if the address has none.',
     body: z.object({ email: emailSchema, code: signInCodeSchema }),
-    response: { 200: credentialsSchema },
+    response: { 200: signInResponseSchema },
   },
 } as const satisfies RouteDefinition;
 
@@ -40,7 +40,7 @@ export const signInWithPasswordRoute = {
   schema: {
     summary: 'Sign in with a password.',
     body: z.object({ email: emailSchema, password: passwordSchema }),
-    response: { 200: credentialsSchema },
+    response: { 200: signInResponseSchema },
   },
 } as const satisfies RouteDefinition;
 
@@ -51,7 +51,7 @@ export const signInWithAppleRoute = {
   schema: {
     summary: 'Sign in with Apple. A verified email links the Apple account to the account of that address.',
     body: appleCredentialSchema,
-    response: { 200: credentialsSchema },
+    response: { 200: signInResponseSchema },
   },
 } as const satisfies RouteDefinition;
 

@@ -39,9 +39,9 @@ it('does not sign out when the keychain cannot be read', async () => {
 
 it('refreshes once for concurrent and late rejections of one token', async () => {
   const { device, signedInAccount } = await createSignedInStore();
-  const refresh = () => signedInAccount.refreshAccessToken('test access token');
+  const refreshToken = () => signedInAccount.refreshAccessToken('test access token');
 
-  const tokens = [...(await Promise.all([refresh(), refresh()])), await refresh()];
+  const tokens = [...(await Promise.all([refreshToken(), refreshToken()])), await refreshToken()];
 
   expect(tokens).toEqual(['access token 1', 'access token 1', 'access token 1']);
   expect(device.authClient.refreshCount).toBe(1);
@@ -133,6 +133,16 @@ it('erases the database and the keychain after deletion', async () => {
 
   expect(device.databaseStorage.connections.size).toBe(0);
   expect(await device.tokenStorage.load()).toBeNull();
+});
+
+it('finishes the erasure at the next launch when the app was killed before it', async () => {
+  const { device, signedInAccount } = await createSignedInStore();
+  device.networkMonitor.send = () => createResponse(200, {});
+  await signedInAccount.deleteAccount();
+
+  await new AccountStore(device).refreshState();
+
+  expect(device.databaseStorage.connections.size).toBe(0);
 });
 
 it('erases the phone’s copy when the deletion’s response was lost', async () => {

@@ -33,9 +33,12 @@ export class AccountStore {
   /** Refreshes now, and after each reconnection and return to the foreground. Returns the function that stops. */
   start(): () => void {
     const { appLifecycle, networkMonitor } = this.dependencies;
-    const refresh = () => void this.refreshState();
-    const unsubscribers = [subscribeToForeground(appLifecycle, refresh), networkMonitor.subscribe(refresh)];
-    refresh();
+    const startRefresh = () => void this.refreshState();
+    const unsubscribers = [
+      subscribeToForeground(appLifecycle, startRefresh),
+      networkMonitor.subscribe(startRefresh),
+    ];
+    startRefresh();
     return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
   }
 
@@ -65,6 +68,7 @@ export class AccountStore {
     try {
       await this.dependencies.fileStorage.deleteDirectory(accountId);
       await this.dependencies.databaseStorage.delete(accountId);
+      await this.dependencies.tokenStorage.clear();
       this.setState({ status: 'signedOut', reason: 'deleted' });
     } catch {
       this.setState({ status: 'erasureFailed', accountId });
@@ -79,9 +83,16 @@ export class AccountStore {
     const [result] = await Promise.allSettled([this.dependencies.tokenStorage.load()]);
     // An overlapping read may have finished first.
     if (!this.isKeychainPending()) return;
-    if (result.status === 'rejected') this.setState({ status: 'keychainUnreadable' });
-    else if (result.value) this.setSignedIn(result.value);
-    else this.setState({ status: 'signedOut', reason: null });
+    if (result.status === 'rejected') {
+      this.setState({ status: 'keychainUnreadable' });
+    } else if (result.value === null) {
+      this.setState({ status: 'signedOut', reason: null });
+    } else if (result.value.isErasurePending) {
+      this.setState({ status: 'erasing', accountId: result.value.account.id });
+      await this.eraseDeletedAccount();
+    } else {
+      this.setSignedIn(result.value);
+    }
   }
 
   private setSignedIn(credentials: Credentials): void {

@@ -6,6 +6,7 @@ import {
   linkAppleRoute,
   refreshAccountRoute,
   setPasswordRoute,
+  setRidePrivacyRoute,
   updateProfileRoute,
 } from '@ride/core/accounts/accountRoutes';
 import { hasErrorCode } from '@ride/core/api/ApiError';
@@ -36,11 +37,11 @@ export class SignedInAccount implements AccessTokenSource {
 
   constructor(
     private readonly dependencies: SignedInAccountDependencies,
-    { account, ...tokens }: Credentials,
+    { account, accessToken, refreshToken }: Credentials,
     private readonly onSignedOut: (reason: SignOutReason) => void,
   ) {
     this.account = account;
-    this.tokens = tokens;
+    this.tokens = { accessToken, refreshToken };
     this.apiClient = new ApiClient(dependencies.apiBaseUrl, dependencies.sendRequest, this);
     makeObservable(this, { account: observableRef });
   }
@@ -69,6 +70,11 @@ export class SignedInAccount implements AccessTokenSource {
 
   updateProfile(profile: Profile): Promise<void> {
     return this.replaceAccount(() => this.apiClient.request(updateProfileRoute, { body: profile }));
+  }
+
+  setRidePrivacy(areNewRidesPrivate: boolean): Promise<void> {
+    const body = { areNewRidesPrivate };
+    return this.replaceAccount(() => this.apiClient.request(setRidePrivacyRoute, { body }));
   }
 
   setPassword(password: string): Promise<void> {
@@ -138,8 +144,11 @@ export class SignedInAccount implements AccessTokenSource {
   private async endSignIn(reason: SignOutReason): Promise<void> {
     if (this.isSignedOut) return;
     this.isSignedOut = true;
+    const { tokenStorage } = this.dependencies;
     try {
-      await this.dependencies.tokenStorage.clear();
+      if (reason === 'deleted')
+        await tokenStorage.save({ account: this.account, ...this.tokens, isErasurePending: true });
+      else await tokenStorage.clear();
     } finally {
       this.onSignedOut(reason);
     }

@@ -28,7 +28,7 @@ export function PremiumScreen({ navigation }: ScreenProps<'Premium'>) {
   const status = usePremiumStatus();
   const purchase = usePurchase();
   const openLegalPage = useOpenLegalPage();
-  const close = () => navigation.goBack();
+  const closeScreen = () => navigation.goBack();
 
   return (
     <View style={styles.screen}>
@@ -47,7 +47,7 @@ export function PremiumScreen({ navigation }: ScreenProps<'Premium'>) {
           <Column gap="md" style={styles.actions}>
             {isSubscribed ? (
               <>
-                <Button label="Done" onPress={close} />
+                <Button label="Done" onPress={closeScreen} />
                 <ManageSubscriptionButton />
               </>
             ) : (
@@ -68,7 +68,7 @@ export function PremiumScreen({ navigation }: ScreenProps<'Premium'>) {
         </Column>
       </ScrollView>
       <View style={[styles.closeButton, { top: top + spacing.sm }]}>
-        <IconButton icon={XIcon} label="Close" onPress={close} />
+        <IconButton icon={XIcon} label="Close" onPress={closeScreen} />
       </View>
     </View>
   );
@@ -78,9 +78,9 @@ const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.surface },
   statusBarBackground: { backgroundColor: colors.night },
   content: { flexGrow: 1 },
-  scene: { flexGrow: 1, marginTop: -spacing.screen },
+  scene: { flexGrow: 1 },
   sheet: {
-    marginTop: -radius.sheet,
+    marginTop: -(radius.sheet + spacing.screen),
     paddingTop: spacing.screen,
     paddingHorizontal: spacing.screen,
     borderTopLeftRadius: radius.sheet,

@@ -10,12 +10,13 @@ import { Field } from '../../ui/fields';
 import { SwitchRow } from '../../ui/ListRow';
 import { Section } from '../../ui/Section';
 import { SegmentedControl } from '../../ui/SegmentedControl';
+import { useSignedInAccount } from '../accounts/accountContexts';
 import { AppleHealthRow } from '../health/AppleHealthRow';
 import { SettingIcon } from './SettingIcon';
 
 const UNIT_OPTIONS = [
-  { value: 'metric', label: 'Kilometres' },
-  { value: 'imperial', label: 'Miles' },
+  { value: 'metric', label: 'Metric' },
+  { value: 'imperial', label: 'Imperial' },
 ] as const;
 
 const APPEARANCE_OPTIONS = [
@@ -26,7 +27,12 @@ const APPEARANCE_OPTIONS = [
 
 export function PreferenceSections() {
   const { database } = useAccountServices();
-  const { preferences, formatter } = useRider();
+  const { account, preferences, formatter } = useRider();
+  const signedInAccount = useSignedInAccount();
+  const saveRidePrivacy = useAction({
+    errorTitle: 'Couldn’t save that setting',
+    run: (isPrivate: boolean) => signedInAccount.setRidePrivacy(isPrivate),
+  });
   const { mutate: saveChanges } = useAction({
     errorTitle: 'Couldn’t save that setting',
     run: (changes: Partial<Preferences>) => updatePreferences(database, changes),
@@ -60,8 +66,8 @@ export function PreferenceSections() {
             leading={<SettingIcon icon={LockSimpleIcon} />}
             title="Private rides"
             subtitle="Hide new rides from friends"
-            isOn={preferences.areNewRidesPrivate}
-            onChange={(areNewRidesPrivate) => saveChanges({ areNewRidesPrivate })}
+            isOn={saveRidePrivacy.isPending ? saveRidePrivacy.variables : account.areNewRidesPrivate}
+            onChange={saveRidePrivacy.mutate}
           />
           <SwitchRow
             leading={<SettingIcon icon={MapTrifoldIcon} />}

@@ -25,7 +25,7 @@ export function SignInSection() {
   const unlinkedLabel = linkApple.isPending ? 'Linking…' : 'Link';
 
   return (
-    <Section title="Signing in" footnote={`Sign-in codes go to ${account.email}.`}>
+    <Section title="Signing in" footnote={`Sign-in codes go to ${account.email}`}>
       <Card variant="list">
         <ListRow
           leading={<SettingIcon icon={KeyIcon} />}

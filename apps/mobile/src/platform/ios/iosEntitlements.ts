@@ -36,7 +36,7 @@ function waitForPurchase(sku: string, appAccountToken: string): Promise<Purchase
       purchaseErrorListener(({ code, message }) => {
         const status = toPurchaseStatus(code);
         if (status) resolve({ status });
-        else reject(new Error(`purchase of ${sku} failed with code ${String(code)}: ${message}`));
+        else reject(new Error(`purchase of ${sku} failed with code ${code}: ${message}`));
       }),
     );
     requestPurchase({ type: 'subs', request: { apple: { sku, appAccountToken } } }).catch(reject);

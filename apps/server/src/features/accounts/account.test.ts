@@ -5,6 +5,7 @@ import {
   deleteAccountRoute,
   linkAppleRoute,
   refreshAccountRoute,
+  setRidePrivacyRoute,
   updateProfileRoute,
 } from '@ride/core/accounts/accountRoutes';
 import { submitTransactionRoute } from '@ride/core/entitlements/subscriptionRoutes';
@@ -16,7 +17,7 @@ import { createRider, createSyncedHorse, createSyncedSession, grantAccess } from
 import { createFriendship } from '../../../test/friendFactories';
 import { createSyncedPlan } from '../../../test/planFactories';
 import { setUpTestServer } from '../../../test/setUpTestServer';
-import { createEmail, requestCode } from '../../../test/signInRequests';
+import { createEmail, requestCode, signInWithEmail } from '../../../test/signInRequests';
 import { enqueueJob } from '../../jobs/Job';
 import { sessions } from '../sessions/sessionSchema';
 import { users } from './accountSchema';
@@ -42,6 +43,15 @@ describe('profile', () => {
     await expect(apiClient.request(updateProfileRoute, { body })).rejects.toMatchObject({
       code: 'handle_taken',
     });
+  });
+
+  it('keeps new rides private on a second phone', async () => {
+    const { apiClient, credentials } = await createRider(server);
+    await apiClient.request(setRidePrivacyRoute, { body: { areNewRidesPrivate: true } });
+
+    const { account } = await signInWithEmail(server, credentials.account.email);
+
+    expect(account.areNewRidesPrivate).toBe(true);
   });
 
   it('stores the phone’s time zone', async () => {

@@ -1,4 +1,4 @@
-import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { createVersionColumn, instant } from '../../database/columns';
 
 /** Every table with a user's data references this one with `onDelete: 'cascade'`. */
@@ -14,6 +14,7 @@ export const users = pgTable('users', {
   createdAt: instant().notNull(),
   trialEndsAt: instant().notNull(),
   premiumUntil: instant(),
+  areNewRidesPrivate: boolean().notNull().default(false),
   passwordHash: text(),
   appleSubject: text().unique(),
   /** Stored only so that account deletion can revoke it. */

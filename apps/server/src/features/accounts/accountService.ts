@@ -40,6 +40,7 @@ export async function getAccount({ database, clock }: AccountDependencies, userI
     displayName,
     hasPassword: user.passwordHash !== null,
     isAppleLinked: user.appleSubject !== null,
+    areNewRidesPrivate: user.areNewRidesPrivate,
     trialEndsAt,
     premiumUntil,
     checkedAt: getNowInstant(clock),

@@ -14,6 +14,14 @@ export async function updateProfile(database: Database, userId: string, profile:
   }
 }
 
+export async function setRidePrivacy(
+  database: Database,
+  userId: string,
+  areNewRidesPrivate: boolean,
+): Promise<void> {
+  await database.update(users).set({ areNewRidesPrivate }).where(eq(users.id, userId));
+}
+
 /** An unchanged time zone writes nothing, because a new row version makes other phones pull again. */
 export async function updateTimeZone(database: Database, userId: string, timeZone: string): Promise<void> {
   await database

@@ -3,6 +3,7 @@ import {
   linkAppleRoute,
   refreshAccountRoute,
   setPasswordRoute,
+  setRidePrivacyRoute,
   updateProfileRoute,
 } from '@ride/core/accounts/accountRoutes';
 import type { App } from '../../http/App';
@@ -12,7 +13,7 @@ import { linkApple } from './appleSignIn';
 import { deleteAccount } from './deleteAccount';
 import { registerLegalPageRoutes } from './legal/registerLegalPageRoutes';
 import { setPassword } from './passwordSignIn';
-import { updateProfile, updateTimeZone } from './profileService';
+import { setRidePrivacy, updateProfile, updateTimeZone } from './profileService';
 import { registerAuthRoutes } from './registerAuthRoutes';
 
 export function registerAccountRoutes(app: App, dependencies: ServerDependencies): void {
@@ -32,6 +33,14 @@ export function registerAccountRoutes(app: App, dependencies: ServerDependencies
     ...updateProfileRoute,
     async handler({ userId, body }) {
       await updateProfile(database, userId, body);
+      return getAccount(dependencies, userId);
+    },
+  });
+
+  app.route({
+    ...setRidePrivacyRoute,
+    async handler({ userId, body }) {
+      await setRidePrivacy(database, userId, body.areNewRidesPrivate);
       return getAccount(dependencies, userId);
     },
   });

@@ -20,7 +20,7 @@ export function CodeInput({ code, isInvalid, onChange }: CodeInputProps) {
         {Array.from({ length: SIGN_IN_CODE_LENGTH }, (_, digitIndex) => (
           <View
             key={digitIndex}
-            style={[styles.box, isInvalid && styles.invalid, digitIndex === code.length && styles.current]}
+            style={[styles.box, digitIndex === code.length && styles.current, isInvalid && styles.invalid]}
           >
             <Text variant="figure" isTabular>
               {code[digitIndex]}

@@ -9,7 +9,7 @@ import { Button } from '../../../ui/Button';
 import { Column, Row } from '../../../ui/layout';
 import { useBottomPadding } from '../../../ui/screens';
 import { Text } from '../../../ui/Text';
-import { createThemedStyles } from '../../../ui/theme';
+import { createThemedStyles, useIsLargeText } from '../../../ui/theme';
 import { spacing } from '../../../ui/tokens';
 import { useAccountStore } from '../accountContexts';
 import { AccountErrorBanner } from '../AccountErrorBanner';
@@ -33,6 +33,7 @@ export function WelcomeScreen({
   const { appleSignIn, authClient } = useDependencies();
   const accountStore = useAccountStore();
   const openLegalPage = useOpenLegalPage();
+  const isLargeText = useIsLargeText();
   const isFocused = useIsFocused();
   const paddingBottom = useBottomPadding() - spacing.md;
   const signInWithApple = useMutation({
@@ -51,9 +52,11 @@ export function WelcomeScreen({
         <Text variant="hero" color="onHero" role="heading">
           {'Two athletes.\nOne timeline.'}
         </Text>
-        <Text color="onHeroSecondary" style={styles.tagline}>
-          Track every gait, plan every session and look after your horse.
-        </Text>
+        {!isLargeText && (
+          <Text color="onHeroSecondary" style={styles.tagline}>
+            Track every gait, plan every session and look after your horse.
+          </Text>
+        )}
         {notice && !signInWithApple.error && <Banner tone="primary" icon={InfoIcon} message={notice} />}
         <AccountErrorBanner error={signInWithApple.error} />
         {signInWithApple.isPending ? (
