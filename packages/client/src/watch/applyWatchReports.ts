@@ -1,4 +1,5 @@
 import { SessionAnalyzer } from '@ride/core/analysis/SessionAnalyzer';
+import { proposeTrim } from '@ride/core/recording/proposeTrim';
 import type { OffsetRange } from '@ride/core/sessions/offsetRange';
 import { sessionDetailsSchema } from '@ride/core/sessions/session';
 import { roundTrackValue } from '@ride/core/sessions/trackChunk';
@@ -9,6 +10,7 @@ import type { ClientDatabase } from '../database/ClientDatabase';
 import { getPreferences } from '../preferences/preferences';
 import { applyLateData } from '../recording/applyLateData';
 import { addPendingData } from '../recording/pendingData';
+import { getTrimmedAnalysis } from '../recording/saveSession';
 import { findSession } from '../sessions/findSession';
 import { createSession, updateSession } from '../sessions/sessionWrites';
 
@@ -55,7 +57,11 @@ export async function createWatchRide(
     heartRateSamples,
     locationFixes,
   });
-  const { durationSec, pauses, points, analysis } = analyzer.finish(offsetSec);
+  const finished = analyzer.finish(offsetSec);
+  const { durationSec, pauses, points } = finished;
+  // A watch ride has no Save screen, so a drive is trimmed by default. The Trim screen can restore it.
+  const proposal = proposeTrim({ kind, durationSec, pauses, points, gaitSegments: [] });
+  const trim = proposal?.cause === 'vehicle' ? proposal : null;
   const { areNewRidesPrivate } = await getPreferences(transaction);
   const session = {
     id: sessionId,
@@ -74,7 +80,7 @@ export async function createWatchRide(
     isPrivate: areNewRidesPrivate,
     isRouteShared: false,
     energyKcal: getEnergyKcal(report),
-    ...analysis,
+    ...getTrimmedAnalysis(kind, finished, trim),
   };
   await createSession(transaction, { ...session, source: 'watch' }, points);
   await addPendingData(transaction, sessionId, 'motion', nowMs);

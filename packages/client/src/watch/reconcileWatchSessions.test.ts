@@ -127,6 +127,29 @@ describe('a ride started on the watch', () => {
     expect(await findWatchSession()).toMatchObject({ energyKcal: null });
   });
 
+  it.each([
+    { activity: 'a drive', speedMps: 20, expectedElapsedSec: 900 },
+    { activity: 'a long canter', speedMps: 7, expectedElapsedSec: 1200 },
+  ])(
+    'keeps $expectedElapsedSec s when 15 minutes of riding end with 5 of $activity',
+    async ({ speedMps, expectedElapsedSec }) => {
+      const minutes = Array.from({ length: 20 }, (_, index) => buildWatchReport(index));
+      const locationFixes = minutes
+        .flatMap((report) => report.locationFixes)
+        // The rider stands still for the 10 seconds before the last stretch.
+        .map((fix) => (fix.offsetSec >= 890 ? { ...fix, speedMps: 0 } : fix))
+        .map((fix) =>
+          fix.offsetSec < 900
+            ? fix
+            : { ...fix, speedMps, latitude: 50.018 + ((fix.offsetSec - 900) * speedMps) / 111_195 },
+        );
+
+      await receiveReports([{ ...finalReport, offsetSec: 1200, locationFixes }]);
+
+      expect(await findWatchSession()).toMatchObject({ durationSec: 1200, elapsedSec: expectedElapsedSec });
+    },
+  );
+
   it('follows the default ride visibility', async () => {
     await updatePreferences(database, { areNewRidesPrivate: true });
 

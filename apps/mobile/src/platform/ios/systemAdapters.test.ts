@@ -78,9 +78,9 @@ describe('createDialogPresenter', () => {
     ['Delete', true],
     ['Cancel', false],
   ])('resolves a confirmation after %s to %s', async (label, expected) => {
-    const alert = (_title: string, _message?: string, buttons?: AlertButton[]) =>
+    const pressButton = (_title: string, _message?: string, buttons?: AlertButton[]) =>
       buttons?.find((button) => button.text === label)?.onPress?.(undefined);
-    const dialogs = createDialogPresenter({ alert }, { showActionSheetWithOptions: jest.fn() });
+    const dialogs = createDialogPresenter({ alert: pressButton }, { showActionSheetWithOptions: jest.fn() });
 
     expect(await dialogs.confirm({ title: 'Delete this ride?', confirmLabel: 'Delete' })).toBe(expected);
   });
