@@ -1,6 +1,6 @@
 import { listActivePoints, type Track } from '../analysis/Track';
 
-export const MAX_HEART_RATE_SAMPLE_COUNT = 160;
+const MAX_HEART_RATE_SAMPLE_COUNT = 160;
 /** Consecutive readings further apart are a pause or a loss of contact. */
 const MAX_READING_INTERVAL_SEC = 60;
 const TICK_STEP_BPM = 10;

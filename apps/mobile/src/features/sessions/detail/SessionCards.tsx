@@ -36,7 +36,7 @@ export function SessionCards({
       <ProcessingNotice sessionId={session.id} />
       <SessionNotices session={session} trackState={trackState} />
       {hasGaits && <GaitsCard session={session} />}
-      <PlanResultCard session={session} />
+      {projection !== 'totals_only' && <PlanResultCard session={session} />}
       {hasBalance && <BalanceCard session={session} />}
       <HeartRateCard session={session} track={track} />
       {hasTrack && <TransitionsCard session={session} />}

@@ -28,6 +28,8 @@ function listFigures(session: Session, formatter: Formatter) {
   const hasDistance = distanceM > 0;
   const hasSpeed = hasDistance && movingSec > 0 && !hasWeakGps;
   const distance = formatter.formatDistance(distanceM, distanceM < 100_000 ? 2 : 1);
+  // The watch reports one total, which a trim cannot divide.
+  const isTrimmed = session.trimEndOffsetSec - session.trimStartOffsetSec < session.durationSec;
   const figures = [
     hasDistance && !hasWeakGps && { label: 'Distance', ...distance },
     {
@@ -38,7 +40,11 @@ function listFigures(session: Session, formatter: Formatter) {
     hasSpeed && getAverageFigure(session, formatter),
     hasSpeed && maxSpeedMps !== null && { label: 'Maximum', ...formatter.formatSpeed(maxSpeedMps) },
     hasDistance && hasWeakGps && { label: 'Partial distance', ...distance },
-    energyKcal !== null && { label: 'Calories', value: formatter.formatNumber(energyKcal), unit: 'kcal' },
+    energyKcal !== null && {
+      label: isTrimmed ? 'Calories, untrimmed' : 'Calories',
+      value: formatter.formatNumber(energyKcal),
+      unit: 'kcal',
+    },
   ].filter((figure) => figure !== false);
   const hasFreeColumn = figures.length % COLUMN_COUNT !== 0;
   return hasFreeColumn && elapsedSec !== movingSec

@@ -8,6 +8,7 @@ import { LockSimpleIcon } from 'phosphor-react-native/src/icons/LockSimple';
 import { useAccountServices } from '../../../state/AccountServices';
 import { useAction } from '../../../state/queries';
 import { Banner } from '../../../ui/Banner';
+import { usePendingData } from '../../recording/ProcessingNotice';
 import { TRACK_UNAVAILABLE_MESSAGES } from '../TrackLoader';
 import type { TrackState } from '../useTrack';
 import { sumGaitSec } from './GaitsCard';
@@ -51,7 +52,11 @@ function RouteNotice({ session }: { session: SessionWithRelations }) {
 }
 
 function MissingGaitsNotice({ session }: { session: SessionWithRelations }) {
-  if (session.kind !== 'ride' || session.source === 'manual' || sumGaitSec(session) > 0) return null;
+  const isAwaitingGaits = usePendingData()?.some(
+    ({ sessionId, source }) => sessionId === session.id && source === 'motion',
+  );
+  if (isAwaitingGaits || session.kind !== 'ride' || session.source === 'manual' || sumGaitSec(session) > 0)
+    return null;
   const message =
     session.source === 'import'
       ? 'Imported rides have no gaits, because activity files don’t hold the horse’s movement.'
