@@ -15,11 +15,13 @@ export interface ActivityPoint {
   heartRateBpm: number | null;
 }
 
+type Sport = SessionKind | 'other_sport';
+
 /** The contents of a GPX, TCX or FIT file. */
 export interface Activity {
   name: string | null;
-  /** Null when the file names no sport, or one that is not a session kind. */
-  kind: SessionKind | null;
+  /** Null when the file names no specific sport. */
+  kind: Sport | null;
   energyKcal: number | null;
   segments: ActivityPoint[][];
   /** Exporters also start a segment at each lap, so a shorter interval between segments is not a pause. */
@@ -51,14 +53,19 @@ export function createActivityPoint(): ActivityPoint {
   };
 }
 
-const SPORT_PATTERNS: [RegExp, SessionKind][] = [
-  [/horse|equestrian/i, 'ride'],
+const SPORT_PATTERNS: [RegExp, Sport][] = [
+  [/horse|equestrian|dressage/i, 'ride'],
+  [/motor/i, 'other_sport'],
   [/bik|cycl/i, 'bike'],
   [/run/i, 'run'],
   [/walk|hik/i, 'walk'],
   [/strength/i, 'strength'],
 ];
 
-export function parseSport(sport: string): SessionKind | null {
-  return SPORT_PATTERNS.find(([pattern]) => pattern.test(sport))?.[1] ?? null;
+/** The values that exporters write for an activity without a sport of its own, such as a horse ride. */
+const UNSPECIFIC_SPORT_PATTERN = /^(\d*|generic|other|unknown|uncategorized|workout|ride|riding)$/i;
+
+export function parseSport(sport: string): Sport | null {
+  if (UNSPECIFIC_SPORT_PATTERN.test(sport)) return null;
+  return SPORT_PATTERNS.find(([pattern]) => pattern.test(sport))?.[1] ?? 'other_sport';
 }

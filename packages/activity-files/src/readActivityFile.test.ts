@@ -69,7 +69,8 @@ it('keeps the accents of a name', async () => {
 it.each([
   [buildGpx({ sport: 'horseback_riding' }), 'ride'],
   [buildGpx({ sport: 'mountain biking' }), 'bike'],
-  [buildGpx({ sport: 'paddling' }), null],
+  [buildGpx({ sport: 'alpine_skiing' }), 'other_sport'],
+  [buildGpx({ sport: 'Other' }), null],
   [buildTcx(), 'bike'],
   [buildFit(), 'run'],
 ])('reads the sport of file %#', async (content, kind) => {

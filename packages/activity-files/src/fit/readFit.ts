@@ -49,7 +49,7 @@ export async function readFit(bytes: Uint8Array): Promise<Activity> {
   const [session] = messages.sessions;
   return {
     name: null,
-    kind: session ? parseSport(`${session.sport ?? ''} ${session.sub_sport ?? ''}`) : null,
+    kind: session?.sub_sport === 'strength_training' ? 'strength' : parseSport(String(session?.sport ?? '')),
     energyKcal: messages.sessions.reduce((sum, { total_calories }) => sum + (total_calories ?? 0), 0),
     segments: listSegments(messages),
     minPauseSec: MIN_PAUSE_SEC,

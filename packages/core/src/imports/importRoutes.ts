@@ -18,8 +18,9 @@ const importOptionsSchema = z.object({
   fileName: createTextSchema(MAX_IMPORT_FILE_NAME_LENGTH).min(1),
   /** The horse of every imported ride. */
   horseId: idSchema.optional(),
-  /** `from_file` turns a file that names another sport into a fitness session. */
+  /** `from_file` makes a walk, run or bike ride a fitness session, and skips other sports. */
   kindRule: z.enum(['from_file', 'always_ride']),
+  visibility: z.enum(['private', 'visible']),
   /** Files state instants only, so the phone's time zone decides their local dates. */
   timeZone: timeZoneSchema,
 });

@@ -22,8 +22,8 @@ import { OfflineBanner } from '../sync/OfflineBanner';
 import { TransferIntro } from './TransferIntro';
 
 const CONTENTS = [
-  { icon: PathIcon, title: 'Routes', subtitle: 'A GPX file for each, for Strava, Garmin and maps' },
-  { icon: TableIcon, title: 'Spreadsheets', subtitle: 'Sessions, gaits, horses, care, plans and challenges' },
+  { icon: PathIcon, title: 'Routes', subtitle: 'GPX files that other apps can open' },
+  { icon: TableIcon, title: 'Spreadsheets', subtitle: 'Sessions, gaits, horses, care and plans' },
   { icon: ImageIcon, title: 'Photos', subtitle: 'The picture of each of your horses' },
 ];
 

@@ -53,7 +53,7 @@ export const ImportSetup = observer(function ImportSetup({ isBusy, onChooseFiles
         />
       }
     >
-      <OfflineBanner message="You’re offline. Connect to import your rides." />
+      <OfflineBanner message="You’re offline. Connect to import." />
       <TransferIntro
         icon={DownloadSimpleIcon}
         title="Bring your rides along"

@@ -3,7 +3,8 @@ import type { IconSource } from '../../ui/Icon';
 import { Landscape } from '../../ui/Landscape';
 import { Column } from '../../ui/layout';
 import { Text } from '../../ui/Text';
-import { radius } from '../../ui/tokens';
+import { useIsLargeText } from '../../ui/theme';
+import { radius, spacing } from '../../ui/tokens';
 
 interface TransferIntroProps {
   icon: IconSource;
@@ -13,9 +14,10 @@ interface TransferIntroProps {
 
 /** The illustrated heading of the Import and Export screens. */
 export function TransferIntro({ icon, title, message }: TransferIntroProps) {
+  const isLargeText = useIsLargeText();
   return (
-    <Column gap="lg">
-      <Landscape subject={icon} style={styles.illustration} />
+    <Column gap="lg" style={styles.intro}>
+      {!isLargeText && <Landscape subject={icon} style={styles.illustration} />}
       <Column gap="xs">
         <Text variant="heading" role="heading">
           {title}
@@ -29,5 +31,6 @@ export function TransferIntro({ icon, title, message }: TransferIntroProps) {
 }
 
 const styles = StyleSheet.create({
-  illustration: { height: 150, borderRadius: radius.card, overflow: 'hidden' },
+  intro: { paddingBottom: spacing.sm },
+  illustration: { height: 172, borderRadius: radius.card, overflow: 'hidden' },
 });

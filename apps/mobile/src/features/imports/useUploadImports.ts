@@ -19,7 +19,8 @@ const isTooLarge = ({ byteCount }: PickedDocument) => (byteCount ?? 0) > MAX_ARC
 export function useUploadImports() {
   const { dialogs, fileStorage, pickDocuments } = useDependencies();
   const { apiClient, syncStore } = useAccountServices();
-  const { timeZone } = useRider();
+  const { preferences, timeZone } = useRider();
+  const visibility = preferences.areNewRidesPrivate ? 'private' : 'visible';
   const queryClient = useQueryClient();
   const [progress, setProgress] = useState<{ fileName: string; fraction: number } | null>(null);
 
@@ -31,7 +32,12 @@ export function useUploadImports() {
       reportProgress(0);
       // The server must know the horse, which may have been added offline.
       if (index === 0) await syncStore.syncNow();
-      await uploadImport({ apiClient, fileStorage }, uri, { ...choices, fileName, timeZone }, reportProgress);
+      await uploadImport(
+        { apiClient, fileStorage },
+        uri,
+        { ...choices, fileName, visibility, timeZone },
+        reportProgress,
+      );
     }
   }
 

@@ -93,7 +93,12 @@ it('imports into another account with the same distance', async () => {
   await createSyncedSession(rider, ANALYSIS, POINTS);
   const sourceUri = URL.createObjectURL(new Blob([Buffer.from(await downloadExport(rider))]));
 
-  await uploadImport(newRider, sourceUri, { fileName: 'export.zip', kindRule: 'from_file', timeZone: 'UTC' });
+  await uploadImport(newRider, sourceUri, {
+    fileName: 'export.zip',
+    kindRule: 'from_file',
+    visibility: 'visible',
+    timeZone: 'UTC',
+  });
   await server.runJobs();
 
   expect(

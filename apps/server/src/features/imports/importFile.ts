@@ -27,10 +27,11 @@ function getDetails({ name, energyKcal }: Activity) {
   };
 }
 
-async function readSession(file: ImportFile, { horseId, kindRule, timeZone }: ImportOptions) {
+async function readSession(file: ImportFile, { horseId, kindRule, visibility, timeZone }: ImportOptions) {
   const activity = await readActivity(await readFileBytes(await file.openStream()));
   const track = convertActivity(activity);
   const kind = (kindRule === 'from_file' ? activity.kind : null) ?? 'ride';
+  if (kind === 'other_sport') throw new ActivityFileError('other_sport', 'The sport is not a session kind');
   const chunks = encodeTrack(track.points);
   const fields = sessionFieldsSchema.parse({
     ...analyzeActivityTrack(track, kind),
@@ -47,7 +48,7 @@ async function readSession(file: ImportFile, { horseId, kindRule, timeZone }: Im
     pauses: track.pauses,
     rideType: null,
     notes: '',
-    isPrivate: false,
+    isPrivate: visibility === 'private',
     isRouteShared: false,
     trackRevision: 0,
     trackChunkCount: chunks.length,
