@@ -135,3 +135,13 @@ it.each([
 
   expect(await pullChallenge(rider, challengeId)).toBeNull();
 });
+
+it('keeps the win when the loser removes the friend after the last day', async () => {
+  const { rider, friend, challengeId } = await createAcceptedHeadToHead();
+  server.clock.setInstant('2027-05-18T09:00:00.000Z');
+  await endFriendship(friend, rider);
+
+  await closeWeekendChallenges(server);
+
+  expect(await pullChallenge(rider, challengeId)).toMatchObject({ outcome: 'won' });
+});

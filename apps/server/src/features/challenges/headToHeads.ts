@@ -1,6 +1,7 @@
 import type { Standing } from '@ride/core/challenges/challengeRoutes';
 import { getChallengeEntryId } from '@ride/core/challenges/challenge';
-import { and, eq, ne, not, or, sql } from 'drizzle-orm';
+import { getEarliestLocalDate } from '@ride/core/challenges/challengeDates';
+import { and, eq, gte, ne, or, sql } from 'drizzle-orm';
 import type { Database } from '../../database/Database';
 import { users } from '../accounts/accountSchema';
 import { RIDER_COLUMNS } from '../friends/friendQueries';
@@ -35,9 +36,16 @@ export async function listStandings(database: Database, userId: string): Promise
   return standings;
 }
 
-export async function deleteHeadToHeads(transaction: Database, userPair: UserPair, scope: 'open' | 'all') {
-  const isBetweenPair = buildPairCondition(challenges.creatorId, challenges.opponentId, userPair);
-  await transaction
-    .delete(challenges)
-    .where(and(isBetweenPair, scope === 'open' ? not(challenges.isClosed) : undefined));
+function buildHeadToHeadCondition(userPair: UserPair) {
+  return buildPairCondition(challenges.creatorId, challenges.opponentId, userPair);
+}
+
+/** A head-to-head whose last day has ended everywhere stays, so that the loser cannot erase its result. */
+export async function deleteRunningHeadToHeads(transaction: Database, userPair: UserPair, now: string) {
+  const isRunning = gte(challenges.endsOn, getEarliestLocalDate(Date.parse(now)));
+  await transaction.delete(challenges).where(and(buildHeadToHeadCondition(userPair), isRunning));
+}
+
+export async function deleteAllHeadToHeads(transaction: Database, userPair: UserPair) {
+  await transaction.delete(challenges).where(buildHeadToHeadCondition(userPair));
 }

@@ -128,6 +128,15 @@ describe('edits', () => {
     expect(await listFeedItems(rider)).toHaveLength(expectedCount);
   });
 
+  it('moves a ride to its trimmed end', async () => {
+    const { rider, friend, sessionId } = await createFriendRide();
+
+    await replaceSessionAnalysis(friend.database, sessionId, buildSessionFields({ trimEndOffsetSec: 600 }));
+    await friend.sync();
+
+    expect(await listFeedItems(rider)).toMatchObject([{ occurredAt: '2027-05-14T07:10:00.000Z' }]);
+  });
+
   it('removes a deleted ride', async () => {
     const { rider, friend, sessionId } = await createFriendRide();
 

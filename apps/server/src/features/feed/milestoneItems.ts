@@ -10,7 +10,13 @@ import { v5 as createNameBasedUuid } from 'uuid';
 import type { Database } from '../../database/Database';
 import { sessions } from '../sessions/sessionSchema';
 import { feedItems } from './feedSchema';
-import { FEED_SESSION_COLUMNS, getOccurredAtMs, isVisibleToFriends, type FeedSession } from './rideItems';
+import {
+  EARLIER_OCCURRED_AT,
+  FEED_SESSION_COLUMNS,
+  getOccurredAtMs,
+  isVisibleToFriends,
+  type FeedSession,
+} from './rideItems';
 
 /** Bounds the statement's parameters. Only the newest milestones of a rider or a horse have items. */
 const MAX_MILESTONE_COUNT = 1000;
@@ -47,8 +53,8 @@ async function replaceItems(
     .values(items)
     .onConflictDoUpdate({
       target: feedItems.id,
-      set: { milestone: sql`excluded.milestone` },
-      setWhere: sql`${feedItems.milestone} <> excluded.milestone`,
+      set: { milestone: sql`excluded.milestone`, occurredAt: EARLIER_OCCURRED_AT },
+      setWhere: sql`${feedItems.milestone} <> excluded.milestone or ${feedItems.occurredAt} > excluded.occurred_at`,
     });
 }
 

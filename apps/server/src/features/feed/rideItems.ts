@@ -1,7 +1,7 @@
 import { isRecordedSession } from '@ride/core/sessions/isRecordedSession';
 import { toInstant } from '@ride/core/time/Clock';
 import { MS_PER_SECOND } from '@ride/core/time/durations';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { v5 as createNameBasedUuid } from 'uuid';
 import type { Database } from '../../database/Database';
 import { sessions, type SessionRow } from '../sessions/sessionSchema';
@@ -15,7 +15,7 @@ export const FEED_SESSION_COLUMNS = {
   source: sessions.source,
   isPrivate: sessions.isPrivate,
   startedAt: sessions.startedAt,
-  durationSec: sessions.durationSec,
+  trimEndOffsetSec: sessions.trimEndOffsetSec,
 };
 export type FeedSession = Pick<SessionRow, keyof typeof FEED_SESSION_COLUMNS>;
 
@@ -23,9 +23,12 @@ export function isVisibleToFriends(session: FeedSession): boolean {
   return session.kind === 'ride' && isRecordedSession(session) && !session.isPrivate;
 }
 
-/** The end of the ride, but not later than `now`: a wrong device clock must not keep an item at the top. */
-export function getOccurredAtMs({ startedAt, durationSec }: FeedSession, now: string): number {
-  return Math.min(Date.parse(startedAt) + durationSec * MS_PER_SECOND, Date.parse(now));
+/** For an upsert: a trim moves an item back in time, and no edit moves it forward. */
+export const EARLIER_OCCURRED_AT = sql`least(${feedItems.occurredAt}, excluded.occurred_at)`;
+
+/** The trimmed end of the ride, but not later than `now`: a wrong device clock must not keep an item at the top. */
+export function getOccurredAtMs({ startedAt, trimEndOffsetSec }: FeedSession, now: string): number {
+  return Math.min(Date.parse(startedAt) + trimEndOffsetSec * MS_PER_SECOND, Date.parse(now));
 }
 
 /** Call it in the transaction of every write to a session, including its deletion. */
@@ -52,5 +55,5 @@ export async function updateFeedForSession(
       sessionId,
       occurredAt: toInstant(getOccurredAtMs(session, now)),
     })
-    .onConflictDoNothing();
+    .onConflictDoUpdate({ target: feedItems.id, set: { occurredAt: EARLIER_OCCURRED_AT } });
 }

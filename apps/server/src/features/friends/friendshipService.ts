@@ -1,7 +1,7 @@
 import { and, eq } from 'drizzle-orm';
 import type { Database } from '../../database/Database';
 import { createNotFoundError } from '../../http/errors';
-import { deleteHeadToHeads } from '../challenges/headToHeads';
+import { deleteAllHeadToHeads, deleteRunningHeadToHeads } from '../challenges/headToHeads';
 import { deleteReactionsBetween } from '../feed/reactions';
 import { endSharesBetween } from '../sharing/endShares';
 import { assertOtherRider, hasBlockBetween } from './friendQueries';
@@ -48,7 +48,12 @@ export function acceptFriendship(database: Database, userId: string, riderId: st
 }
 
 /** A declined request keeps its row, so that sending it again does not show it to the addressee again. */
-export function endFriendship(database: Database, userId: string, riderId: string): Promise<void> {
+export function endFriendship(
+  database: Database,
+  userId: string,
+  riderId: string,
+  now: string,
+): Promise<void> {
   const userPair = [userId, riderId] as const;
   return database.transaction(async (transaction) => {
     await lockUserPair(transaction, userPair);
@@ -60,7 +65,7 @@ export function endFriendship(database: Database, userId: string, riderId: strin
       await answerRequest(transaction, [riderId, userId], 'declined');
       return;
     }
-    await deleteHeadToHeads(transaction, userPair, 'open');
+    await deleteRunningHeadToHeads(transaction, userPair, now);
     await transaction.delete(friendships).where(buildFriendshipCondition(userPair));
   });
 }
@@ -72,7 +77,7 @@ export function blockRider(database: Database, userId: string, riderId: string, 
     await assertOtherRider(transaction, userId, riderId);
     await transaction.insert(blocks).values({ blockerId: userId, blockedId: riderId }).onConflictDoNothing();
     await endSharesBetween(transaction, userId, riderId, now);
-    await deleteHeadToHeads(transaction, userPair, 'all');
+    await deleteAllHeadToHeads(transaction, userPair);
     await deleteReactionsBetween(transaction, userPair);
     await transaction.delete(friendships).where(buildFriendshipCondition(userPair));
   });

@@ -51,7 +51,7 @@ export function registerFriendRoutes(app: App, dependencies: ServerDependencies)
   app.route({
     ...endFriendshipRoute,
     async handler({ userId, params }) {
-      await endFriendship(database, userId, params.riderId);
+      await endFriendship(database, userId, params.riderId, getNowInstant(clock));
       return {};
     },
   });
