@@ -1,7 +1,7 @@
 import type { Rider } from '@ride/core/access/access';
 import type { Horse } from '@ride/core/horses/horse';
 import type { DateRange } from '@ride/core/plans/planCalendar';
-import { and, eq, inArray, isNotNull } from 'drizzle-orm';
+import { and, inArray, isNotNull } from 'drizzle-orm';
 import { riders } from '../access/accessSchema';
 import type { ClientDatabase } from '../database/ClientDatabase';
 import { listHorses } from '../horses/horseQueries';

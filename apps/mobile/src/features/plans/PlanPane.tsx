@@ -15,7 +15,7 @@ import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
 import { CurrentStepCard } from './CurrentStepCard';
-import { UpcomingSteps } from './UpcomingSteps';
+import { LaterSteps, NextStepCard } from './UpcomingSteps';
 
 interface PlanPaneProps {
   guide: PlanGuide;
@@ -44,6 +44,8 @@ function NoStepCard({ guide }: { guide: PlanGuide }) {
 export function PlanPane({ guide, clock, onChange }: PlanPaneProps) {
   const { triggerHaptic } = useDependencies();
   const currentStep = findCurrentStep(guide, clock);
+  const nextStepIndex = currentStep ? currentStep.stepIndex + 1 : guide.steps.length;
+  const nextStep = guide.steps[nextStepIndex];
   const undoneGuide = undoAdvance(guide, clock);
 
   function changeGuide(changedGuide: PlanGuide) {
@@ -54,25 +56,25 @@ export function PlanPane({ guide, clock, onChange }: PlanPaneProps) {
   return (
     <ScrollView style={styles.pane} contentContainerStyle={styles.content}>
       {currentStep ? (
-        <>
-          <CurrentStepCard
-            currentStep={currentStep}
-            stepCount={guide.steps.length}
-            onAdvance={() => changeGuide(advanceStep(guide, clock))}
-          />
-          <UpcomingSteps steps={guide.steps} nextStepIndex={currentStep.stepIndex + 1} />
-        </>
+        <CurrentStepCard
+          currentStep={currentStep}
+          stepCount={guide.steps.length}
+          onAdvance={() => changeGuide(advanceStep(guide, clock))}
+        />
       ) : (
         <NoStepCard guide={guide} />
       )}
+      {nextStep && <NextStepCard step={nextStep} />}
       {undoneGuide && (
         <Button
           label="Return to previous step"
           icon={ArrowUUpLeftIcon}
           variant="plain"
+          size="compact"
           onPress={() => changeGuide(undoneGuide)}
         />
       )}
+      <LaterSteps steps={guide.steps} firstStepIndex={nextStepIndex + 1} />
     </ScrollView>
   );
 }

@@ -10,6 +10,7 @@ import { useRider } from '../../state/RiderContext';
 import { IconBadge } from '../../ui/badges';
 import { Card } from '../../ui/Card';
 import { Section } from '../../ui/Section';
+import { useRideableHorses } from '../horses/useRideableHorses';
 import { CheckRow } from './CheckRow';
 
 interface PlanPickerProps {
@@ -35,9 +36,14 @@ export function PlanPicker({ kind, horseId, offeredPlanId, selectedPlanId, onCha
         : todayPlans;
     },
   );
+  const { data: horses } = useRideableHorses();
+  // A plan stays usable, on any horse, when its own is read-only, archived or gone.
+  const isSelectableHorse = (id: string | null) =>
+    horses?.some((horse) => horse.id === id && !horse.isLocked);
   const isMatch = (plan: PlanWithNames) =>
-    getPlanSessionKind(plan.activityType) === kind && (plan.horse === null || plan.horse.id === horseId);
-  const plans = candidates?.filter(isMatch);
+    getPlanSessionKind(plan.activityType) === kind &&
+    (plan.horseId === horseId || !isSelectableHorse(plan.horseId));
+  const plans = horses && candidates?.filter(isMatch);
 
   const isSelectionStale =
     selectedPlanId !== null && plans?.every(({ id }) => id !== selectedPlanId) === true;

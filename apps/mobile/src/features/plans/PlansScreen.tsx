@@ -20,12 +20,15 @@ export function PlansScreen({ route, navigation: tabNavigation }: BottomTabScree
   const { data: trainedRiders = [] } = useTrainedRiders();
   const { startPlanning } = usePlanCreation(account.id);
   const selectedDate = route.params?.date ?? today;
+  const isTrainer = trainedRiders.length > 0;
+  // Beside a trainer's second button, a long month name and its year would wrap.
+  const isYearOmitted = isTrainer && selectedDate.startsWith(today.slice(0, 'YYYY'.length));
   return (
     <TabScreen
-      title={formatter.formatDate(selectedDate, 'monthAndYear')}
+      title={formatter.formatDate(selectedDate, isYearOmitted ? 'month' : 'monthAndYear')}
       actions={
         <>
-          {trainedRiders.length > 0 && (
+          {isTrainer && (
             <IconButton
               icon={UsersThreeIcon}
               label="Your riders"

@@ -34,26 +34,25 @@ function UpcomingStep({ step, isNext }: { step: PlanStep; isNext: boolean }) {
   );
 }
 
-/** The steps from `nextStepIndex` on. Memoized, because its parent renders every second. */
-export const UpcomingSteps = memo(function UpcomingSteps({
+export function NextStepCard({ step }: { step: PlanStep }) {
+  return (
+    <Card style={styles.nextCard}>
+      <UpcomingStep step={step} isNext />
+    </Card>
+  );
+}
+
+/** The steps from `firstStepIndex` on. Memoized, because its parent renders every second. */
+export const LaterSteps = memo(function LaterSteps({
   steps,
-  nextStepIndex,
+  firstStepIndex,
 }: {
   steps: readonly PlanStep[];
-  nextStepIndex: number;
+  firstStepIndex: number;
 }) {
-  const [nextStep, ...laterSteps] = steps.slice(nextStepIndex);
-  if (!nextStep) return null;
-  return (
-    <>
-      <Card style={styles.nextCard}>
-        <UpcomingStep step={nextStep} isNext />
-      </Card>
-      {laterSteps.map((step, index) => (
-        <UpcomingStep key={nextStepIndex + index} step={step} isNext={false} />
-      ))}
-    </>
-  );
+  return steps
+    .slice(firstStepIndex)
+    .map((step, index) => <UpcomingStep key={firstStepIndex + index} step={step} isNext={false} />);
 });
 
 const styles = StyleSheet.create({

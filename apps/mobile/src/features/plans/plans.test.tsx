@@ -1,7 +1,9 @@
 import { calendarAccess, riders } from '@ride/client/access/accessSchema';
 import type { ClientDatabase } from '@ride/client/database/ClientDatabase';
+import { createHorse } from '@ride/client/horses/horseWrites';
 import { plans } from '@ride/client/plans/planSchema';
 import { createPlan } from '@ride/client/plans/planWrites';
+import { buildHorseFields } from '@ride/core/test/factories';
 import { TEST_INSTANT } from '@ride/core/test/FakeClock';
 import { buildPlanDetails } from '@ride/core/test/planFactories';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
@@ -118,6 +120,17 @@ it('marks a plan as skipped', async () => {
   await pressControl('Skip');
 
   await waitFor(async () => expect(await listPlans(database)).toMatchObject([{ status: 'skipped' }]));
+});
+
+it('keeps a plan selected in Record setup when its horse is archived', async () => {
+  await openPlansTab({}, async (database) => {
+    const horseId = await createHorse(database, buildHorseFields({ isArchived: true }));
+    await createPlan(database, { ...buildPlanDetails({ horseId }), ownerId: database.accountId });
+  });
+
+  await pressControl(/^Start this session/);
+
+  expect(await screen.findByRole('checkbox', { name: /^Transitions on a circle/ })).toBeChecked();
 });
 
 it('offers a free rider only today before the editor opens', async () => {

@@ -53,7 +53,10 @@ export function usePlanActions({ plan, rules }: LoadedPlan) {
   return {
     saveAsTemplate: () => saveTemplate.mutate(),
     chooseRepeat() {
-      if (!rules.canPlanOtherDays) return showLock();
+      if (!rules.canPlanOtherDays) {
+        showLock();
+        return;
+      }
       dialogs.showMenu({
         title: `Repeat every ${weekday}`,
         items: REPEAT_WEEK_COUNTS.map((weekCount) => ({

@@ -50,7 +50,7 @@ export function DayAgenda({
     <Card variant="planned" style={styles.emptyCard}>
       <ListRow
         title={date < today ? 'Nothing was planned' : 'Nothing planned yet'}
-        subtitle="Pick a template or write your own steps."
+        subtitle="Use a template or write your own."
         leading={<IconBadge icon={CalendarPlusIcon} />}
         onPress={() => startPlanning(date)}
       />

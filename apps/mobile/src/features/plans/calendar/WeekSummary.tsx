@@ -14,7 +14,7 @@ export function WeekSummary({ week, plans }: { week: DateRange; plans: readonly 
   return (
     <Card variant="hero">
       <Text variant="caption" color="onHeroSecondary" role="heading">
-        {isCurrentWeek ? `This week · ${dates}` : dates}
+        {isCurrentWeek ? 'This week' : dates}
       </Text>
       <FigureRow>
         <Figure label="Done" value={formatter.formatNumber(done)} isOnHero />

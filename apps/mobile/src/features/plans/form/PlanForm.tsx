@@ -41,7 +41,7 @@ export function PlanForm({ initialDetails, rules, savePlan, onSaved }: PlanFormP
     resolver: zodResolver(
       planFormSchema.refine(({ date }) => isDateAllowed(date), {
         path: ['date'],
-        message: DATE_LOCK_MESSAGE,
+        error: DATE_LOCK_MESSAGE,
       }),
     ),
     defaultValues,

@@ -25,17 +25,24 @@ import { ListRow } from '../../../ui/ListRow';
 import { ScrollScreen } from '../../../ui/screens';
 import { Section } from '../../../ui/Section';
 import { SESSION_KIND_ICONS } from '../../../ui/sessionKindIcons';
+import { useIsLargeText } from '../../../ui/theme';
 import { StepThumbnail } from '../StepProfile';
 import { usePlanningRules } from '../usePlanningRules';
 
 function TemplateRow({ template, onPress }: { template: PlanContent; onPress: () => void }) {
   const { title, activityType, steps } = template;
+  const isLargeText = useIsLargeText();
   const icon = SESSION_KIND_ICONS[getPlanSessionKind(activityType)];
+  const picture = steps.some((step) => step.gait) ? (
+    <StepThumbnail steps={steps} />
+  ) : (
+    <IconBadge icon={icon} />
+  );
   return (
     <ListRow
       title={title}
       subtitle={joinDetails([ACTIVITY_TYPE_LABELS[activityType], describeSteps(steps)])}
-      leading={steps.some((step) => step.gait) ? <StepThumbnail steps={steps} /> : <IconBadge icon={icon} />}
+      leading={!isLargeText && picture}
       onPress={onPress}
     />
   );

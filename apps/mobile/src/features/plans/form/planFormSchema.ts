@@ -15,7 +15,7 @@ const stepDraftSchema = planStepSchema
   .extend({ key: z.string(), minutes: wholeNumberTextSchema, seconds: wholeNumberTextSchema })
   .refine((draft) => (getDraftDurationSec(draft) ?? 0) <= MAX_STEP_DURATION_SEC, {
     path: ['minutes'],
-    message: `A step can last ${MAX_STEP_DURATION_SEC / SECONDS_PER_HOUR} hours at most.`,
+    error: `A step can last ${MAX_STEP_DURATION_SEC / SECONDS_PER_HOUR} hours at most.`,
   });
 
 /** A step as its text fields hold it. `key` identifies it while steps are reordered. */
