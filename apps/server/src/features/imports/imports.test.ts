@@ -1,5 +1,4 @@
 import { readdir } from 'node:fs/promises';
-import { request } from 'node:http';
 import { join } from 'node:path';
 import { buildGpx, buildTcx, FIXTURE_START_TIME } from '@ride/activity-files/test/activityFixtures';
 import { findSession } from '@ride/client/sessions/findSession';
