@@ -51,18 +51,19 @@ export function createManualSessionSchema({ clock, timeZone, metersPerDistanceUn
     const durationSec = Math.round(hours * SECONDS_PER_HOUR + minutes * SECONDS_PER_MINUTE);
     const distanceInUnits = kind === 'strength' ? 0 : parseOptionalDecimal(distance);
 
-    function reject(field: keyof typeof manualFormSchema.shape, message: string) {
+    function rejectField(field: keyof typeof manualFormSchema.shape, message: string) {
       context.addIssue({ code: 'custom', path: [field], message });
       return z.NEVER;
     }
-    if (durationSec < SECONDS_PER_MINUTE) return reject('minutes', 'Enter at least 1 minute.');
-    if (durationSec > MAX_SESSION_DURATION_SEC) return reject('hours', 'A session can last up to 48 hours.');
+    if (durationSec < SECONDS_PER_MINUTE) return rejectField('minutes', 'Enter at least 1 minute.');
+    if (durationSec > MAX_SESSION_DURATION_SEC)
+      return rejectField('hours', 'A session can last up to 48 hours.');
     if (startMs + durationSec * MS_PER_SECOND > clock.getNowMs())
-      return reject('time', 'That would end in the future. Choose an earlier start.');
-    if (distanceInUnits === null) return reject('distance', 'Enter a distance, such as 8.5.');
+      return rejectField('time', 'That would end in the future. Choose an earlier start.');
+    if (distanceInUnits === null) return rejectField('distance', 'Enter a distance, such as 8.5.');
     const distanceM = distanceInUnits * metersPerDistanceUnit;
     if (distanceM / durationSec > getMaxPlausibleSpeedMps(kind))
-      return reject('distance', 'That’s too far for this duration. Check both.');
+      return rejectField('distance', 'That’s too far for this duration. Check both.');
 
     const range = { startOffsetSec: 0, endOffsetSec: durationSec };
     return {
