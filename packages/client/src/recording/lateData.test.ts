@@ -43,6 +43,19 @@ describe('backfillMotion', () => {
     expect(await findSession(database, id)).toMatchObject({ canterSec: 100, trotSec: 1700 });
   });
 
+  it('gives a watch ride no gaits when the phone lay still', async () => {
+    const { database, id } = await createPendingRide({
+      source: 'watch',
+      durationSec: 60,
+      trimEndOffsetSec: 60,
+    });
+    const samples = [...simulateBatches(buildSteps('halt', 60), { seed: 1 })].flatMap(
+      (batch) => batch.motionSamples,
+    );
+    await backfillMotion(database, { readRecordedMotion: () => Promise.resolve(samples) }, END_MS);
+    expect((await findSession(database, id))?.gaitSegments).toEqual([]);
+  });
+
   it('keeps a trim', async () => {
     const { database, id } = await createPendingRide({ trimEndOffsetSec: 900 });
     await backfillMotion(database, trotLog, END_MS);

@@ -59,6 +59,16 @@ describe('proposeTrim', () => {
     ['the drive home and what follows it', [RIDING, DRIVING, [3000, 'walk', 1]], [0, 1200, 'vehicle']],
     ['the slow start of a drive', [RIDING, SHORT_HALT, [200, null, 8], DRIVING], [0, 1260, 'vehicle']],
     ['a long halt before the drive', [RIDING, LONG_HALT, DRIVING], [0, 1200, 'vehicle']],
+    [
+      'a long loading and the drive to the ride',
+      [[1800, 'walk', 1], DRIVING, RIDING],
+      [2400, 3600, 'vehicle'],
+    ],
+    [
+      'a wait and the drive to a ride at walk',
+      [[800, 'halt', 0], DRIVING, [700, 'walk', 1.6]],
+      [1400, 2100, 'vehicle'],
+    ],
     ['a drive to the start of the ride', [SHORT_HALT, DRIVING, RIDING], [660, 1860, 'vehicle']],
   ])('removes %s', (_description, stretches, [startOffsetSec, endOffsetSec, cause]) => {
     expect(proposeTrim(buildRide(stretches))).toEqual({ startOffsetSec, endOffsetSec, cause });

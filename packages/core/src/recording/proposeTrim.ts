@@ -1,13 +1,13 @@
 import { findRangeAt } from '../analysis/offsetRanges';
+import { MIN_MOVING_SPEED_MPS } from '../analysis/Track';
 import type { GaitSegment } from '../sessions/gait';
 import type { OffsetRange } from '../sessions/offsetRange';
 import type { SessionKind } from '../sessions/session';
 import type { TrackPoint } from '../sessions/trackPoint';
-import { SECONDS_PER_MINUTE } from '../time/durations';
 import { InactivityDetector, type ActivitySample, type InactivityEpisode } from './InactivityDetector';
 
-/** A shorter stretch before a drive is preparation, such as loading the horse, rather than the session. */
-const MIN_SESSION_STRETCH_SEC = 10 * SECONDS_PER_MINUTE;
+/** Loading a horse or walking about at home can outlast the ride, but has no trot or canter. */
+const FAST_GAIT_SCORE = 10;
 
 interface RecordedSession {
   kind: SessionKind;
@@ -44,14 +44,30 @@ function detectInactivity(kind: SessionKind, samples: ActivitySample[], range: O
   return detector;
 }
 
-function selectStretchBetweenDrives(drives: InactivityEpisode[], durationSec: number): OffsetRange {
+function getActivityScore({ gait, speedMps }: ActivitySample): number {
+  if (gait === 'trot' || gait === 'canter') return FAST_GAIT_SCORE;
+  return gait === 'walk' || (speedMps ?? 0) >= MIN_MOVING_SPEED_MPS ? 1 : 0;
+}
+
+/** The stretch with the most activity, among those that the drives separate. */
+function selectSessionStretch(
+  samples: ActivitySample[],
+  drives: InactivityEpisode[],
+  durationSec: number,
+): OffsetRange {
   const stretches = [0, ...drives.map((drive) => drive.endOffsetSec)].map((startOffsetSec, index) => ({
     startOffsetSec,
     endOffsetSec: drives[index]?.startOffsetSec ?? durationSec,
+    score: 0,
   }));
-  const getScoreSec = (stretch: OffsetRange) =>
-    Math.min(stretch.endOffsetSec - stretch.startOffsetSec, MIN_SESSION_STRETCH_SEC);
-  return stretches.reduce((best, stretch) => (getScoreSec(stretch) > getScoreSec(best) ? stretch : best));
+  for (const sample of samples) {
+    const stretch = findRangeAt(stretches, sample.offsetSec);
+    if (stretch) stretch.score += getActivityScore(sample);
+  }
+  const { startOffsetSec, endOffsetSec } = stretches.reduce((best, stretch) =>
+    stretch.score > best.score ? stretch : best,
+  );
+  return { startOffsetSec, endOffsetSec };
 }
 
 /** Leaves out every drive, and a long halt at the end. Null when there is neither, or nothing else. */
@@ -59,7 +75,7 @@ export function proposeTrim(session: RecordedSession): TrimProposal | null {
   const { kind, durationSec } = session;
   const samples = listActivitySamples(session);
   const { drives } = detectInactivity(kind, samples, { startOffsetSec: 0, endOffsetSec: durationSec });
-  const stretch = selectStretchBetweenDrives(drives, durationSec);
+  const stretch = selectSessionStretch(samples, drives, durationSec);
   const finalHalt = detectInactivity(kind, samples, stretch).longHalt;
   const hasActivityBeforeHalt = finalHalt !== null && finalHalt.startOffsetSec > stretch.startOffsetSec;
   const range = hasActivityBeforeHalt ? { ...stretch, endOffsetSec: finalHalt.startOffsetSec } : stretch;

@@ -15,7 +15,7 @@ async function startRide(arrange: (device: TestDevice) => void = () => undefined
   await pressControl('Start ride');
   await screen.findByRole('button', { name: 'Pause' });
 
-  const simulate = (movement: Movement, durationSec: number) =>
+  const simulateMovement = (movement: Movement, durationSec: number) =>
     act(async () => {
       device.sensorRecorder.setMovement(movement);
       device.sensorRecorder.advance(durationSec);
@@ -23,7 +23,7 @@ async function startRide(arrange: (device: TestDevice) => void = () => undefined
       await new Promise(setImmediate);
     });
   const listSessions = () => database.orm.select().from(sessions);
-  return { device, connection, horseId, simulate, listSessions };
+  return { device, connection, horseId, simulateMovement, listSessions };
 }
 
 async function finishRide() {
@@ -32,18 +32,23 @@ async function finishRide() {
   await screen.findByRole('button', { name: 'Save ride' });
 }
 
+async function saveRide() {
+  await pressControl('Save ride');
+  await screen.findAllByText('Pending');
+}
+
 function restartApp(device: TestDevice) {
   screen.unmount();
   renderApp(device);
 }
 
 it('saves the horse and the details that the rider entered', async () => {
-  const { horseId, simulate, listSessions } = await startRide();
-  await simulate('trot', 20);
+  const { horseId, simulateMovement, listSessions } = await startRide();
+  await simulateMovement('trot', 20);
   await finishRide();
   await fillField('Notes', ' Forward today ');
   await pressControl('Hack', 'radio');
-  await pressControl('Save ride');
+  await saveRide();
   await waitFor(async () =>
     expect(await listSessions()).toMatchObject([
       { horseId, notes: 'Forward today', rideType: 'hack', title: null },
@@ -65,25 +70,25 @@ it('does not finish on a tap of the slider', async () => {
 });
 
 it('keeps time and gait running and says so after 60 s without a fix', async () => {
-  const { device, simulate } = await startRide();
-  await simulate('walk', 10);
+  const { device, simulateMovement } = await startRide();
+  await simulateMovement('walk', 10);
   device.sensorRecorder.hasGpsSignal = false;
-  await simulate('canter', 60);
+  await simulateMovement('canter', 60);
   expect(screen.getByText('No GPS signal')).toBeOnTheScreen();
   expect(screen.getByText('1:10')).toBeOnTheScreen();
   expect(screen.getByLabelText('Gait: Canter')).toBeOnTheScreen();
 });
 
 it('tells the rider when a checkpoint fails', async () => {
-  const { connection, simulate } = await startRide();
+  const { connection, simulateMovement } = await startRide();
   connection.isDiskFull = true;
-  await simulate('walk', 5);
+  await simulateMovement('walk', 5);
   expect(await screen.findByText('Your phone can’t store this recording')).toBeOnTheScreen();
 });
 
 it('asks "Still riding?" after 2 minutes at vehicle speed', async () => {
-  const { device, simulate } = await startRide();
-  await simulate('driving', 125);
+  const { device, simulateMovement } = await startRide();
+  await simulateMovement('driving', 125);
   expect(device.notifications.listDelivered()).toMatchObject([{ title: 'Still riding?' }]);
 });
 
@@ -93,13 +98,13 @@ it('keeps the screen on when location is denied', async () => {
 });
 
 it('starts the route when location is allowed during the ride', async () => {
-  const { device, simulate } = await startRide(({ permissions }) =>
+  const { device, simulateMovement } = await startRide(({ permissions }) =>
     permissions.setStatus('location', 'denied'),
   );
   device.permissions.setStatus('location', 'granted');
   act(() => device.appLifecycle.setInForeground(true));
   await screen.findByText('Finding GPS');
-  await simulate('trot', 30);
+  await simulateMovement('trot', 30);
   expect(screen.getByLabelText('Distance: 0.10 km')).toBeOnTheScreen();
 });
 
@@ -107,25 +112,25 @@ it.each([
   ['Resume', '0:40'],
   ['Resume and count the missed time', '10:40'],
 ])('continues a recovered ride with "%s"', async (buttonName, expectedTime) => {
-  const { device, simulate } = await startRide();
-  await simulate('trot', 30);
+  const { device, simulateMovement } = await startRide();
+  await simulateMovement('trot', 30);
   restartApp(device);
   await screen.findByText('Your ride is safe');
   device.clock.advanceMs(600_000);
   await pressControl(buttonName);
   await screen.findByRole('button', { name: 'Pause' });
-  await simulate('trot', 10);
+  await simulateMovement('trot', 10);
   expect(screen.getByText(expectedTime)).toBeOnTheScreen();
 });
 
 it('fills the gaits of a suspended ride from the motion log', async () => {
-  const { device, simulate, listSessions } = await startRide();
+  const { device, simulateMovement, listSessions } = await startRide();
   device.sensorRecorder.isSuspended = true;
-  await simulate('canter', 60);
+  await simulateMovement('canter', 60);
   device.sensorRecorder.isSuspended = false;
-  await simulate('halt', 1);
+  await simulateMovement('halt', 1);
   await finishRide();
   device.clock.advanceMs(300_000);
-  await pressControl('Save ride');
+  await saveRide();
   await waitFor(async () => expect(await listSessions()).toMatchObject([{ canterSec: 60 }]));
 });
