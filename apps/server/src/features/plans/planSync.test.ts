@@ -21,6 +21,7 @@ import { createRider, createSyncedHorse, createSyncedSession, grantAccess } from
 import { createSyncedPlan } from '../../../test/planFactories';
 import { setUpTestServer } from '../../../test/setUpTestServer';
 import { users } from '../accounts/accountSchema';
+import { blocks } from '../friends/friendSchema';
 import { horseAccess } from '../sharing/accessSchema';
 
 const server = await setUpTestServer();
@@ -136,6 +137,23 @@ it('removes the horse’s name from a former co-rider’s trainer', async () => 
   const { trainer, horseId } = await createPlanOfFormerCoRider();
 
   expect(await findHorse(trainer.database, horseId)).toBeNull();
+});
+
+it('hides the plan of a blocked rider who co-rides the same horse', async () => {
+  const [owner, rider, blockedRider] = [
+    await createRider(server),
+    await createRider(server),
+    await createRider(server),
+  ];
+  const horseId = await createSyncedHorse(owner);
+  await grantAccess(server, owner, rider, { horseId, role: 'co_rider' });
+  await grantAccess(server, owner, blockedRider, { horseId, role: 'co_rider' });
+  const planId = await createSyncedPlan(blockedRider, { horseId });
+  await server.database.insert(blocks).values({ blockerId: rider.userId, blockedId: blockedRider.userId });
+
+  await rider.sync();
+
+  expect(await findPlan(rider.database, planId)).toBeNull();
 });
 
 it('keeps a plan whose author deleted their account', async () => {

@@ -1,4 +1,5 @@
 import { sql, type SQL } from 'drizzle-orm';
+import { selectBlockedUserIds } from '../friends/selectBlockedUserIds';
 import { horses } from '../horses/horseSchema';
 import { sessions } from '../sessions/sessionSchema';
 import {
@@ -23,7 +24,8 @@ const OWNER_RIDES_HORSE = sql`(
 export function buildPlanVisibilityCondition(userId: string): SQL {
   return sql`(${plans.ownerId} = ${userId}
     or ${plans.ownerId} = any(array${selectTrainedRiderIds(userId)})
-    or (${plans.horseId} = any(array${selectAccessibleHorseIds(userId)}) and ${OWNER_RIDES_HORSE}))`;
+    or (${plans.horseId} = any(array${selectAccessibleHorseIds(userId)}) and ${OWNER_RIDES_HORSE}
+      and ${plans.ownerId} not in ${selectBlockedUserIds(userId)}))`;
 }
 
 /**
