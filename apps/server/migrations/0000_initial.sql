@@ -240,6 +240,7 @@ CREATE TABLE "sessions" (
 	"pauses" json NOT NULL,
 	"plan_step_ranges" json NOT NULL,
 	"gait_segments" json NOT NULL,
+	"trimmed_gait_segments" json NOT NULL,
 	"route_preview" json NOT NULL
 );
 --> statement-breakpoint

@@ -191,6 +191,7 @@ CREATE TABLE `sessions` (
 	`pauses` text NOT NULL,
 	`planStepRanges` text NOT NULL,
 	`gaitSegments` text NOT NULL,
+	`trimmedGaitSegments` text NOT NULL,
 	`routePreview` text NOT NULL
 );
 --> statement-breakpoint

@@ -56,6 +56,7 @@ export function buildSessionFields(overrides: Partial<SessionFields> = {}): Sess
       { startOffsetSec: 0, endOffsetSec: 1200, gait: 'walk' },
       { startOffsetSec: 1200, endOffsetSec: 1800, gait: 'trot' },
     ],
+    trimmedGaitSegments: [],
     routePreview: [],
     trackRevision: 0,
     trackChunkCount: 0,

@@ -4,6 +4,7 @@ import { reconcileGaitSegments } from '@ride/core/analysis/gait/reconcileGaitSeg
 import type { HeartRateSample, LocationFix } from '@ride/core/analysis/samples';
 import { SessionAnalyzer } from '@ride/core/analysis/SessionAnalyzer';
 import { fillTrackGaps } from '@ride/core/recording/fillTrackGaps';
+import { buildTrack } from '@ride/core/sessions/buildTrack';
 import type { GaitSegment } from '@ride/core/sessions/gait';
 import type { Session } from '@ride/core/sessions/session';
 import { encodeTrack } from '@ride/core/sessions/trackChunk';
@@ -47,13 +48,8 @@ export function applyLateData(
 
     const points = fillTrackGaps(storedPoints, buildLatePoints(session, lateData));
     const lateSegments = reconcileGaitSegments(lateData.gaitSegments ?? [], points);
-    const analysis = analyzeTrack({
-      kind: session.kind,
-      points,
-      pauses: session.pauses,
-      gaitSegments: fillGaitGaps(session.gaitSegments, lateSegments),
-      range: { startOffsetSec: session.trimStartOffsetSec, endOffsetSec: session.trimEndOffsetSec },
-    });
+    const track = buildTrack(session, points);
+    const analysis = analyzeTrack({ ...track, gaitSegments: fillGaitGaps(track.gaitSegments, lateSegments) });
     if (!isSameJson(encodeTrack(points), encodeTrack(storedPoints)))
       await replaceSessionTrack(transaction, session, analysis, points);
     else if (!isSameJson(analysis.gaitSegments, session.gaitSegments))

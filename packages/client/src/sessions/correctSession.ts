@@ -23,7 +23,7 @@ function correctSession(database: ClientDatabase, sessionId: string, correctTrac
   });
 }
 
-/** Keeps `range` and recomputes the totals. The points outside it stay stored; its gait segments do not. */
+/** Keeps `range` and recomputes the totals. Points and gait segments outside it stay stored. */
 export function trimSession(database: ClientDatabase, sessionId: string, range: OffsetRange): Promise<void> {
   return correctSession(database, sessionId, (track) => ({ ...track, range }));
 }

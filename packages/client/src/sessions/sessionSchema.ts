@@ -60,6 +60,7 @@ export const sessions = sqliteTable(
     pauses: text({ mode: 'json' }).$type<OffsetRange[]>().notNull(),
     planStepRanges: text({ mode: 'json' }).$type<PlanStepRange[]>().notNull(),
     gaitSegments: text({ mode: 'json' }).$type<GaitSegment[]>().notNull(),
+    trimmedGaitSegments: text({ mode: 'json' }).$type<GaitSegment[]>().notNull(),
     routePreview: text({ mode: 'json' }).$type<RoutePoint[]>().notNull(),
   },
   (table) => [

@@ -30,7 +30,8 @@ function computeGaitTotals(segments: readonly GaitSegment[]) {
 export function analyzeTrack(track: Track): SessionAnalysis {
   const { kind, pauses, range } = track;
   const activeRanges = subtractRanges([range], pauses);
-  const gaitSegments = intersectRanges(mergeGaitSegments(track.gaitSegments), activeRanges);
+  const allSegments = subtractRanges(mergeGaitSegments(track.gaitSegments), pauses);
+  const gaitSegments = intersectRanges(allSegments, activeRanges);
   const points = listActivePoints(track);
   const fixes = points.filter(isUsableFix);
   const route = measureRoute(track);
@@ -48,6 +49,7 @@ export function analyzeTrack(track: Track): SessionAnalysis {
     trimStartOffsetSec: range.startOffsetSec,
     trimEndOffsetSec: range.endOffsetSec,
     gaitSegments,
+    trimmedGaitSegments: subtractRanges(allSegments, [range]),
     routePreview: simplifyRoute(route, MAX_ROUTE_PREVIEW_POINT_COUNT).map(
       ({ offsetSec, latitude, longitude }) => ({ offsetSec, latitude, longitude }),
     ),

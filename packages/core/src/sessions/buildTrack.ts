@@ -1,3 +1,4 @@
+import { fillGaitGaps } from '../analysis/gait/gaitSegments';
 import type { Track } from '../analysis/Track';
 import type { OffsetRange } from './offsetRange';
 import type { Session } from './session';
@@ -11,9 +12,10 @@ export function getTrimRange({ trimStartOffsetSec, trimEndOffsetSec }: TrimOffse
 
 /** The analyzer's input for a stored session and its untrimmed points. */
 export function buildTrack(
-  session: TrimOffsets & Pick<Session, 'kind' | 'gaitSegments' | 'pauses'>,
+  session: TrimOffsets & Pick<Session, 'kind' | 'gaitSegments' | 'trimmedGaitSegments' | 'pauses'>,
   points: readonly TrackPoint[],
 ): Track {
-  const { kind, gaitSegments, pauses } = session;
+  const { kind, pauses } = session;
+  const gaitSegments = fillGaitGaps(session.gaitSegments, session.trimmedGaitSegments);
   return { kind, points, gaitSegments, pauses, range: getTrimRange(session) };
 }

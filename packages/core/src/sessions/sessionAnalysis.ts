@@ -39,6 +39,8 @@ export const sessionAnalysisSchema = sessionTotalsSchema.extend({
   trimEndOffsetSec: offsetSecSchema,
   /** Within the trim. */
   gaitSegments: z.array(gaitSegmentSchema).max(MAX_SESSION_DURATION_SEC),
+  /** Outside the trim, kept so that a wider trim restores them. Only the recorder receives them. */
+  trimmedGaitSegments: z.array(gaitSegmentSchema).max(MAX_SESSION_DURATION_SEC),
   /** The simplified route within the trim, for thumbnails. Empty when the session has no route. */
   routePreview: z.array(routePointSchema).max(MAX_ROUTE_PREVIEW_POINT_COUNT),
 });

@@ -38,10 +38,15 @@ export function useTrack(session: Session): TrackState {
     if (isTrackStored) retryAfterError();
   }, [isTrackStored]);
 
-  const { kind, gaitSegments, pauses, trimStartOffsetSec, trimEndOffsetSec } = session;
+  const { kind, gaitSegments, trimmedGaitSegments, pauses, trimStartOffsetSec, trimEndOffsetSec } = session;
   const track = useMemo(
-    () => points && buildTrack({ kind, gaitSegments, pauses, trimStartOffsetSec, trimEndOffsetSec }, points),
-    [points, kind, gaitSegments, pauses, trimStartOffsetSec, trimEndOffsetSec],
+    () =>
+      points &&
+      buildTrack(
+        { kind, gaitSegments, trimmedGaitSegments, pauses, trimStartOffsetSec, trimEndOffsetSec },
+        points,
+      ),
+    [points, kind, gaitSegments, trimmedGaitSegments, pauses, trimStartOffsetSec, trimEndOffsetSec],
   );
 
   if (track) return { status: 'loaded', track };

@@ -3,6 +3,7 @@ import type { SessionRow } from './sessionSchema';
 
 const WITHOUT_PERSONAL_DATA = {
   notes: '',
+  trimmedGaitSegments: [],
   energyKcal: null,
   averageHeartRateBpm: null,
   maxHeartRateBpm: null,

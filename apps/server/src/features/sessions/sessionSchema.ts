@@ -66,6 +66,7 @@ export const sessions = pgTable(
     pauses: json().$type<OffsetRange[]>().notNull(),
     planStepRanges: json().$type<PlanStepRange[]>().notNull(),
     gaitSegments: json().$type<GaitSegment[]>().notNull(),
+    trimmedGaitSegments: json().$type<GaitSegment[]>().notNull(),
     routePreview: json().$type<RoutePoint[]>().notNull(),
   },
   (table) => [

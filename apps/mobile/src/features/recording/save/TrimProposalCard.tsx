@@ -28,7 +28,7 @@ export function TrimProposalCard({ proposal, durationSec, isApplied, onChange }:
     <Card variant="list">
       <SwitchRow
         title={isDrive ? 'Leave out the drive' : 'Leave out the long stop'}
-        subtitle={`${observation} This removes ${describeRemovedTime(proposal, durationSec)}. Gaits in that part can’t be restored later.`}
+        subtitle={`${observation} This removes ${describeRemovedTime(proposal, durationSec)}. You can bring it back later.`}
         leading={<IconBadge icon={isDrive ? CarIcon : ScissorsIcon} tone="warning" />}
         isOn={isApplied}
         onChange={onChange}

@@ -39,7 +39,7 @@ export function describeTrim(
     `Moving time: ${formatDuration(session.movingSec)} → ${formatDuration(trimmed.movingSec)}`,
     session.distanceM + trimmed.distanceM > 0 &&
       `Distance: ${formatDistance(session.distanceM)} → ${formatDistance(trimmed.distanceM)}`,
-    session.gaitSegments.length > 0 && 'Gaits in a removed part can’t be brought back.',
+    'You can bring it back later with another trim.',
   ]
     .filter(Boolean)
     .join('\n');
