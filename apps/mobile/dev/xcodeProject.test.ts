@@ -127,6 +127,9 @@ describe('the iPhone app', () => {
     ],
     ['ServerHost', '$(SERVER_HOST)'],
     ['NSAppTransportSecurity.NSAllowsArbitraryLoads', false],
+    ['NSLocationTemporaryUsageDescriptionDictionary.Recording', expect.stringContaining('precise location')],
+    // App Store Connect requires this key, because the image picker links the camera API.
+    ['NSCameraUsageDescription', expect.stringContaining('photo')],
     ['NSMotionUsageDescription', expect.stringContaining('canter')],
     ['NSPhotoLibraryUsageDescription', expect.stringContaining('photo')],
     ['NSPhotoLibraryAddUsageDescription', expect.stringContaining('recap')],

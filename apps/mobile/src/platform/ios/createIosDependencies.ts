@@ -1,5 +1,6 @@
 import { openAsync } from '@op-engineering/op-sqlite';
 import NetInfo from '@react-native-community/netinfo';
+import { keepLocalCopy, pick } from '@react-native-documents/picker';
 import { createAuthClient } from '@ride/client/api/AuthClient';
 import { ActionSheetIOS, Alert, AppState } from 'react-native';
 import * as Keychain from 'react-native-keychain';
@@ -13,6 +14,7 @@ import { createDialogPresenter } from './createDialogPresenter';
 import { createHealthStore } from './createHealthStore';
 import { createNetworkMonitor } from './createNetworkMonitor';
 import { createPermissionService } from './createPermissionService';
+import { createPickDocuments } from './createPickDocuments';
 import { createSensorRecorder } from './createSensorRecorder';
 import { createTokenStorage } from './createTokenStorage';
 import { createWatchSession } from './createWatchSession';
@@ -26,7 +28,6 @@ import { IosNotificationScheduler } from './IosNotificationScheduler';
 import { IosRouteMap } from './IosRouteMap';
 import type { LaunchProperties } from './LaunchProperties';
 import { linkService } from './linkService';
-import { pickIosDocuments } from './pickIosDocuments';
 import { pickIosPhoto } from './pickIosPhoto';
 import { shareIosFile } from './shareIosFile';
 import { speakText } from './speakText';
@@ -61,7 +62,7 @@ export function createIosDependencies({ apiBaseUrl, appVersion }: LaunchProperti
     appleSignIn: iosAppleSignIn,
     entitlements: iosEntitlements,
     getFontUri: getBundledFontUri,
-    pickDocuments: pickIosDocuments,
+    pickDocuments: createPickDocuments({ pick, keepLocalCopy }),
     triggerHaptic,
     applyAppearance,
     detailedMap: OPEN_FREE_MAP,

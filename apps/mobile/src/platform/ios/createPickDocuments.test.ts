@@ -1,0 +1,34 @@
+import { createPickDocuments } from './createPickDocuments';
+
+function createPicker() {
+  const picker = {
+    pick: jest.fn().mockResolvedValue([{ uri: 'file:///tmp/Inbox/ride.gpx', name: 'ride.gpx', size: 512 }]),
+    keepLocalCopy: jest.fn(),
+  };
+  return { picker, pickDocuments: createPickDocuments(picker) };
+}
+
+describe('createPickDocuments', () => {
+  it('returns the URI of the file in the caches directory', async () => {
+    const { picker, pickDocuments } = createPicker();
+    picker.keepLocalCopy.mockResolvedValue([{ status: 'success', localUri: 'file:///Caches/1/ride.gpx' }]);
+
+    expect(await pickDocuments()).toEqual([
+      { uri: 'file:///Caches/1/ride.gpx', name: 'ride.gpx', byteCount: 512 },
+    ]);
+  });
+
+  it('rejects when a file cannot be moved', async () => {
+    const { picker, pickDocuments } = createPicker();
+    picker.keepLocalCopy.mockResolvedValue([{ status: 'error', copyError: 'No space left' }]);
+
+    await expect(pickDocuments()).rejects.toThrow('keepLocalCopy failed for ride.gpx: No space left');
+  });
+
+  it('returns no documents when the picker is canceled', async () => {
+    const { picker, pickDocuments } = createPicker();
+    picker.pick.mockRejectedValue({ code: 'OPERATION_CANCELED' });
+
+    expect(await pickDocuments()).toEqual([]);
+  });
+});
