@@ -4,6 +4,7 @@
 }
 @font-face {
   font-family: Inter-SemiBold;
+  font-weight: 600;
   src: url('../../assets/fonts/Inter-SemiBold.ttf');
 }
 @font-face {

@@ -9,7 +9,7 @@ export function useStackScreenOptions(): NativeStackNavigationOptions {
   return {
     headerTintColor: text,
     headerTitleAlign: 'center',
-    headerTitleStyle: { fontFamily, fontSize, fontWeight: 'normal' },
+    headerTitleStyle: { fontFamily, fontSize, fontWeight: '600' },
     headerShadowVisible: false,
     headerBackButtonDisplayMode: 'minimal',
     // The long-press menu would skip the confirmation that a form with changes asks for.

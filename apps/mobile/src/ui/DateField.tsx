@@ -1,22 +1,19 @@
 import { useDependencies } from '../platform/AppDependencies';
 import type { DatePickerProps } from '../platform/DatePicker';
+import { FieldNote, type FieldNoteProps } from './FieldNote';
 import { Column, Row } from './layout';
 import { Text } from './Text';
 import { createThemedStyles } from './theme';
 import { radius, sizes, spacing } from './tokens';
 
-interface DateFieldProps extends Omit<DatePickerProps, 'mode'> {
+interface DateFieldProps extends Omit<DatePickerProps, 'mode'>, FieldNoteProps {
   mode?: DatePickerProps['mode'];
-  hint?: string;
-  /** Replaces the hint. */
-  error?: string;
 }
 
 /** A label and the system's compact date or time picker, in the frame of a text field. */
 export function DateField({ mode = 'date', hint, error, ...pickerProps }: DateFieldProps) {
   const { DatePicker } = useDependencies();
   const styles = useStyles();
-  const note = error ?? hint;
   return (
     <Column gap="xs">
       <Row
@@ -28,11 +25,7 @@ export function DateField({ mode = 'date', hint, error, ...pickerProps }: DateFi
         <Text aria-hidden>{pickerProps.label}</Text>
         <DatePicker mode={mode} {...pickerProps} />
       </Row>
-      {note !== undefined && (
-        <Text variant="caption" color={error ? 'danger' : 'textSecondary'} role={error ? 'alert' : undefined}>
-          {note}
-        </Text>
-      )}
+      <FieldNote hint={hint} error={error} />
     </Column>
   );
 }

@@ -1,32 +1,25 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { useController, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form';
 import { TextInput, View, type TextInputProps } from 'react-native';
+import { FieldNote, type FieldNoteProps } from './FieldNote';
 import { Column } from './layout';
 import { Text, useFontStyle } from './Text';
 import { createThemedStyles, useColors, useColorScheme } from './theme';
 import { radius, sizes, spacing } from './tokens';
 
-interface FieldProps {
+interface FieldProps extends FieldNoteProps {
   label: string;
-  hint?: string;
-  /** Replaces the hint. */
-  error?: string;
 }
 
 /** A label above any input, and its hint or error below. */
 export function Field({ label, hint, error, children }: FieldProps & { children: ReactNode }) {
-  const note = error ?? hint;
   return (
     <Column gap="xs">
       <Text variant="captionStrong" color="textSecondary">
         {label}
       </Text>
       {children}
-      {note !== undefined && (
-        <Text variant="caption" color={error ? 'danger' : 'textSecondary'} role={error ? 'alert' : undefined}>
-          {note}
-        </Text>
-      )}
+      <FieldNote hint={hint} error={error} />
     </Column>
   );
 }

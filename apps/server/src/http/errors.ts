@@ -1,6 +1,7 @@
 import { ApiError } from '@ride/core/api/ApiError';
 import { DrizzleQueryError } from 'drizzle-orm';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import pg from 'pg';
 
 /** Also the response for a row that exists but that the user may not see. */
 export function createNotFoundError(description: string): ApiError {
@@ -19,11 +20,19 @@ export function getLoggableError(error: unknown): { name: string; message: strin
     : { name: 'Error', message: String(cause) };
 }
 
+const DISK_FULL_SQLSTATE = '53100';
+
+/** Photos and uploads fill the storage directory, and tracks fill PostgreSQL. */
+function isDiskFullError(error: FastifyError): boolean {
+  const cause = error instanceof DrizzleQueryError ? error.cause : error;
+  return cause instanceof pg.DatabaseError ? cause.code === DISK_FULL_SQLSTATE : error.code === 'ENOSPC';
+}
+
 function toApiError(error: FastifyError): ApiError {
   if (error instanceof ApiError) return error;
   const statusCode = error.statusCode ?? 500;
   if (statusCode < 500) return new ApiError(statusCode, 'invalid_request', error.message);
-  return error.code === 'ENOSPC'
+  return isDiskFullError(error)
     ? new ApiError(507, 'storage_full', 'the server has no storage space left')
     : new ApiError(500, 'internal_error', 'the request failed on the server');
 }

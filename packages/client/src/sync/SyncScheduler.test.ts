@@ -6,11 +6,11 @@ afterEach(() => vi.useRealTimers());
 
 function startScheduler(runSync: () => Promise<void>) {
   const startTimesMs: number[] = [];
-  const sync = () => {
+  const recordSync = () => {
     startTimesMs.push(Date.now());
     return runSync();
   };
-  const scheduler = new SyncScheduler({ sync, onResult: () => undefined });
+  const scheduler = new SyncScheduler({ sync: recordSync, onResult: () => undefined });
   scheduler.setEnabled(true);
   return { scheduler, startTimesMs };
 }

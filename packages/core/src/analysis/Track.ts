@@ -2,6 +2,7 @@ import type { GaitSegment } from '../sessions/gait';
 import type { OffsetRange } from '../sessions/offsetRange';
 import type { SessionKind } from '../sessions/session';
 import type { TrackPoint } from '../sessions/trackPoint';
+import { findFirstIndex } from './findFirstIndex';
 import { isValidPosition, type Position } from './geodesy';
 import { hasRangeBetween } from './offsetRanges';
 
@@ -40,10 +41,10 @@ export function isUsableFix(point: TrackPoint): point is UsableFix {
 
 /** The points within the range and outside the pauses. A point on a boundary is included. */
 export function listActivePoints({ points, pauses, range }: Track): TrackPoint[] {
-  return points.filter(
-    ({ offsetSec }) =>
-      offsetSec >= range.startOffsetSec &&
-      offsetSec <= range.endOffsetSec &&
-      !hasRangeBetween(pauses, offsetSec, offsetSec),
+  const pointsInRange = points.slice(
+    findFirstIndex(points, (point) => point.offsetSec >= range.startOffsetSec),
+    findFirstIndex(points, (point) => point.offsetSec > range.endOffsetSec),
   );
+  if (pauses.length === 0) return pointsInRange;
+  return pointsInRange.filter(({ offsetSec }) => !hasRangeBetween(pauses, offsetSec, offsetSec));
 }

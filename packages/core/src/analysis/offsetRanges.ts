@@ -1,4 +1,5 @@
 import type { OffsetRange } from '../sessions/offsetRange';
+import { findFirstIndex } from './findFirstIndex';
 
 // Every list of ranges in this module is ordered and has no overlaps.
 
@@ -47,14 +48,7 @@ export function appendRange(ranges: OffsetRange[], startOffsetSec: number, endOf
 
 /** The index of the first range that ends after `offsetSec`, or `ranges.length`. Binary search. */
 export function findNextRangeIndex(ranges: readonly OffsetRange[], offsetSec: number): number {
-  let lowIndex = 0;
-  let highIndex = ranges.length;
-  while (lowIndex < highIndex) {
-    const middleIndex = (lowIndex + highIndex) >> 1;
-    if ((ranges[middleIndex]?.endOffsetSec ?? Infinity) > offsetSec) highIndex = middleIndex;
-    else lowIndex = middleIndex + 1;
-  }
-  return lowIndex;
+  return findFirstIndex(ranges, (range) => range.endOffsetSec > offsetSec);
 }
 
 export function findRangeAt<Range extends OffsetRange>(

@@ -1,7 +1,8 @@
 import { listActivePoints, type Track } from '../analysis/Track';
+import { samplePoints } from '../map/buildRouteLines';
 
 const MAX_HEART_RATE_SAMPLE_COUNT = 160;
-/** Consecutive readings further apart are a pause or a loss of contact. */
+/** Readings further apart than this, and than half an interval, are a pause or a loss of contact. */
 const MAX_READING_INTERVAL_SEC = 60;
 const TICK_STEP_BPM = 10;
 
@@ -17,12 +18,12 @@ export function buildHeartRateSeries(track: Track): HeartRateSample[][] {
   const intervals: { index: number; count: number; sumSec: number; sumBpm: number; isAfterGap: boolean }[] =
     [];
   let previousOffsetSec = -Infinity;
-  for (const { offsetSec, heartRateBpm } of listActivePoints(track)) {
+  for (const { offsetSec, heartRateBpm } of samplePoints(listActivePoints(track))) {
     if (heartRateBpm === null) continue;
     const index = Math.floor((offsetSec - startOffsetSec) / intervalSec);
     let interval = intervals.at(-1);
     if (interval?.index !== index) {
-      const isAfterGap = offsetSec - previousOffsetSec > MAX_READING_INTERVAL_SEC;
+      const isAfterGap = offsetSec - previousOffsetSec > Math.max(MAX_READING_INTERVAL_SEC, intervalSec / 2);
       interval = { index, count: 0, sumSec: 0, sumBpm: 0, isAfterGap };
       intervals.push(interval);
     }

@@ -6,8 +6,8 @@ import { useDependencies } from '../../platform/AppDependencies';
 import { useAction } from '../../state/queries';
 import { IconBadge } from '../../ui/badges';
 import { Button } from '../../ui/Button';
+import { FieldNote } from '../../ui/FieldNote';
 import { Column, Row } from '../../ui/layout';
-import { Text } from '../../ui/Text';
 import { HorseAvatar } from './HorseAvatar';
 
 const AVATAR_SIZE = 112;
@@ -62,9 +62,7 @@ export function PhotoField({ horse, edit, onChange }: PhotoFieldProps) {
         )}
       </Row>
       {isTooLarge && (
-        <Text variant="caption" color="danger" role="alert" align="center">
-          {`That photo is over ${MAX_PHOTO_MEGABYTE_COUNT} MB. Choose a smaller one.`}
-        </Text>
+        <FieldNote error={`That photo is over ${MAX_PHOTO_MEGABYTE_COUNT} MB. Choose a smaller one.`} />
       )}
     </Column>
   );

@@ -1,5 +1,5 @@
 import type { SessionAnalyzer } from '@ride/core/analysis/SessionAnalyzer';
-import type { Route } from '@ride/core/map/buildRouteLines';
+import { samplePoints, type Route } from '@ride/core/map/buildRouteLines';
 import type { Gait } from '@ride/core/sessions/gait';
 import type { RoutePoint } from '@ride/core/sessions/trackPoint';
 import { makeAutoObservable, observableRef } from 'mobx';
@@ -9,9 +9,8 @@ export type GpsSignal = 'searching' | 'good' | 'weak' | 'lost';
 
 const FIRST_FIX_TIMEOUT_SEC = 60;
 const LOST_FIX_AGE_SEC = 20;
-/** Redrawing costs in proportion to the duration, so it is repeated after this share of the duration. */
-const REDRAW_INTERVAL_SHARE = 1 / 120;
-const MAX_REDRAW_INTERVAL_SEC = 10;
+/** The map and the gait bar show the whole session, so this share of its duration is a pixel or two. */
+const REDRAW_INTERVAL_SHARE = 1 / 360;
 
 const EMPTY_TRACK: LiveTrack = { points: [], gaitSegments: [], pauses: [], endOffsetSec: 0 };
 
@@ -64,10 +63,10 @@ export class LiveFigureStore {
       return;
     }
     const { offsetSec, routePoints, gaitSegments, pauses } = analyzer;
-    const redrawIntervalSec = Math.min(offsetSec * REDRAW_INTERVAL_SHARE, MAX_REDRAW_INTERVAL_SEC);
-    if (offsetSec - this.track.endOffsetSec <= redrawIntervalSec) return;
+    // A longer route costs more to draw and is drawn less often, which keeps the cost per second bounded.
+    if (offsetSec - this.track.endOffsetSec <= offsetSec * REDRAW_INTERVAL_SHARE) return;
     this.track = {
-      points: position ? [...routePoints, position] : [],
+      points: position ? [...samplePoints(routePoints), position] : [],
       gaitSegments: [...gaitSegments],
       pauses: [...pauses],
       endOffsetSec: offsetSec,

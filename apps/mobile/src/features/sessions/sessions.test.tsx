@@ -94,7 +94,7 @@ describe('corrections', () => {
   it('trims the start by one VoiceOver step', async () => {
     const { database } = await openRide(await createDeviceWithRide());
     await pressControl('Trim start or end');
-    const handle = await screen.findByRole('slider', { name: 'Start' });
+    const handle = await screen.findByRole('adjustable', { name: 'Start' });
 
     fireEvent(handle, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
     await pressControl('Save trim');

@@ -54,7 +54,8 @@ export function WeekChart({
     <Row
       align="flex-start"
       accessible
-      role="slider"
+      // iOS has no trait for role="slider".
+      accessibilityRole="adjustable"
       aria-label={summary}
       aria-valuemin={lockedCount}
       aria-valuemax={weeks.length - 1}

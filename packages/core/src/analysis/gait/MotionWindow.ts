@@ -57,7 +57,7 @@ const TURN_RATE_WEIGHTS = Float64Array.from(
   (_, index) => Math.sin((Math.PI * (index + 0.5)) / WINDOW_SAMPLE_COUNT) ** 2 / (WINDOW_SAMPLE_COUNT / 2),
 );
 
-function interpolate(start: number | null, end: number | null, fraction: number): number {
+function interpolateValue(start: number | null, end: number | null, fraction: number): number {
   return start === null || end === null ? NaN : start + (end - start) * fraction;
 }
 
@@ -71,15 +71,15 @@ export class MotionWindow {
   setSample(sampleIndex: number, start: MotionSample, end: MotionSample, fraction: number): void {
     this.acceleration.setVector(
       sampleIndex,
-      interpolate(start.accelerationXG, end.accelerationXG, fraction),
-      interpolate(start.accelerationYG, end.accelerationYG, fraction),
-      interpolate(start.accelerationZG, end.accelerationZG, fraction),
+      interpolateValue(start.accelerationXG, end.accelerationXG, fraction),
+      interpolateValue(start.accelerationYG, end.accelerationYG, fraction),
+      interpolateValue(start.accelerationZG, end.accelerationZG, fraction),
     );
     this.rotation.setVector(
       sampleIndex,
-      interpolate(start.rotationXRadPerSec, end.rotationXRadPerSec, fraction),
-      interpolate(start.rotationYRadPerSec, end.rotationYRadPerSec, fraction),
-      interpolate(start.rotationZRadPerSec, end.rotationZRadPerSec, fraction),
+      interpolateValue(start.rotationXRadPerSec, end.rotationXRadPerSec, fraction),
+      interpolateValue(start.rotationYRadPerSec, end.rotationYRadPerSec, fraction),
+      interpolateValue(start.rotationZRadPerSec, end.rotationZRadPerSec, fraction),
     );
   }
 

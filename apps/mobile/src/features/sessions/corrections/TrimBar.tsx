@@ -61,7 +61,8 @@ export function TrimBar({ segments, bounds, range, onMoveEdge }: TrimBarProps) {
           <View
             key={edge}
             accessible
-            role="slider"
+            // iOS has no trait for role="slider".
+            accessibilityRole="adjustable"
             aria-label={label}
             aria-valuemin={Math.round(bounds.startOffsetSec)}
             aria-valuemax={Math.round(bounds.endOffsetSec)}
