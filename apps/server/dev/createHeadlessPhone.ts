@@ -26,8 +26,8 @@ export async function createHeadlessPhone(server: ServerAddress, userId: string)
   const fileStorage = new FakeFileStorage((url, init) => network.send(url, init));
   const uploadFiles = () => uploadPhotos({ database, apiClient, fileStorage });
   /** Starts the sync client afresh on the same database, as a launch of the app does. */
-  const restart = () => new SyncClient({ database, apiClient, uploadFiles, appVersion: 'headless' });
-  const syncClient = restart();
+  const createSyncClient = () => new SyncClient({ database, apiClient, uploadFiles, appVersion: 'headless' });
+  const syncClient = createSyncClient();
   return {
     userId,
     connection,
@@ -35,7 +35,7 @@ export async function createHeadlessPhone(server: ServerAddress, userId: string)
     apiClient,
     fileStorage,
     network,
-    restart,
+    createSyncClient,
     sync: () => syncClient.sync(),
   };
 }

@@ -79,7 +79,7 @@ describe('a first sync', () => {
       return response;
     };
 
-    await phone.restart().sync();
+    await phone.createSyncClient().sync();
 
     expect(bucketIndexes).toEqual(Array.from({ length: 156 }, (_, index) => 100 + index));
   });
@@ -88,7 +88,7 @@ describe('a first sync', () => {
     const phone = await createPhoneWithThreePages();
     await interruptSecondPage(phone);
 
-    await phone.restart().sync();
+    await phone.createSyncClient().sync();
 
     expect(await listHorses(phone.database)).toHaveLength(1024);
   });
@@ -118,6 +118,15 @@ describe('a full disk under PostgreSQL', async () => {
     const rider = await createRider(server);
     return { rider, result: await runWithFullDisk(imports, () => uploadContent(rider, buildGpx())) };
   }
+
+  it.each([
+    ['a track', failTrackUpload],
+    ['an import', failImportUpload],
+  ])('returns 507 for the upload of %s', async (_name, failUpload) => {
+    const { result } = await failUpload();
+
+    expect(result).toMatchObject({ reason: { statusCode: 507, code: 'storage_full' } });
+  });
 
   it('marks the session of a refused track failed', async () => {
     const { phone, sessionId } = await failTrackUpload();

@@ -173,7 +173,7 @@ it.each([
   interceptRequest(phone, '/track', interceptor, 1);
   await Promise.allSettled([phone.sync()]);
 
-  await phone.restart().sync();
+  await phone.createSyncClient().sync();
 
   expect(await countStoredChunks(sessionId)).toBe(18);
   expect(await getSyncState(phone.database, sessionId)).toBe('synced');
