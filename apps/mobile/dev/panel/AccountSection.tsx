@@ -1,5 +1,4 @@
 import { credentialsSchema } from '@ride/core/accounts/account';
-import { AppStoreSection } from './AppStoreSection';
 import { callDevRoute } from './callDevRoute';
 import { PanelButton, PanelSection, PanelToggle, type PanelProps } from './controls';
 import { MailInbox } from './MailInbox';
@@ -18,38 +17,35 @@ export function AccountSection({ device }: PanelProps) {
   }
 
   return (
-    <>
-      <PanelSection title="Account">
-        <div>
-          {Object.entries(DEMO_ROLE_LABELS).map(([role, label]) => (
-            <PanelButton
-              key={role}
-              label={label}
-              onPress={() => signInThroughRoute('demo-accounts', { role })}
-            />
-          ))}
-          <PanelButton label="Sign in as a new rider" onPress={() => signInThroughRoute('accounts')} />
-        </div>
-        <p>The first demo sign-in generates six months of rides, which takes about half a minute.</p>
-        <label>
-          Apple Account
-          <input
-            type="email"
-            defaultValue={device.appleSignIn.email}
-            onChange={(event) => (device.appleSignIn.email = event.target.value)}
+    <PanelSection title="Account">
+      <div>
+        {Object.entries(DEMO_ROLE_LABELS).map(([role, label]) => (
+          <PanelButton
+            key={role}
+            label={label}
+            onPress={() => signInThroughRoute('demo-accounts', { role })}
           />
-        </label>
-        <PanelToggle
-          label="Cancel Apple’s sheet"
-          onChange={(isOn) => (device.appleSignIn.isCancelling = isOn)}
+        ))}
+        <PanelButton label="Sign in as a new rider" onPress={() => signInThroughRoute('accounts')} />
+      </div>
+      <p>The first demo sign-in generates six months of rides, which takes about a minute.</p>
+      <label>
+        Apple Account
+        <input
+          type="email"
+          defaultValue={device.appleSignIn.email}
+          onChange={(event) => (device.appleSignIn.email = event.target.value)}
         />
-        <PanelToggle
-          label="Mail outage"
-          onChange={(isOn) => void callDevRoute(device, 'PUT', 'smtp', { isAvailable: !isOn })}
-        />
-        <MailInbox device={device} />
-      </PanelSection>
-      <AppStoreSection device={device} />
-    </>
+      </label>
+      <PanelToggle
+        label="Cancel Apple’s sheet"
+        onChange={(isOn) => (device.appleSignIn.isCancelling = isOn)}
+      />
+      <PanelToggle
+        label="Mail outage"
+        onChange={(isOn) => void callDevRoute(device, 'PUT', 'smtp', { isAvailable: !isOn })}
+      />
+      <MailInbox device={device} />
+    </PanelSection>
   );
 }

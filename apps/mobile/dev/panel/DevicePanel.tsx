@@ -1,4 +1,5 @@
 import { AccountSection } from './AccountSection';
+import { AppStoreSection } from './AppStoreSection';
 import type { PanelProps } from './controls';
 import { FileSection } from './FileSection';
 import { LinkSection } from './LinkSection';
@@ -15,6 +16,7 @@ export function DevicePanel({ device, ...displayProps }: PanelProps & DisplayPro
       <h1>Device panel</h1>
       <AccountSection device={device} />
       <SensorSection device={device} />
+      <AppStoreSection device={device} />
       <PhoneSection device={device} {...displayProps} />
       <WatchSection device={device} />
       <NotificationSection device={device} />

@@ -10,6 +10,8 @@ export function useNowMs(): number {
     const updateTime = () => setNowMs(clock.getNowMs());
     const interval = setInterval(updateTime, MS_PER_MINUTE);
     const unsubscribe = appLifecycle.subscribe(updateTime);
+    // The app may have returned to the foreground between the first render and this subscription.
+    updateTime();
     return () => {
       clearInterval(interval);
       unsubscribe();

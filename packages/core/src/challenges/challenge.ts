@@ -10,7 +10,6 @@ export const HEAD_TO_HEAD_OUTCOMES = ['won', 'lost', 'tied'] as const;
 
 export type ChallengeKind = (typeof CHALLENGE_KINDS)[number];
 export type ChallengeMetric = (typeof CHALLENGE_METRICS)[number];
-export type CountedSessions = (typeof COUNTED_SESSIONS)[number];
 export type HeadToHeadOutcome = (typeof HEAD_TO_HEAD_OUTCOMES)[number];
 
 const MAX_TITLE_LENGTH = 60;
