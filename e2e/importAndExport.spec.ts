@@ -1,19 +1,11 @@
+import { readFile } from 'node:fs/promises';
 import { buildGpx } from '@ride/activity-files/test/activityFixtures';
 import { createSyncedHorse, createSyncedSession } from '@ride/server/test/factories';
 import { readZip } from '@ride/server/test/zipFiles';
+import { downloadSharedFile } from './support/downloadSharedFile';
 import { expect, test } from './support/fixtures';
 import { chooseImportFiles, openDataScreen } from './support/importFiles';
-import type { Phone } from './support/Phone';
-
-async function readSharedFile(phone: Phone): Promise<Buffer> {
-  await phone.page.waitForFunction(() => window.device.shareSheet.sharedFiles.length > 0);
-  return Buffer.from(
-    await phone.page.evaluate(async () => {
-      const response = await fetch(window.device.shareSheet.sharedFiles[0]?.uri ?? '');
-      return [...new Uint8Array(await response.arrayBuffer())];
-    }),
-  );
-}
+import { recordRide } from './support/recording';
 
 test('imports a ride and names the cause of a skipped file', async ({ server, rider, openPhone }) => {
   await createSyncedHorse(rider);
@@ -36,6 +28,18 @@ test('shares the whole account as a ZIP', async ({ rider, openPhone }) => {
 
   await phone.pressControl('Export everything');
 
-  const files = await readZip(await readSharedFile(phone));
+  const files = await readZip(await readFile(await downloadSharedFile(phone, /\.zip$/)));
   expect(files.get('sessions.csv')?.toString()).toContain('Forward and relaxed');
+});
+
+test('shares a ride as GPX while offline', async ({ rider, openPhone }) => {
+  const phone = await openPhone(rider);
+  await phone.setAirplaneMode(true);
+  await recordRide(phone, ['trot', 30]);
+
+  await phone.pressControl('Export GPX');
+
+  expect(await readFile(await downloadSharedFile(phone, '2027-05-14-morning-ride.gpx'), 'utf8')).toContain(
+    '<trkpt',
+  );
 });

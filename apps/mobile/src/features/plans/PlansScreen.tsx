@@ -9,6 +9,7 @@ import { Card } from '../../ui/Card';
 import { IconButton } from '../../ui/IconButton';
 import { ListRow } from '../../ui/ListRow';
 import { TabScreen, TabScrollView } from '../../ui/screens';
+import { useShares } from '../sharing/useShares';
 import { SyncBanner } from '../sync/SyncBanner';
 import { PlanCalendar } from './calendar/PlanCalendar';
 import { useTrainedRiders } from './planHooks';
@@ -23,6 +24,12 @@ export function PlansScreen({ route, navigation: tabNavigation }: BottomTabScree
   const isTrainer = trainedRiders.length > 0;
   // Beside a trainer's second button, a long month name and its year would wrap.
   const isYearOmitted = isTrainer && selectedDate.startsWith(today.slice(0, 'YYYY'.length));
+  const { data: shares = [] } = useShares();
+  const trainerNames = shares
+    .filter(({ direction, isAccepted, horse }) => direction === 'outgoing' && isAccepted && horse === null)
+    .map(({ otherRider }) => otherRider.displayName)
+    .join(', ');
+
   return (
     <TabScreen
       title={formatter.formatDate(selectedDate, isYearOmitted ? 'month' : 'monthAndYear')}
@@ -49,8 +56,8 @@ export function PlansScreen({ route, navigation: tabNavigation }: BottomTabScree
         />
         <Card variant="list">
           <ListRow
-            title="Plan with a trainer"
-            subtitle="Share your calendar with them."
+            title={trainerNames ? 'Shared with your trainer' : 'Plan with a trainer'}
+            subtitle={trainerNames || 'Share your calendar with them.'}
             leading={<IconBadge icon={ChalkboardTeacherIcon} />}
             onPress={() => navigation.navigate('Sharing', {})}
           />
