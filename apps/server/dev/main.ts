@@ -30,7 +30,7 @@ async function main() {
   });
   const app = await createApp(services.dependencies);
   await registerDevRoutes(app, services, clock);
-  await startJobRunner(pool, services.dependencies, app.log);
+  startJobRunner(pool, services.dependencies, app.log);
   console.log(`Server: ${await app.listen({ port, host: process.env.HOST ?? '127.0.0.1' })}`);
 }
 

@@ -22,11 +22,10 @@ async function runServer() {
   const app = await createApp(dependencies);
 
   await migrateDatabase(pool, MIGRATIONS_DIRECTORY);
-  const jobRunner = await startJobRunner(pool, dependencies, app.log);
+  const jobRunner = startJobRunner(pool, dependencies, app.log);
   await app.listen({ host: configuration.HOST, port: configuration.PORT });
 
-  // A job runner that has stopped by itself also ends the process, so that the supervisor restarts it.
-  await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT'), jobRunner.promise]);
+  await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
   app.log.info('waiting for requests and jobs to finish');
   setTimeout(() => {
     app.log.error(`shutdown exceeded ${SHUTDOWN_TIMEOUT_MS} ms`);

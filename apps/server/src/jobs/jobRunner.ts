@@ -1,5 +1,7 @@
+import { EventEmitter, once } from 'node:events';
+import { setTimeout } from 'node:timers/promises';
 import type { FastifyBaseLogger } from 'fastify';
-import { Logger, parseCronItems, run, type Runner, type TaskList } from 'graphile-worker';
+import { Logger, parseCronItems, run, type TaskList, type WorkerEvents } from 'graphile-worker';
 import type pg from 'pg';
 import { accountJobs } from '../features/accounts/accountJobs';
 import { challengeJobs } from '../features/challenges/challengeJobs';
@@ -8,10 +10,11 @@ import { locationShareJobs } from '../features/location-shares/locationShareJobs
 import { photoJobs } from '../features/photos/photoJobs';
 import { getLoggableError } from '../http/errors';
 import type { ServerDependencies } from '../ServerDependencies';
-import type { Job } from './Job';
+import { enqueueJob, type Job } from './Job';
 
 const JOBS: Job[] = [...accountJobs, ...challengeJobs, ...importJobs, ...locationShareJobs, ...photoJobs];
 const JOB_CONCURRENCY = 2;
+const RESTART_DELAY_MS = 2000;
 const LOG_METHODS = { error: 'error', warning: 'warn', info: 'info', debug: 'debug' } as const;
 
 export function createTaskList(dependencies: ServerDependencies): TaskList {
@@ -23,22 +26,50 @@ export function createTaskList(dependencies: ServerDependencies): TaskList {
   return Object.fromEntries(JOBS.map((job) => [job.name, (payload: unknown) => runJob(job, payload)]));
 }
 
-export async function startJobRunner(
-  pool: pg.Pool,
-  dependencies: ServerDependencies,
-  log: FastifyBaseLogger,
-): Promise<Runner> {
+/** Runs jobs until `stop`. graphile-worker shuts down when an outage keeps it from recording a result, so it is restarted. */
+export function startJobRunner(pool: pg.Pool, dependencies: ServerDependencies, log: FastifyBaseLogger) {
+  const events: WorkerEvents = new EventEmitter();
+  const stopController = new AbortController();
+  const { signal } = stopController;
+  const stopRequest = once(signal, 'abort');
   const cronItems = JOBS.flatMap(({ name, schedule }) => (schedule ? [{ task: name, match: schedule }] : []));
-  const runner = await run({
-    pgPool: pool,
-    concurrency: JOB_CONCURRENCY,
-    noHandleSignals: true,
-    taskList: createTaskList(dependencies),
-    parsedCronItems: parseCronItems(cronItems),
-    logger: new Logger(() => (level, message) => log[LOG_METHODS[level]](message)),
-  });
-  for (const { task } of cronItems) {
-    await runner.addJob(task, {}, { jobKey: task });
+
+  async function runUntilShutdown(): Promise<void> {
+    for (const { task } of cronItems) await enqueueJob(dependencies.database, task, {}, { jobKey: task });
+    const runner = await run({
+      pgPool: pool,
+      events,
+      concurrency: JOB_CONCURRENCY,
+      noHandleSignals: true,
+      taskList: createTaskList(dependencies),
+      parsedCronItems: parseCronItems(cronItems),
+      logger: new Logger(() => (level, message) => log[LOG_METHODS[level]](message)),
+      // Without batching, a failure to record a result is an unhandled rejection, which ends the process.
+      preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+    });
+    const isStopRequested = await Promise.race([
+      runner.promise.then(() => false),
+      stopRequest.then(() => true),
+    ]);
+    if (isStopRequested) await runner.stop();
   }
-  return runner;
+
+  async function superviseRunner(): Promise<void> {
+    while (!signal.aborted) {
+      await runUntilShutdown().catch((error: unknown) =>
+        log.error({ error: getLoggableError(error) }, 'job runner failed'),
+      );
+      await Promise.race([setTimeout(RESTART_DELAY_MS), stopRequest]);
+    }
+  }
+
+  const supervision = superviseRunner();
+  return {
+    events,
+    /** Resolves when the running jobs have finished. */
+    stop(): Promise<void> {
+      stopController.abort();
+      return supervision;
+    },
+  };
 }
