@@ -2,8 +2,11 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
+    // No test replaces a module or keeps state in one, so the files of a worker share their imports.
+    isolate: false,
     projects: [
       {
+        extends: true,
         test: {
           name: 'packages',
           include: ['{packages,tools}/**/*.test.ts', 'apps/mobile/dev/**/*.test.ts'],
@@ -11,6 +14,7 @@ export default defineConfig({
         },
       },
       {
+        extends: true,
         test: {
           name: 'server',
           include: ['apps/server/**/*.test.{ts,tsx}'],
