@@ -4,7 +4,7 @@ import {
   createSyncedSession,
   grantAccess,
 } from '@ride/server/test/factories';
-import { captureScreen } from '../support/captureScreen';
+import { captureLoadingAndError, captureScreen } from '../support/captureScreen';
 import { createSimulatedSession } from '../support/createSimulatedSession';
 import { test } from '../support/fixtures';
 
@@ -45,6 +45,9 @@ test('timeline with a week of sessions', async ({ server, rider, openPhone }) =>
   const phone = await openPhone(rider);
   await phone.getControl(/Evening run/).waitFor();
   await captureScreen(phone, 'timeline', 'populated');
+
+  await captureLoadingAndError(phone, 'stats', () => phone.pressControl('Stats'));
+  await phone.goBack();
 
   await phone.pressControl('Atlas', 'radio');
   await phone.getText('No rides on this horse yet').waitFor();

@@ -1,5 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 
+export const PHONE_MODEL = process.env.PHONE_MODEL ?? 'regular';
+
 /** One simulated phone: the app's screen and the device panel beside it. */
 export class Phone {
   readonly screen: Locator;

@@ -1,8 +1,10 @@
 import { expect, type Page } from '@playwright/test';
 import axe from 'axe-core';
-import type { Phone } from './Phone';
+import { PHONE_MODEL, type Phone } from './Phone';
 
 const OUTPUT_DIRECTORY = process.env.SCREENS_DIRECTORY ?? 'build/screens';
+const SQUARE_CORNERS_STYLE = '#phone { border-radius: 0 !important }';
+const MAX_EXTRA_HEIGHT_PX = 2400;
 
 declare global {
   interface Window {
@@ -39,15 +41,84 @@ async function captureElement(page: Page, selector: string, name: string) {
       .toEqual([]);
     await page.locator(selector).screenshot({
       path: `${OUTPUT_DIRECTORY}/${name}--${colorScheme}.png`,
-      style: '#phone { border-radius: 0 !important }',
+      style: SQUARE_CORNERS_STYLE,
     });
   }
   await page.emulateMedia({ colorScheme: 'light' });
 }
 
-/** Writes the phone's screen in light and dark, and checks both for serious accessibility findings. */
-export function captureScreen(phone: Phone, screenName: string, stateName: string) {
-  return captureElement(phone.page, '#phone', `${screenName}--${stateName}`);
+/** Layout reaches React through a ResizeObserver, and what React then renders is laid out a frame later. */
+async function waitForLayout(page: Page) {
+  await page.evaluate(async () => {
+    for (let frameIndex = 0; frameIndex < 3; frameIndex++) await new Promise(requestAnimationFrame);
+  });
+  await expect(page.locator('[data-loading]')).toHaveCount(0);
+}
+
+/** Dispatched clicks leave the focus in the screen's text field. */
+async function setModelAndToggleLargeText(phone: Phone, model: string) {
+  await phone.panel.getByLabel(model, { exact: true }).dispatchEvent('click');
+  await phone.panel.getByLabel('200% text').dispatchEvent('click');
+  await waitForLayout(phone.page);
+}
+
+/** Lengthens the phone by what its visible scroll view hides. Returns the function that restores the phone. */
+function extendToContentHeight(phone: Phone) {
+  return phone.screen.evaluateHandle((screen, maxExtraHeightPx) => {
+    const scrollViews = [...screen.querySelectorAll('div')]
+      .filter((element) => element.clientHeight > 0 && getComputedStyle(element).overflowY === 'auto')
+      .map((element) => ({ element, hiddenHeight: element.scrollHeight - element.clientHeight }));
+    const extraHeight = Math.max(0, ...scrollViews.map(({ hiddenHeight }) => hiddenHeight));
+    screen.style.minHeight = `${screen.clientHeight + Math.min(extraHeight, maxExtraHeightPx)}px`;
+    return () => screen.style.removeProperty('min-height');
+  }, MAX_EXTRA_HEIGHT_PX);
+}
+
+/** The hardest layout: the smallest phone at 200% text size, with everything that scrolls in view. */
+async function captureLargeText(phone: Phone, name: string) {
+  const restoreScrollPositions = await phone.screen.evaluateHandle((screen) => {
+    const positions = [...screen.querySelectorAll('div')].map((element) => ({
+      element,
+      top: element.scrollTop,
+    }));
+    return () => positions.forEach(({ element, top }) => (element.scrollTop = top));
+  });
+  await setModelAndToggleLargeText(phone, 'small');
+  const restoreHeight = await extendToContentHeight(phone);
+  await waitForLayout(phone.page);
+  await phone.screen.screenshot({
+    path: `${OUTPUT_DIRECTORY}/large-text/${name}.png`,
+    style: SQUARE_CORNERS_STYLE,
+  });
+  await restoreHeight.evaluate((restore) => restore());
+  await setModelAndToggleLargeText(phone, PHONE_MODEL);
+  await restoreScrollPositions.evaluate((restore) => restore());
+}
+
+/** Writes the phone's screen in light, in dark and with large text, and checks it for serious accessibility findings. */
+export async function captureScreen(phone: Phone, screenName: string, stateName: string) {
+  await captureElement(phone.page, '#phone', `${screenName}--${stateName}`);
+  await captureLargeText(phone, `${screenName}--${stateName}`);
+}
+
+/** Captures a screen while its first read of the database stalls, and after that read fails. Then retries it. */
+export async function captureLoadingAndError(
+  phone: Phone,
+  screenName: string,
+  openScreen: () => Promise<void>,
+) {
+  await phone.page.evaluate(() => window.device.databaseStorage.setReadMode('stalled'));
+  await openScreen();
+  await phone.getControl('Loading', 'progressbar').first().waitFor();
+  await captureScreen(phone, screenName, 'loading');
+
+  await phone.page.evaluate(() => window.device.databaseStorage.setReadMode('failing'));
+  await phone.getControl('Try again').waitFor();
+  await captureScreen(phone, screenName, 'error');
+
+  await phone.page.evaluate(() => window.device.databaseStorage.setReadMode('normal'));
+  await phone.pressControl('Try again');
+  await expect(phone.getControl('Try again')).toHaveCount(0);
 }
 
 /** The same for one of the server's public pages or emails. */

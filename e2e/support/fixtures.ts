@@ -3,7 +3,7 @@ import type { Credentials } from '@ride/core/accounts/account';
 import { TEST_INSTANT } from '@ride/core/test/FakeClock';
 import { createRider, type TestRider } from '@ride/server/test/factories';
 import { startTestServer, type TestServer } from '@ride/server/test/startTestServer';
-import { Phone } from './Phone';
+import { Phone, PHONE_MODEL } from './Phone';
 
 // The browser reports failed requests and its software renderer's speed. Neither is the app's own output.
 const BROWSER_MESSAGE_PATTERN = /Failed to load resource|GL Driver Message|GPU stall/;
@@ -43,8 +43,7 @@ export const test = base.extend<TestFixtures, { server: TestServer }>({
       const url = new URL(process.env.PREVIEW_URL ?? '');
       url.search = new URLSearchParams({
         server: server.baseUrl,
-        model: process.env.PHONE_MODEL ?? 'regular',
-        fontScale: process.env.FONT_SCALE ?? '1',
+        model: PHONE_MODEL,
       }).toString();
       const localStorage = [{ name: 'clockOffsetMs', value: String(server.clock.getNowMs() - Date.now()) }];
       if (credentials) localStorage.push({ name: 'credentials', value: JSON.stringify(credentials) });

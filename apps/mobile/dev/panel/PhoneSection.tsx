@@ -28,8 +28,11 @@ export function PhoneSection({ device, display, onDisplayChange }: PanelProps & 
       <PanelToggle label="In background" onChange={(isOn) => device.appLifecycle.setInForeground(!isOn)} />
       <PanelToggle label="Storage full" onChange={(isOn) => device.databaseStorage.setDiskFull(isOn)} />
       <PanelToggle
+        label="Storage unreadable"
+        onChange={(isOn) => device.databaseStorage.setReadMode(isOn ? 'failing' : 'normal')}
+      />
+      <PanelToggle
         label="200% text"
-        isInitiallyOn={display.fontScale > 1}
         onChange={(isOn) => onDisplayChange({ ...display, fontScale: isOn ? 2 : 1 })}
       />
       <div>

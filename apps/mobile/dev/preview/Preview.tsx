@@ -9,17 +9,14 @@ import { PhoneFrame, type DisplaySettings } from './PhoneFrame';
 const urlParametersSchema = z.object({
   server: z.url().default(`http://127.0.0.1:${String(import.meta.env.SERVER_PORT)}`),
   model: z.enum(['small', 'regular', 'large']).default('regular'),
-  fontScale: z.coerce.number().default(1),
 });
 
-const { server, ...initialDisplay } = urlParametersSchema.parse(
-  Object.fromEntries(new URLSearchParams(location.search)),
-);
+const { server, model } = urlParametersSchema.parse(Object.fromEntries(new URLSearchParams(location.search)));
 const device = createPreviewDevice(server);
 window.device = device;
 
 export function Preview() {
-  const [display, setDisplay] = useState<DisplaySettings>(initialDisplay);
+  const [display, setDisplay] = useState<DisplaySettings>({ model, fontScale: 1 });
   return (
     <>
       <PhoneFrame {...display}>

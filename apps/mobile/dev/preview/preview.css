@@ -69,33 +69,20 @@ body {
 .status-bar,
 .home-indicator {
   position: absolute;
-  mix-blend-mode: difference;
+  /* Black over a light screen, and white over a dark one. */
+  backdrop-filter: grayscale(1) invert(1) contrast(100);
   pointer-events: none;
 }
 .status-bar {
   inset: 0 0 auto;
-  display: flex;
-  align-items: center;
-  justify-content: space-between;
-  padding: 0 36px;
-  color: #fff;
-  font: 15px Inter-SemiBold;
-}
-.status-bar::before {
-  content: '9:41';
-}
-.status-bar::after {
-  content: '';
-  width: 24px;
-  height: 11px;
-  border-radius: 4px;
-  background: #fff;
+  mask:
+    url('statusTime.svg') left 36px center no-repeat,
+    url('statusIcons.svg') right 28px center no-repeat;
 }
 .home-indicator {
   inset: auto 33% 8px;
   height: 5px;
   border-radius: 3px;
-  background: #fff;
 }
 
 #device-panel {
