@@ -5,7 +5,7 @@ import { v4 as createUuid } from 'uuid';
 import type { ClientDatabase } from '../database/ClientDatabase';
 import { writeMutation } from '../sync/writeMutation';
 import { getPlanViewer } from './getPlanViewer';
-import { findPlan } from './planQueries';
+import { findPlan, listPlanSessions } from './planQueries';
 import { plans, planTemplates } from './planSchema';
 
 /** Returns the new plan's id. */
@@ -48,6 +48,14 @@ export async function markPlanDone(transaction: ClientDatabase, planId: string):
   if (plan && canCompletePlan(await getPlanViewer(transaction), plan)) {
     await setPlanStatus(transaction, planId, 'done');
   }
+}
+
+/** For the transaction that deletes a session. Does nothing while another session of the plan remains. */
+export async function reopenPlan(transaction: ClientDatabase, planId: string): Promise<void> {
+  const plan = await findPlan(transaction, planId);
+  if (plan?.status !== 'done' || !canCompletePlan(await getPlanViewer(transaction), plan)) return;
+  const remainingSessions = await listPlanSessions(transaction, planId);
+  if (remainingSessions.length === 0) await setPlanStatus(transaction, planId, 'planned');
 }
 
 /** The plan's sessions keep their per-step results. */
