@@ -42,5 +42,8 @@ export const MIGRATIONS: string[][] = [
     "CREATE TABLE `watch_reports` (\n\t`sessionId` text NOT NULL,\n\t`sequenceNumber` integer NOT NULL,\n\t`report` text NOT NULL,\n\tPRIMARY KEY(`sessionId`, `sequenceNumber`)\n);",
     "CREATE TABLE `watch_sessions` (\n\t`sessionId` text PRIMARY KEY NOT NULL,\n\t`status` text NOT NULL,\n\t`lastReceivedAtMs` integer NOT NULL,\n\t`hasUnappliedReports` integer NOT NULL,\n\t`lastCommandSequenceNumber` integer,\n\t`finalSequenceNumber` integer,\n\t`isWorkoutSaved` integer NOT NULL\n);",
     "CREATE INDEX `watch_sessions_by_status` ON `watch_sessions` (`status`);"
+  ],
+  [
+    "CREATE TABLE `applied_mutations` (\n\t`sequenceNumber` integer PRIMARY KEY NOT NULL,\n\t`id` text NOT NULL,\n\t`mutation` text NOT NULL\n);"
   ]
 ];

@@ -3,7 +3,9 @@ import { expect, it, vi } from 'vitest';
 import { createTestConnection, createTestDatabase } from '../../test/createTestDatabase';
 import { listHorses } from '../horses/horseQueries';
 import { createHorse } from '../horses/horseWrites';
+import { countQueuedMutations } from '../sync/syncQueries';
 import type { ClientDatabase } from './ClientDatabase';
+import { MIGRATIONS } from './migrations.generated';
 import { openClientDatabase } from './openClientDatabase';
 
 const ACCOUNT_ID = '0b0e5f0c-51f5-4a0b-8a55-6f2f5d1c9a01';
@@ -20,6 +22,17 @@ it('keeps rows when the database is opened again', async () => {
   const database = await openClientDatabase(connection, ACCOUNT_ID);
 
   expect(await listHorses(database)).toMatchObject([{ name: 'Juniper' }]);
+});
+
+it('keeps the rows of a database at the first schema version', async () => {
+  const connection = await createTestConnection();
+  for (const statement of MIGRATIONS.slice(0, 1).flat()) await connection.execute(statement, []);
+  await connection.execute('pragma user_version = 1', []);
+  await connection.execute(`insert into sync_queue (id, mutation) values ('queued', '{}')`, []);
+
+  const database = await openClientDatabase(connection, ACCOUNT_ID);
+
+  expect(await countQueuedMutations(database)).toBe(1);
 });
 
 it('rolls back a failed transaction without the write that overlapped it', async () => {

@@ -1,3 +1,4 @@
+import { hasErrorCode } from '@ride/core/api/ApiError';
 import { BUCKET_COUNT, pullRoute } from '@ride/core/api/syncRoutes';
 import { Mutex } from 'async-mutex';
 import { and, eq, ne } from 'drizzle-orm';
@@ -5,6 +6,7 @@ import type { ApiClient } from '../api/ApiClient';
 import type { ClientDatabase } from '../database/ClientDatabase';
 import { sessionUploads } from '../sessions/sessionSchema';
 import { applyPull } from './applyPull';
+import { findLastAppliedMutationId, requeueAppliedMutations } from './mutationHistory';
 import { pushMutations } from './pushMutations';
 import { bucketHashes, syncQueue } from './syncSchema';
 import { uploadTracks } from './uploadTracks';
@@ -30,7 +32,7 @@ export class SyncClient {
       try {
         do {
           await this.setUploadStates('uploading');
-          await this.runRound();
+          await this.runRound().catch((error: unknown) => this.recoverLostMutations(error));
         } while (await this.hasPendingWork());
       } catch (error) {
         await this.setUploadStates('failed');
@@ -51,6 +53,11 @@ export class SyncClient {
     }
   }
 
+  private async recoverLostMutations(error: unknown): Promise<void> {
+    if (!hasErrorCode(error, 'mutations_lost')) throw error;
+    await requeueAppliedMutations(this.options.database);
+  }
+
   private async pullBuckets(): Promise<void> {
     const { database, apiClient, appVersion, onPullProgress } = this.options;
     while ((await database.orm.$count(syncQueue)) === 0) {
@@ -61,7 +68,9 @@ export class SyncClient {
         .where(eq(bucketHashes.appVersion, appVersion))) {
         hashes[bucketIndex] = hash;
       }
-      const response = await apiClient.request(pullRoute, { body: { bucketHashes: hashes } });
+      const response = await apiClient.request(pullRoute, {
+        body: { bucketHashes: hashes, lastAppliedMutationId: await findLastAppliedMutationId(database) },
+      });
       if (response.buckets.length > 0) await applyPull(database, response, appVersion);
       onPullProgress?.(1 - response.remainingBucketCount / BUCKET_COUNT);
       if (response.remainingBucketCount === 0) return;

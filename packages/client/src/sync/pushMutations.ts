@@ -4,12 +4,11 @@ import type { ApiClient } from '../api/ApiClient';
 import type { ClientDatabase } from '../database/ClientDatabase';
 import { horses } from '../horses/horseSchema';
 import { sessionUploads } from '../sessions/sessionSchema';
-import { rejectedMutations, syncQueue } from './syncSchema';
+import { findLastAppliedMutationId, recordAppliedMutations } from './mutationHistory';
+import { rejectedMutations, syncQueue, type QueueEntry } from './syncSchema';
 
 /** A batch takes no further mutation past this size, so that a weak connection sends it within the timeout. */
 const BATCH_CHARACTER_COUNT_LIMIT = 100_000;
-
-type QueueEntry = typeof syncQueue.$inferSelect;
 
 async function readBatch({ orm }: ClientDatabase): Promise<QueueEntry[]> {
   const batch: QueueEntry[] = [];
@@ -50,14 +49,20 @@ export async function pushMutations(database: ClientDatabase, apiClient: ApiClie
     const batch = await readBatch(database);
     if (batch.length === 0) return;
     const { results } = await apiClient.request(pushRoute, {
-      body: { mutations: batch.map(({ id, mutation }) => ({ id, mutation })) },
+      body: {
+        mutations: batch.map(({ id, mutation }) => ({ id, mutation })),
+        lastAppliedMutationId: await findLastAppliedMutationId(database),
+      },
     });
     await database.write(async (transaction) => {
+      const appliedEntries: QueueEntry[] = [];
       for (const entry of batch) {
         const result = results.find(({ id }) => id === entry.id)?.result;
         if (!result) throw new Error(`push response has no result for mutation ${entry.id}`);
         await storeResult(transaction, entry, result);
+        if (result.status === 'applied') appliedEntries.push(entry);
       }
+      await recordAppliedMutations(transaction, appliedEntries);
     });
   }
 }

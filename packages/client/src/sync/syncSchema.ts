@@ -7,6 +7,15 @@ export const syncQueue = sqliteTable('sync_queue', {
   mutation: text({ mode: 'json' }).$type<Mutation>().notNull(),
 });
 
+export type QueueEntry = typeof syncQueue.$inferSelect;
+
+/** The latest queue entries that the server applied, kept for a server that is restored from a backup. */
+export const appliedMutations = sqliteTable('applied_mutations', {
+  sequenceNumber: integer().primaryKey(),
+  id: text().notNull(),
+  mutation: text({ mode: 'json' }).$type<Mutation>().notNull(),
+});
+
 /** The server's hash of each bucket that this database holds unchanged. */
 export const bucketHashes = sqliteTable('bucket_hashes', {
   bucketIndex: integer().primaryKey(),

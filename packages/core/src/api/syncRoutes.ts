@@ -20,6 +20,9 @@ const mutationResultSchema = z.discriminatedUnion('status', [
 ]);
 export type MutationResult = z.infer<typeof mutationResultSchema>;
 
+/** The server answers 409 `mutations_lost` when it has no result for this mutation. */
+const lastAppliedMutationId = idSchema.optional();
+
 export const pushRoute = {
   method: 'POST',
   url: '/v1/sync/push',
@@ -29,6 +32,7 @@ export const pushRoute = {
       'Apply queued mutations in order. Each is validated by itself, and a retry returns its stored result.',
     body: z.object({
       mutations: z.array(z.object({ id: idSchema, mutation: z.unknown() })).max(MAX_PUSH_MUTATION_COUNT),
+      lastAppliedMutationId,
     }),
     response: {
       200: z.object({ results: z.array(z.object({ id: idSchema, result: mutationResultSchema })) }),
@@ -52,7 +56,10 @@ export const pullRoute = {
   url: '/v1/sync/pull',
   schema: {
     summary: 'Return the contents of the buckets whose hashes differ from the given ones.',
-    body: z.object({ bucketHashes: z.array(z.string().max(32).nullable()).length(BUCKET_COUNT) }),
+    body: z.object({
+      bucketHashes: z.array(z.string().max(32).nullable()).length(BUCKET_COUNT),
+      lastAppliedMutationId,
+    }),
     response: { 200: pullResponseSchema },
   },
 } as const satisfies RouteDefinition;

@@ -1,11 +1,12 @@
 import { ApiError } from '@ride/core/api/ApiError';
 import { mutationSchema, type MutationByType, type MutationType } from '@ride/core/api/mutation';
 import type { MutationResult } from '@ride/core/api/syncRoutes';
-import { and, DrizzleQueryError, eq, sql } from 'drizzle-orm';
+import { DrizzleQueryError, sql } from 'drizzle-orm';
 import pg from 'pg';
 import { z } from 'zod';
 import type { Database } from '../../database/Database';
 import type { MutationContext } from './MutationHandlers';
+import { findMutationResult } from './mutationResults';
 import { MUTATION_HANDLERS } from './syncRegistry';
 import { mutationResults } from './syncSchema';
 
@@ -63,11 +64,8 @@ export function pushMutation(
   return database.transaction(async (transaction) => {
     // One user's mutations run in turn, so that a retry or a second phone waits for the one in progress.
     await transaction.execute(sql`select pg_advisory_xact_lock(hashtextextended(${userId}, 0))`);
-    const [stored] = await transaction
-      .select({ result: mutationResults.result })
-      .from(mutationResults)
-      .where(and(eq(mutationResults.userId, userId), eq(mutationResults.mutationId, mutationId)));
-    if (stored) return stored.result;
+    const storedResult = await findMutationResult(transaction, userId, mutationId);
+    if (storedResult) return storedResult;
 
     const result = await applyMutation({ transaction, userId, now }, mutation);
     await transaction.insert(mutationResults).values({ userId, mutationId, result });

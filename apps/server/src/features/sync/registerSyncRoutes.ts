@@ -2,6 +2,7 @@ import { pullRoute, pushRoute } from '@ride/core/api/syncRoutes';
 import { getNowInstant } from '@ride/core/time/Clock';
 import type { App } from '../../http/App';
 import type { ServerDependencies } from '../../ServerDependencies';
+import { assertNoMutationLost } from './mutationResults';
 import { pullBuckets } from './pullBuckets';
 import { pushMutation } from './pushMutation';
 
@@ -12,6 +13,7 @@ export function registerSyncRoutes(
   app.route({
     ...pushRoute,
     async handler({ userId, body }) {
+      await assertNoMutationLost(database, userId, body.lastAppliedMutationId);
       const results = [];
       for (const entry of body.mutations) {
         results.push({
@@ -25,6 +27,9 @@ export function registerSyncRoutes(
 
   app.route({
     ...pullRoute,
-    handler: ({ userId, body }) => pullBuckets(database, userId, body.bucketHashes),
+    async handler({ userId, body }) {
+      await assertNoMutationLost(database, userId, body.lastAppliedMutationId);
+      return pullBuckets(database, userId, body.bucketHashes);
+    },
   });
 }
