@@ -95,6 +95,8 @@ describe('a first sync', () => {
 });
 
 describe('a full disk under PostgreSQL', async () => {
+  // The server logs each of these failures.
+  server.app.log.level = 'silent';
   await server.database.execute(sql`create function raise_disk_full() returns trigger language plpgsql
     as $$ begin raise disk_full; end $$`);
 

@@ -1,9 +1,10 @@
 import { ApiError } from '@ride/core/api/ApiError';
 import { mutationSchema, type MutationByType, type MutationType } from '@ride/core/api/mutation';
 import type { MutationResult } from '@ride/core/api/syncRoutes';
-import { DrizzleQueryError, sql } from 'drizzle-orm';
+import { DrizzleQueryError } from 'drizzle-orm';
 import pg from 'pg';
 import { z } from 'zod';
+import { acquireTransactionLock } from '../../database/acquireTransactionLock';
 import type { Database } from '../../database/Database';
 import type { MutationContext } from './MutationHandlers';
 import { findMutationResult } from './mutationResults';
@@ -63,7 +64,7 @@ export function pushMutation(
 ): Promise<MutationResult> {
   return database.transaction(async (transaction) => {
     // One user's mutations run in turn, so that a retry or a second phone waits for the one in progress.
-    await transaction.execute(sql`select pg_advisory_xact_lock(hashtextextended(${userId}, 0))`);
+    await acquireTransactionLock(transaction, userId);
     const storedResult = await findMutationResult(transaction, userId, mutationId);
     if (storedResult) return storedResult;
 
