@@ -6,7 +6,6 @@ import {
   type NavigationContainerRef,
 } from '@react-navigation/native';
 import { createContext, useMemo, useState, type ReactNode } from 'react';
-import { StatusBar } from 'react-native';
 import { useRequiredContext } from '../state/useRequiredContext';
 import { useColors, useColorScheme } from '../ui/theme';
 import type { RootRoutes } from './routes';
@@ -39,7 +38,6 @@ export function AppNavigationContainer({ effects, children }: AppNavigationConta
 
   return (
     <RootNavigationContext value={navigationRef}>
-      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       <NavigationContainer ref={navigationRef} theme={theme} onReady={() => setIsReady(true)}>
         {children}
       </NavigationContainer>

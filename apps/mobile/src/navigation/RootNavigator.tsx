@@ -8,13 +8,18 @@ import { recordingScreens } from '../features/recording/screens';
 import { sessionScreens } from '../features/sessions/screens';
 import { sharingScreens } from '../features/sharing/screens';
 import { statsScreens } from '../features/stats/screens';
+import { renderInErrorBoundary } from './renderInErrorBoundary';
 import { Stack } from './routes';
 import { TabNavigator } from './TabNavigator';
 import { useStackScreenOptions } from './useStackScreenOptions';
 
 export function RootNavigator() {
   return (
-    <Stack.Navigator initialRouteName={useInitialRouteName()} screenOptions={useStackScreenOptions()}>
+    <Stack.Navigator
+      initialRouteName={useInitialRouteName()}
+      screenOptions={useStackScreenOptions()}
+      screenLayout={renderInErrorBoundary}
+    >
       <Stack.Screen name="Tabs" component={TabNavigator} options={{ headerShown: false, title: 'Home' }} />
       {accountScreens}
       {communityScreens}

@@ -4,6 +4,7 @@ import { HorseIcon } from 'phosphor-react-native/src/icons/Horse';
 import { ListBulletsIcon } from 'phosphor-react-native/src/icons/ListBullets';
 import { RecordIcon } from 'phosphor-react-native/src/icons/Record';
 import { UsersThreeIcon } from 'phosphor-react-native/src/icons/UsersThree';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { MinimizedRecordingBar } from '../features/recording/MinimizedRecordingBar';
 import { useOpenRecording } from '../features/recording/useOpenRecording';
@@ -16,6 +17,37 @@ import type { TabRoutes } from './routes';
 
 const TAB_ICON_SIZE = 25;
 const RECORD_BUTTON_SIZE = 62;
+const TAB_NAMES = ['Timeline', 'Plans', 'Record', 'Horses', 'Community'] as const;
+
+interface TabButtonProps {
+  name: (typeof TAB_NAMES)[number];
+  isSelected: boolean;
+  onPress: () => void;
+  /** The icon. */
+  children: ReactNode;
+}
+
+function TabButton({ name, isSelected, onPress, children }: TabButtonProps) {
+  const styles = useStyles();
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isSelected}
+      // iOS has no trait for the tab role.
+      accessibilityHint={`Tab ${TAB_NAMES.indexOf(name) + 1} of ${TAB_NAMES.length}`}
+      // The label barely grows with Dynamic Type, so a long press magnifies it, as in the system's tab bar.
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={name}
+      onPress={() => onPress()}
+      style={styles.tab}
+    >
+      {children}
+      <Text variant="tab" color={isSelected ? 'primary' : 'textSecondary'}>
+        {name}
+      </Text>
+    </Touchable>
+  );
+}
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
@@ -24,19 +56,20 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   function renderTab(name: keyof TabRoutes, icon: IconSource) {
     const route = state.routes.find((candidate) => candidate.name === name);
     const isSelected = state.routes[state.index] === route;
-    const color = isSelected ? 'primary' : 'textSecondary';
     const selectTab = () => {
       // Lists listen for this event to scroll to the top.
       navigation.emit({ type: 'tabPress', target: route?.key, canPreventDefault: true });
       navigation.navigate(name);
     };
     return (
-      <Touchable role="tab" aria-selected={isSelected} onPress={selectTab} style={styles.tab}>
-        <Icon source={icon} color={color} size={TAB_ICON_SIZE} weight={isSelected ? 'fill' : 'regular'} />
-        <Text variant="tab" color={color}>
-          {name}
-        </Text>
-      </Touchable>
+      <TabButton name={name} isSelected={isSelected} onPress={selectTab}>
+        <Icon
+          source={icon}
+          color={isSelected ? 'primary' : 'textSecondary'}
+          size={TAB_ICON_SIZE}
+          weight={isSelected ? 'fill' : 'regular'}
+        />
+      </TabButton>
     );
   }
 
@@ -49,14 +82,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       >
         {renderTab('Timeline', ListBulletsIcon)}
         {renderTab('Plans', CalendarBlankIcon)}
-        <Touchable role="tab" aria-selected={false} onPress={() => openRecording()} style={styles.tab}>
+        <TabButton name="Record" isSelected={false} onPress={openRecording}>
           <View style={styles.recordButton}>
             <Icon source={RecordIcon} color="onPrimary" size={28} weight="fill" />
           </View>
-          <Text variant="tab" color="textSecondary">
-            Record
-          </Text>
-        </Touchable>
+        </TabButton>
         {renderTab('Horses', HorseIcon)}
         {renderTab('Community', UsersThreeIcon)}
       </View>

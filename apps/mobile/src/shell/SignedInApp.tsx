@@ -1,6 +1,5 @@
 import type { AccessTokenSource } from '@ride/client/api/ApiClient';
 import type { Account } from '@ride/core/accounts/account';
-import { ErrorBoundary } from 'react-error-boundary';
 import { AccountEffects } from '../features/accounts/AccountEffects';
 import { CareEffects } from '../features/care/CareEffects';
 import { ChallengeEffects } from '../features/challenges/ChallengeEffects';
@@ -14,7 +13,6 @@ import { WatchProvider } from '../features/watch/WatchProvider';
 import { AppNavigationContainer } from '../navigation/AppNavigationContainer';
 import { RootNavigator } from '../navigation/RootNavigator';
 import { AccountServicesProvider } from './AccountServicesProvider';
-import { LaunchView } from './LaunchView';
 import { RiderProvider } from './RiderProvider';
 
 interface SignedInAppProps {
@@ -23,7 +21,7 @@ interface SignedInAppProps {
   onClosed: () => void;
 }
 
-/** The recorder and the effects are outside the error boundary, so a screen that fails to render stops neither. */
+/** The recorder and the effects are outside the navigator, so a screen that fails to render stops neither. */
 export function SignedInApp({ account, tokenSource, onClosed }: SignedInAppProps) {
   return (
     <AccountServicesProvider
@@ -49,11 +47,7 @@ export function SignedInApp({ account, tokenSource, onClosed }: SignedInAppProps
                 </>
               }
             >
-              <ErrorBoundary
-                fallbackRender={({ resetErrorBoundary }) => <LaunchView onRetry={resetErrorBoundary} />}
-              >
-                <RootNavigator />
-              </ErrorBoundary>
+              <RootNavigator />
             </AppNavigationContainer>
           </WatchProvider>
         </RecordingProvider>

@@ -58,7 +58,12 @@ export class SyncStore {
     const isFirstSync = !(await hasPulledAllBuckets(this.database));
     runInAction(() => (this.firstSyncFraction = isFirstSync ? 0 : null));
     const unsubscribers = [
-      this.database.subscribeToChanges(() => void this.syncNewMutations()),
+      this.database.subscribeToChanges(
+        () =>
+          void this.syncNewMutations().catch((reason: unknown) =>
+            this.setResult({ status: 'rejected', reason }),
+          ),
+      ),
       networkMonitor.subscribe(() => this.updateConnectivity()),
       subscribeToForeground(appLifecycle, () => this.scheduler.requestSync()),
     ];

@@ -6,6 +6,7 @@ import { useColors, useIsLargeText } from './theme';
 import { radius, sizes, spacing } from './tokens';
 import { TONES, type Tone } from './tones';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
 
 interface BannerProps {
   message: string;
@@ -20,6 +21,7 @@ export function Banner({ message, title, tone = 'warning', icon, action }: Banne
   const colors = useColors();
   const isLargeText = useIsLargeText();
   const { background, foreground } = TONES[tone];
+  useAnnouncement(tone === 'danger' ? message : undefined);
   const actionButton = action && (
     <Touchable onPress={() => action.onPress()} style={styles.action}>
       <Text variant="label" color={foreground}>

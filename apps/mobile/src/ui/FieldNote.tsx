@@ -1,6 +1,5 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 export interface FieldNoteProps {
   hint?: string;
@@ -8,11 +7,9 @@ export interface FieldNoteProps {
   error?: string;
 }
 
-/** The text below an input. An error is also spoken, because the alert role announces nothing on iOS. */
+/** The text below an input. */
 export function FieldNote({ hint, error }: FieldNoteProps) {
-  useEffect(() => {
-    if (error) AccessibilityInfo.announceForAccessibility(error);
-  }, [error]);
+  useAnnouncement(error);
   const note = error ?? hint;
   if (note === undefined) return null;
   return (

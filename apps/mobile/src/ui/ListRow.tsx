@@ -83,7 +83,9 @@ export function SwitchRow({ isOn, onChange, isDisabled, ...rowProps }: SwitchRow
       {...rowProps}
       trailing={
         <Switch
-          aria-label={rowProps.title}
+          // On iOS, Switch ignores aria-label and aligns itself to the top.
+          accessibilityLabel={rowProps.title}
+          style={styles.switch}
           value={isOn}
           onValueChange={onChange}
           disabled={isDisabled}
@@ -102,5 +104,6 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget + spacing.xs,
     paddingVertical: spacing.sm,
   },
+  switch: { alignSelf: 'center' },
   value: { maxWidth: '50%' },
 });

@@ -29,6 +29,8 @@ export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'
   prefix?: string;
   /** Fixed text after the input, such as a unit. */
   suffix?: string;
+  /** A control at the end of the input, such as an IconButton. */
+  accessory?: ReactNode;
   ref?: Ref<TextInput>;
 }
 
@@ -38,6 +40,7 @@ export function TextField({
   error,
   prefix,
   suffix,
+  accessory,
   multiline,
   onFocus,
   onBlur,
@@ -59,6 +62,8 @@ export function TextField({
           placeholderTextColor={colors.textSecondary}
           selectionColor={colors.primary}
           multiline={multiline}
+          // The keyboard stays up while the focus moves to the next field.
+          submitBehavior={inputProps.enterKeyHint === 'next' ? 'submit' : undefined}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);
@@ -71,6 +76,7 @@ export function TextField({
           {...inputProps}
         />
         {suffix !== undefined && <Text color="textSecondary">{suffix}</Text>}
+        {accessory}
       </View>
     </Field>
   );

@@ -42,13 +42,17 @@ export function EmptyState({ title, message, subject, children }: EmptyStateProp
 export function ErrorState({
   message = 'Nothing has been lost. Please try again.',
   onRetry,
+  onBack,
 }: {
   message?: string;
   onRetry: () => void;
+  /** For a screen that may have no navigation bar. */
+  onBack?: () => void;
 }) {
   return (
     <EmptyState subject={WarningIcon} title="That didn’t load" message={message}>
       <Button label="Try again" variant="secondary" onPress={onRetry} />
+      {onBack && <Button label="Go back" variant="plain" onPress={onBack} />}
     </EmptyState>
   );
 }
@@ -96,14 +100,24 @@ export function LockedCard({
 }
 
 const DEFAULT_SKELETON_HEIGHTS = [96, 148, 148];
+const MIN_SKELETON_HEIGHT_FOR_BODY = 120;
 
-/** Blocks with the heights of the cards that are loading. */
+/** The outlines of the cards that are loading, at their heights. */
 export function Skeleton({ heights = DEFAULT_SKELETON_HEIGHTS }: { heights?: number[] }) {
   const styles = useStyles();
   return (
     <Column gap="md" accessible role="progressbar" aria-label="Loading">
       {heights.map((height, index) => (
-        <View key={index} style={[styles.skeletonBlock, { height }]} />
+        <Card key={index} style={[styles.skeletonCard, { height }]}>
+          <Row gap="md">
+            <View style={[styles.placeholder, styles.avatarPlaceholder]} />
+            <Column fill gap="sm">
+              <View style={[styles.placeholder, styles.titlePlaceholder]} />
+              <View style={[styles.placeholder, styles.subtitlePlaceholder]} />
+            </Column>
+          </Row>
+          {height >= MIN_SKELETON_HEIGHT_FOR_BODY && <View style={styles.bodyPlaceholder} />}
+        </Card>
       ))}
     </Column>
   );
@@ -113,5 +127,10 @@ const useStyles = createThemedStyles((colors) => ({
   emptyState: { flexGrow: 1, justifyContent: 'center', paddingVertical: spacing.sm },
   illustration: { width: '100%', aspectRatio: 1.55, borderRadius: radius.sheet },
   message: { paddingHorizontal: spacing.md },
-  skeletonBlock: { borderRadius: radius.card, backgroundColor: colors.border, opacity: 0.6 },
+  skeletonCard: { justifyContent: 'center', overflow: 'hidden' },
+  placeholder: { borderRadius: radius.full, backgroundColor: colors.border },
+  avatarPlaceholder: { width: 40, height: 40 },
+  titlePlaceholder: { width: '55%', height: spacing.md },
+  subtitlePlaceholder: { width: '35%', height: spacing.sm },
+  bodyPlaceholder: { flex: 1, borderRadius: radius.md, backgroundColor: colors.background },
 }));

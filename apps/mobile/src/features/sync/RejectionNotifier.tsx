@@ -21,6 +21,7 @@ const ENTITY_LABELS: Record<string, string> = {
 const REASONS: Record<string, string> = {
   not_found: 'it was deleted or is no longer shared with you',
   invalid_photo: 'its photo couldn’t be read',
+  challenge_not_open: 'it isn’t open to join',
   forbidden: 'you don’t have access to it any more',
 };
 
