@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { findChallenge } from '@ride/client/challenges/challengeQueries';
 import { createChallenge, joinChallenge } from '@ride/client/challenges/challengeWrites';
 import type { HeadlessPhone } from '../dev/createHeadlessPhone';
 import { challenges } from '../src/features/challenges/challengeSchema';
@@ -23,6 +24,11 @@ export async function createTestEvent(server: TestServer, overrides: Partial<Eve
 export async function joinSyncedChallenge(phone: HeadlessPhone, challengeId: string) {
   await joinChallenge(phone.database, challengeId);
   await phone.sync();
+}
+
+export async function pullChallenge(phone: HeadlessPhone, challengeId: string) {
+  await phone.sync();
+  return findChallenge(phone.database, { challengeId });
 }
 
 /** Invites the friend to a head-to-head on distance over WEEKEND_DATES, and returns its id. */

@@ -1,4 +1,3 @@
-import { z } from 'zod';
 import { createDatabase, createPool } from '../database/Database';
 import { getLoggableError } from '../http/errors';
 import { runAdminCommand } from '../features/admin/runAdminCommand';
@@ -13,7 +12,7 @@ const pool = createPool(databaseUrl, console.error);
 try {
   for (const line of await runAdminCommand(createDatabase(pool), process.argv.slice(2))) console.log(line);
 } catch (error) {
-  console.error(error instanceof z.ZodError ? z.prettifyError(error) : getLoggableError(error).message);
+  console.error(getLoggableError(error).message);
   process.exitCode = 1;
 } finally {
   await pool.end();

@@ -67,7 +67,7 @@ export const challengeSchema = z.object({
   slug: z.string().nullable(),
   /** Null for a monthly challenge and an event. */
   creatorId: idSchema.nullable(),
-  /** The friend who was invited to a head-to-head. */
+  /** The friend who was invited to a head-to-head. Null again when one rider's account is deleted: the other is then the creator. */
   opponentId: idSchema.nullable(),
   /** True once the results are final. */
   isClosed: z.boolean(),

@@ -66,7 +66,7 @@ export const blockRiderRoute = {
   method: 'PUT',
   url: '/v1/blocks/:riderId',
   schema: {
-    summary: 'Block a rider, which ends the friendship, shares and head-to-heads between the two.',
+    summary: 'Block a rider, which ends the friendship, shares and running head-to-heads between the two.',
     params,
     response,
   },

@@ -37,10 +37,12 @@ it('rejects a slug that exists', async () => {
 });
 
 it.each([
-  [`create-event Blue_bell ${EVENT_OPTIONS}`, 'slug'],
-  [`create-event a ${EVENT_OPTIONS} --endsOn 2027-05-13`, 'endsOn'],
-  [`create-event a ${EVENT_OPTIONS} --joinOpensOn 2027-05-17`, 'joinOpensOn'],
-  [`create-event a ${EVENT_OPTIONS} --distanceKm ten`, '--distanceKm ten'],
+  [`create-event Blue_bell ${EVENT_OPTIONS}`, 'SLUG: '],
+  [`create-event a ${EVENT_OPTIONS} --endsOn 2027-05-13`, '--endsOn: '],
+  [`create-event a ${EVENT_OPTIONS} --joinOpensOn 2027-05-17`, '--joinOpensOn: '],
+  [`create-event a ${EVENT_OPTIONS} --distanceKm ten`, '--distanceKm: '],
+  [`create-event a ${EVENT_OPTIONS} --distanceKm 1,000`, '--distanceKm: '],
+  ['create-event a --distanceKm 10', '--title: '],
   ['edit-event missing --title Bluebell', 'no event has slug missing'],
   ['delete-event', 'usage'],
 ])('rejects "%s" with a message that has "%s"', async (commandLine, expectedText) => {

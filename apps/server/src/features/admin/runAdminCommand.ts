@@ -1,5 +1,5 @@
-import { parseDecimal } from '@ride/core/formatting/text';
 import { parseArgs } from 'node:util';
+import { ZodError } from 'zod';
 import type { Database } from '../../database/Database';
 import { createEvent, editEvent, listEvents, type EventFields } from '../challenges/eventService';
 import { listReports } from '../friends/reportService';
@@ -25,14 +25,21 @@ function parseEventArguments(args: string[]): { slug: string; fields: Partial<Ev
   const [slug] = positionals;
   if (slug === undefined || positionals.length > 1) throw new Error(`expected exactly one SLUG\n${USAGE}`);
   const { distanceKm, ...fields } = values;
-  if (distanceKm === undefined) return { slug, fields };
-  const targetValue = parseDecimal(distanceKm);
-  if (targetValue === null) throw new Error(`--distanceKm ${distanceKm} is not a number`);
-  return { slug, fields: { ...fields, targetValue } };
+  return { slug, fields: distanceKm === undefined ? fields : { ...fields, targetValue: Number(distanceKm) } };
 }
 
-/** Returns the lines to print. Lists are JSON lines, which escape the control characters in riders' text. */
-export async function runAdminCommand(database: Database, [command, ...args]: string[]): Promise<string[]> {
+const ARGUMENT_NAMES: Record<string, string> = { slug: 'SLUG', targetValue: '--distanceKm' };
+
+/** One line for each invalid field, under the name of its command-line argument. */
+function describeIssues({ issues }: ZodError): string {
+  const lines = issues.map(({ path, message }) => {
+    const fieldName = String(path[0]);
+    return `${ARGUMENT_NAMES[fieldName] ?? `--${fieldName}`}: ${message}`;
+  });
+  return lines.join('\n');
+}
+
+async function dispatchCommand(database: Database, [command, ...args]: string[]): Promise<string[]> {
   switch (command) {
     case 'create-event': {
       const { slug, fields } = parseEventArguments(args);
@@ -53,5 +60,14 @@ export async function runAdminCommand(database: Database, [command, ...args]: st
       return (await listReports(database)).map((report) => JSON.stringify(report));
     default:
       throw new Error(USAGE);
+  }
+}
+
+/** Returns the lines to print. Lists are JSON lines, which escape the control characters in riders' text. */
+export async function runAdminCommand(database: Database, args: string[]): Promise<string[]> {
+  try {
+    return await dispatchCommand(database, args);
+  } catch (error) {
+    throw error instanceof ZodError ? new Error(describeIssues(error), { cause: error }) : error;
   }
 }

@@ -1,4 +1,4 @@
-import { findChallenge, listChallenges, listUnshownBadges } from '@ride/client/challenges/challengeQueries';
+import { listChallenges, listUnshownBadges } from '@ride/client/challenges/challengeQueries';
 import {
   createChallenge,
   deleteChallenge,
@@ -17,6 +17,7 @@ import {
   closeWeekendChallenges,
   createTestEvent,
   joinSyncedChallenge,
+  pullChallenge,
   WEEKEND_DATES,
 } from '../../../test/challengeFactories';
 import { createLocalSession, createRider, createSyncedSession } from '../../../test/factories';
@@ -31,11 +32,6 @@ async function createParticipant() {
   const { challengeId } = await createTestEvent(server);
   await joinSyncedChallenge(rider, challengeId);
   return { rider, challengeId };
-}
-
-async function pullChallenge(phone: HeadlessPhone, challengeId: string) {
-  await phone.sync();
-  return findChallenge(phone.database, { challengeId });
 }
 
 const countParticipants = (phone: HeadlessPhone, challengeId: string) =>
@@ -112,7 +108,7 @@ describe('joining', () => {
   });
 });
 
-describe('badges', () => {
+describe('a badge', () => {
   it('is due before the ride is uploaded', async () => {
     const { rider, challengeId } = await createParticipant();
 
@@ -183,6 +179,15 @@ describe('closing', () => {
     expect(await pullChallenge(rider, challengeId)).toMatchObject({ progress: 10.2, hasBadge: true });
   });
 
+  it('keeps the entry of a rider who leaves afterwards', async () => {
+    const { rider, challengeId } = await createParticipant();
+    await closeWeekendChallenges(server);
+
+    await leaveChallenge(rider.database, challengeId);
+
+    expect(await pullChallenge(rider, challengeId)).toMatchObject({ hasJoined: true });
+  });
+
   it('catches up after months of downtime', async () => {
     const { rider, challengeId } = await createParticipant();
 
@@ -192,7 +197,7 @@ describe('closing', () => {
   });
 });
 
-describe('personal goals', () => {
+describe('a personal goal', () => {
   async function createGoal() {
     const rider = await createRider(server);
     const challengeId = await createChallenge(rider.database, {

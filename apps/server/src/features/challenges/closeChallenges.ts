@@ -7,14 +7,14 @@ import { setBadgeItem } from '../feed/badgeItems';
 import { challengeEntries, challenges } from './challengeSchema';
 import { loadProgress } from './loadProgress';
 
-async function closeChallenge(transaction: Database, challengeId: string, now: string): Promise<void> {
+/** Stores the final results, unless the challenge is closed already. */
+export async function closeChallenge(transaction: Database, challengeId: string, now: string): Promise<void> {
   const isThisChallenge = eq(challenges.id, challengeId);
   const [challenge] = await transaction
     .update(challenges)
     .set({ isClosed: true })
     .where(and(isThisChallenge, not(challenges.isClosed)))
     .returning();
-  // Another instance has closed it.
   if (!challenge) return;
 
   const entries = await transaction

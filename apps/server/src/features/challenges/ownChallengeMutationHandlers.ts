@@ -1,11 +1,11 @@
 import { CHALLENGE_DEFAULTS } from '@ride/core/challenges/challenge';
-import { getEarliestLocalDate } from '@ride/core/challenges/challengeDates';
 import { eq } from 'drizzle-orm';
 import { createForbiddenError, createNotFoundError } from '../../http/errors';
 import { areFriends } from '../friends/friendQueries';
 import { lockUserPair } from '../friends/userPairs';
 import type { MutationHandlers } from '../sync/MutationHandlers';
-import { challengeEntries, challenges } from './challengeSchema';
+import { challenges } from './challengeSchema';
+import { isFinishedHeadToHead } from './endHeadToHeads';
 
 /** Personal goals and head-to-heads, which riders create themselves. */
 export const ownChallengeMutationHandlers: MutationHandlers<'challenge'> = {
@@ -29,9 +29,7 @@ export const ownChallengeMutationHandlers: MutationHandlers<'challenge'> = {
     if (!challenge) return;
     if (challenge.creatorId !== userId && challenge.opponentId !== userId)
       throw createForbiddenError(`user ${userId} is not a party to challenge ${rowId}`);
-    const isContested =
-      (await transaction.$count(challengeEntries, eq(challengeEntries.challengeId, rowId))) > 1;
-    if (isContested && challenge.endsOn < getEarliestLocalDate(Date.parse(now)))
+    if (await isFinishedHeadToHead(transaction, challenge, now))
       throw createForbiddenError(`head-to-head ${rowId} ended on ${challenge.endsOn}, so its result stands`);
     await transaction.delete(challenges).where(eq(challenges.id, rowId));
   },

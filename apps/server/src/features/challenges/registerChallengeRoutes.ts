@@ -5,7 +5,7 @@ import type { App } from '../../http/App';
 import { createNotFoundError } from '../../http/errors';
 import type { ServerDependencies } from '../../ServerDependencies';
 import { challengeEntries, challenges } from './challengeSchema';
-import { listStandings } from './headToHeads';
+import { listStandings } from './listStandings';
 import { registerEventPageRoutes } from './registerEventPageRoutes';
 
 async function countOtherRiders(database: Database, userId: string, challengeId: string): Promise<number> {

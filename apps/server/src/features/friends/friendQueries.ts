@@ -10,6 +10,7 @@ import type { Database } from '../../database/Database';
 import { createNotFoundError } from '../../http/errors';
 import { users } from '../accounts/accountSchema';
 import { blocks, friendships } from './friendSchema';
+import { selectBlockedUserIds } from './selectBlockedUserIds';
 import { buildPairCondition } from './userPairs';
 
 /** A user's public profile. Only onboarded users, who have both names, are ever shown to others. */
@@ -59,9 +60,7 @@ export async function searchRiders(
       and(
         sql`starts_with(${users.handle}, ${handlePrefix})`,
         ne(users.id, userId),
-        sql`${users.id} not in (
-          select blocked_id from ${blocks} where blocker_id = ${userId}
-          union all select blocker_id from ${blocks} where blocked_id = ${userId})`,
+        sql`${users.id} not in ${selectBlockedUserIds(userId)}`,
       ),
     )
     .orderBy(sql`length(${users.handle})`, users.handle)

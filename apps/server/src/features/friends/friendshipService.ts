@@ -1,7 +1,7 @@
 import { and, eq } from 'drizzle-orm';
 import type { Database } from '../../database/Database';
 import { createNotFoundError } from '../../http/errors';
-import { deleteAllHeadToHeads, deleteRunningHeadToHeads } from '../challenges/headToHeads';
+import { anonymizeHeadToHeadsBetween, endHeadToHeadsBetween } from '../challenges/endHeadToHeads';
 import { deleteReactionsBetween } from '../feed/reactions';
 import { endSharesBetween } from '../sharing/endShares';
 import { assertOtherRider, hasBlockBetween } from './friendQueries';
@@ -65,7 +65,7 @@ export function endFriendship(
       await answerRequest(transaction, [riderId, userId], 'declined');
       return;
     }
-    await deleteRunningHeadToHeads(transaction, userPair, now);
+    await endHeadToHeadsBetween(transaction, userPair, now);
     await transaction.delete(friendships).where(buildFriendshipCondition(userPair));
   });
 }
@@ -77,7 +77,7 @@ export function blockRider(database: Database, userId: string, riderId: string, 
     await assertOtherRider(transaction, userId, riderId);
     await transaction.insert(blocks).values({ blockerId: userId, blockedId: riderId }).onConflictDoNothing();
     await endSharesBetween(transaction, userId, riderId, now);
-    await deleteAllHeadToHeads(transaction, userPair);
+    await anonymizeHeadToHeadsBetween(transaction, userPair, now);
     await deleteReactionsBetween(transaction, userPair);
     await transaction.delete(friendships).where(buildFriendshipCondition(userPair));
   });
