@@ -1,13 +1,18 @@
 import { deleteHorse } from '@ride/client/horses/horseWrites';
-import { deleteSession } from '@ride/client/sessions/sessionWrites';
+import { createPlan } from '@ride/client/plans/planWrites';
+import { deleteSession, updateSession } from '@ride/client/sessions/sessionWrites';
+import { buildTrackPoints } from '@ride/core/test/factories';
+import { buildPlanDetails } from '@ride/core/test/planFactories';
 import {
+  createLocalSession,
   createRider,
   createSyncedHorse,
   createSyncedSession,
   grantAccess,
 } from '@ride/server/test/factories';
-import { captureScreen } from '../support/captureScreen';
+import { captureLoadingAndError, captureScreen } from '../support/captureScreen';
 import { createSimulatedSession } from '../support/createSimulatedSession';
+import { dragControl } from '../support/dragControl';
 import { expect, test } from '../support/fixtures';
 import type { Phone } from '../support/Phone';
 
@@ -21,27 +26,11 @@ const WITHOUT_GAITS = {
   transitionCount: 0,
 };
 
-async function openManualEntry(phone: Phone) {
-  await phone.getControl('Record your first ride').waitFor();
-  await phone.pressControl('Add a past session');
-  await phone.pressDialogButton('Enter it by hand');
-}
-
 async function scrollToHeading(phone: Phone, name: string) {
   await phone.getControl(name, 'heading').evaluate((element, margin) => {
     element.style.scrollMarginTop = margin;
     element.scrollIntoView({ block: 'start' });
   }, NAVIGATION_BAR_MARGIN);
-}
-
-/** Holds the mouse down after dragging sideways from the middle of a control. */
-async function dragControl(phone: Phone, name: string | RegExp, role: 'img' | 'slider', distance: number) {
-  const control = phone.getControl(name, role);
-  await control.hover();
-  const box = await control.boundingBox();
-  if (!box) throw new Error(`control ${String(name)} is not visible`);
-  await phone.page.mouse.down();
-  await phone.page.mouse.move(box.x + box.width / 2 + distance, box.y + box.height / 2, { steps: 5 });
 }
 
 test('detail of a hack', async ({ rider, openPhone }) => {
@@ -89,37 +78,11 @@ test('route map', async ({ rider, openPhone }) => {
   await captureScreen(phone, 'session-route', 'zoomed-out');
 });
 
-test('corrections of a hack', async ({ rider, openPhone }) => {
-  await createSimulatedSession(rider, {}, { horseId: await createSyncedHorse(rider) });
-  const phone = await openPhone(rider);
-  await phone.pressControl(/Morning hack/);
-  await phone.pressControl('Trim start or end');
-  await dragControl(phone, 'End', 'slider', -70);
-  await phone.page.mouse.up();
-  await phone.getText(/Removes the last/).waitFor();
-  await captureScreen(phone, 'session-trim', 'changed');
-
-  await phone.pressControl('Save trim');
-  await captureScreen(phone, 'session-trim', 'confirmation');
-  await phone.pressDialogButton('Trim');
-
-  await phone.pressControl('Correct gaits');
-  await phone.getControl(/^Trot/).first().click();
-  await phone.pressDialogButton('Canter');
-  await phone.getControl('Undo').waitFor();
-  await captureScreen(phone, 'session-gaits', 'changed');
-  await phone.goBack();
-
-  await phone.pressControl('Edit details');
-  await phone.getControl('Save changes').waitFor();
-  await captureScreen(phone, 'session-edit', 'populated');
-});
-
-test('detail of an arena ride on the free tier', async ({ server, openPhone }) => {
+test('detail of an arena ride on the free tier, in imperial units', async ({ server, openPhone }) => {
   const rider = await createRider(server, { trialEndsAt: '2027-01-01T00:00:00.000Z' });
   const horseId = await createSyncedHorse(rider, { name: 'Ballyhooly Midnight Masquerade the Third' });
   await createSimulatedSession(rider, { script: 'arena', durationSec: 2400, seed: 5 }, { horseId });
-  const phone = await openPhone(rider);
+  const phone = await openPhone({ ...rider, locale: 'en-US' });
   await phone.pressControl(/Morning schooling/);
   await phone.getText('Deeper stats').waitFor();
   await captureScreen(phone, 'session', 'arena');
@@ -183,7 +146,7 @@ test('detail of a co-rider’s rides', async ({ server, rider, openPhone }) => {
   await phone.pressControl('Juniper', 'radio');
   await phone.pressControl(/Morning hack/);
   await phone.getControl('Splits', 'heading').waitFor();
-  await captureScreen(phone, 'session', 'read-only');
+  await captureScreen(phone, 'session', 'shared');
   await phone.goBack();
 
   await phone.pressControl(/Morning ride/);
@@ -197,44 +160,58 @@ test('detail of a ride with weak GPS and no gaits, on a deleted horse', async ({
   await deleteHorse(rider.database, horseId);
   await rider.sync();
   const phone = await openPhone(rider);
-  await phone.pressControl(/Deleted horse/);
+  await phone.getControl(/Deleted horse/).waitFor();
+  await captureLoadingAndError(phone, 'session', () => phone.pressControl(/Deleted horse/));
   await phone.getText('No gaits').waitFor();
   await captureScreen(phone, 'session', 'weak-gps');
 });
 
-test('detail of a rejected upload', async ({ rider, openPhone }) => {
+
+test('detail of a session of which a trainer sees only the plan’s result', async ({ server, rider, openPhone }) => {
+  const pupil = await createRider(server, { displayName: 'Amara Diallo' });
+  const horseId = await createSyncedHorse(pupil);
+  await grantAccess(server, pupil, rider);
+  await grantAccess(server, pupil, rider, { horseId, role: 'co_rider' });
+  const plan = buildPlanDetails({ horseId });
+  const planId = await createPlan(pupil.database, { ...plan, ownerId: pupil.userId });
+  const planStepRanges = plan.steps.map((step, stepIndex) => ({
+    step,
+    startOffsetSec: stepIndex * 600,
+    endOffsetSec: (stepIndex + 1) * 600,
+  }));
+  const sessionId = await createSyncedSession(pupil, { horseId, planId, planStepRanges });
   const phone = await openPhone(rider);
-  // The server rejects a session with an unknown source.
-  await phone.page.route('**/sync/push', (route) =>
-    route.continue({ postData: route.request().postData()?.replace('"manual"', '"unknown"') }),
-  );
-  await openManualEntry(phone);
-  await phone.fillField('Minutes', '45');
-  await phone.pressControl('Save session');
-  await phone.pressDialogButton('OK');
-  await phone.getText('This session wasn’t uploaded').waitFor();
-  await captureScreen(phone, 'session', 'rejected');
+  await phone.pressControl('Juniper', 'radio');
+  await phone.pressControl(/Morning ride/);
+  await phone.getControl('Gaits', 'heading').waitFor();
+
+  await updateSession(pupil.database, sessionId, { horseId: null });
+  await pupil.sync();
+  await phone.returnToForeground();
+  await phone.getText(/how it followed the plan/).waitFor();
+  await captureScreen(phone, 'session', 'plan-result');
 });
 
-test('manual entry', async ({ rider, openPhone }) => {
-  await createSyncedHorse(rider);
+test('detail of a strength session whose track is still uploading', async ({ rider, openPhone }) => {
+  await createLocalSession(
+    rider,
+    { ...WITHOUT_GAITS, kind: 'strength', distanceM: 0, averageHeartRateBpm: 120, maxHeartRateBpm: 120, energyKcal: 214 },
+    buildTrackPoints(1801, { latitude: null, longitude: null }),
+  );
+  rider.network.send = (url, init) => (url.endsWith('/track') ? Promise.reject(new Error('offline')) : fetch(url, init));
+  await expect(rider.sync()).rejects.toThrow();
   const phone = await openPhone(rider);
-  await openManualEntry(phone);
-  await phone.getControl('Juniper', 'radio').waitFor();
-  await captureScreen(phone, 'manual-session', 'empty');
+  await phone.pressControl(/Morning strength/);
+  await phone.getText(/still uploading/).waitFor();
+  await captureScreen(phone, 'session', 'track-uploading');
 
-  await phone.pressControl('Save session');
-  await phone.getText('Enter at least 1 minute.').waitFor();
-  await captureScreen(phone, 'manual-session', 'invalid');
+  await phone.pressControl('Trim start or end');
+  await phone.getText('Not downloaded yet').waitFor();
+  await captureScreen(phone, 'session-trim', 'track-uploading');
 
-  await phone.setAirplaneMode(true);
-  await phone.fillField('Minutes', '45');
-  await phone.fillField('Distance', '6,5');
-  await phone.pressControl('Save session');
-  await phone.getControl('Delete ride').waitFor();
-  await captureScreen(phone, 'session', 'manual');
-
-  await phone.goBack();
-  await phone.getControl(/Pending/).waitFor();
-  await captureScreen(phone, 'timeline', 'pending');
+  rider.network.send = fetch;
+  await rider.sync();
+  await phone.pressControl('Try again');
+  await phone.getControl('Save trim').waitFor();
+  await captureScreen(phone, 'session-trim', 'no-route');
 });

@@ -1,4 +1,6 @@
+import { addDays } from '@ride/core/time/localDates';
 import {
+  createLocalSession,
   createRider,
   createSyncedHorse,
   createSyncedSession,
@@ -6,7 +8,20 @@ import {
 } from '@ride/server/test/factories';
 import { captureLoadingAndError, captureScreen } from '../support/captureScreen';
 import { createSimulatedSession } from '../support/createSimulatedSession';
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
+import type { Phone } from '../support/Phone';
+
+/** Restarts the app, and stalls its reads from the moment that the tabs appear, after the account has loaded. */
+async function restartWithStalledTimeline(phone: Phone) {
+  await phone.page.addInitScript(() => {
+    new MutationObserver((_records, observer) => {
+      if (!document.querySelector('#phone [role=tablist]')) return;
+      observer.disconnect();
+      window.device.databaseStorage.setReadMode('stalled');
+    }).observe(document, { childList: true, subtree: true });
+  });
+  await phone.restartApp();
+}
 
 test('timeline of a new rider', async ({ rider, openPhone }) => {
   const phone = await openPhone(rider);
@@ -46,9 +61,6 @@ test('timeline with a week of sessions', async ({ server, rider, openPhone }) =>
   await phone.getControl(/Evening run/).waitFor();
   await captureScreen(phone, 'timeline', 'populated');
 
-  await captureLoadingAndError(phone, 'stats', () => phone.pressControl('Stats'));
-  await phone.goBack();
-
   await phone.pressControl('Atlas', 'radio');
   await phone.getText('No rides on this horse yet').waitFor();
   await captureScreen(phone, 'timeline', 'empty-filter');
@@ -73,4 +85,27 @@ test('timeline on the free tier', async ({ server, openPhone }) => {
   const phone = await openPhone(rider);
   await phone.getControl('See Premium').scrollIntoViewIfNeeded();
   await captureScreen(phone, 'timeline', 'locked');
+
+  await captureLoadingAndError(phone, 'timeline', () => restartWithStalledTimeline(phone));
+});
+
+test('timeline with 1,000 sessions, in imperial units', async ({ rider, openPhone }) => {
+  const horseId = await createSyncedHorse(rider);
+  for (let index = 0; index < 1000; index += 1) {
+    const date = addDays('2027-05-14', -5 * index);
+    await createLocalSession(rider, {
+      horseId,
+      startedAt: `${date}T07:00:00.000Z`,
+      localStartDate: date,
+      distanceM: 3000 + (index % 7) * 450,
+    });
+  }
+  await rider.sync();
+  const phone = await openPhone({ ...rider, locale: 'en-US' });
+  await phone.getText('Today').hover();
+  await expect(async () => {
+    await phone.page.mouse.wheel(0, 1500);
+    await expect(phone.getText(/2026/).first()).toBeVisible({ timeout: 1000 });
+  }).toPass();
+  await captureScreen(phone, 'timeline', 'long-history');
 });

@@ -1,6 +1,7 @@
-import { and, desc, eq, gte, lt, sql } from 'drizzle-orm';
+import { and, desc, eq, gte, inArray, lt, or, sql } from 'drizzle-orm';
 import { riders } from '../access/accessSchema';
 import type { ClientDatabase } from '../database/ClientDatabase';
+import { listRideableHorses } from '../horses/horseQueries';
 import { horses } from '../horses/horseSchema';
 import type { SyncState } from '../sync/syncQueries';
 import { sessions, sessionUploads } from './sessionSchema';
@@ -92,12 +93,14 @@ export async function countSessionsBefore(
   );
 }
 
-/** True when the rider has a session, or a horse's history holds one. */
-export async function hasAnySession({ orm, accountId }: ClientDatabase): Promise<boolean> {
-  const rows = await orm
+/** True when any filter chip has a session to list. Horses that the rider only trains have no chip. */
+export async function hasAnySession(database: ClientDatabase): Promise<boolean> {
+  const horseIds = (await listRideableHorses(database)).map(({ id }) => id);
+  const isInChipHistory = and(inArray(sessions.horseId, horseIds), eq(sessions.isInHorseHistory, true));
+  const rows = await database.orm
     .select({ id: sessions.id })
     .from(sessions)
-    .where(sql`${eq(sessions.userId, accountId)} or ${eq(sessions.isInHorseHistory, true)}`)
+    .where(or(eq(sessions.userId, database.accountId), isInChipHistory))
     .limit(1);
   return rows.length > 0;
 }

@@ -43,6 +43,8 @@ const manualFormSchema = sessionDetailsFormSchema.extend({
   distance: z.string(),
 });
 
+export type ManualSessionValues = z.input<typeof manualFormSchema>;
+
 /** Turns the text of the manual-entry form into a session without a track. Its messages are shown to riders. */
 export function createManualSessionSchema({ clock, timeZone, metersPerDistanceUnit }: ManualSessionContext) {
   return manualFormSchema.transform(({ date, time, hours, minutes, distance, ...details }, context) => {

@@ -1,96 +1,72 @@
 import { buildRouteLines, type Route, type RouteLine } from '@ride/core/map/buildRouteLines';
-import { isRouteDense } from '@ride/core/map/isRouteDense';
 import { createScreenProjection, fitCamera, type Size } from '@ride/core/map/mercator';
-import { View } from 'react-native';
-import Svg, { Circle, Path } from 'react-native-svg';
+import { isRouteDense } from '@ride/core/map/routeShape';
+import { Circle, G, Path } from 'react-native-svg';
 import { useColors } from '../../ui/theme';
-import { radius } from '../../ui/tokens';
-import { getLineColor } from './getLineColor';
+import { getLineColor, LINE_KINDS_BOTTOM_FIRST } from './lineStyle';
+import { ThumbnailFrame } from './ThumbnailFrame';
 
 const MAX_ZOOM = 19;
-const GRID_CELL_SIZE = 22;
 const PADDING_FRACTION = 0.14;
+/** The line's width follows the thumbnail's height between these limits. */
+const LINE_WIDTH = { heightFraction: 0.03, min: 2.5, max: 4 };
+const DENSE_LINE_WIDTH_FRACTION = 1 / 3;
+const OUTLINE_WIDTH = 1;
 
-function buildGridPath({ width, height }: Size): string {
-  const commands: string[] = [];
-  for (let x = GRID_CELL_SIZE / 2; x < width; x += GRID_CELL_SIZE) commands.push(`M${x} 0V${height}`);
-  for (let y = GRID_CELL_SIZE / 2; y < height; y += GRID_CELL_SIZE) commands.push(`M0 ${y}H${width}`);
-  return commands.join('');
-}
-
-/** One SVG path for each kind of line, and the route's first point. */
-function layOutRoute(route: Route, size: Size) {
-  const lines = buildRouteLines(route);
+/** One SVG path for each kind of line, bottom first, and the first point. Null without a line. */
+function layOutLines(lines: RouteLine[], size: Size) {
   const positions = lines.flatMap((line) => line.positions);
   const inset = Math.min(size.width, size.height) * PADDING_FRACTION;
-  const camera = fitCamera(
-    positions,
-    size,
-    { top: inset, right: inset, bottom: inset, left: inset },
-    MAX_ZOOM,
-  );
-  const paths = new Map<RouteLine['kind'], string>();
-  if (!camera || !positions[0]) return { paths, start: null, isDense: false };
+  const padding = { top: inset, right: inset, bottom: inset, left: inset };
+  const camera = fitCamera(positions, size, padding, MAX_ZOOM);
+  if (!camera || !positions[0]) return null;
   const project = createScreenProjection(camera, size);
-  for (const line of lines) {
+  const buildPath = (line: RouteLine) => {
     const coordinates = line.positions.map(project).map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`);
-    paths.set(line.kind, `${paths.get(line.kind) ?? ''}M${coordinates.join('L')}`);
-  }
-  return { paths, start: project(positions[0]), isDense: isRouteDense(lines) };
+    return `M${coordinates.join('L')}`;
+  };
+  const paths = LINE_KINDS_BOTTOM_FIRST.flatMap((kind) => {
+    const linesOfKind = lines.filter((line) => line.kind === kind);
+    return linesOfKind.length > 0 ? { kind, path: linesOfKind.map(buildPath).join('') } : [];
+  });
+  return { paths, start: project(positions[0]) };
 }
 
 interface RouteThumbnailProps extends Route, Size {
   hasStartMarker?: boolean;
 }
 
-/** A session's routePreview in its gait colors, for list rows. Decorative. */
+/** A route in its gait colors, for cards. */
 export function RouteThumbnail({ width, height, hasStartMarker = true, ...route }: RouteThumbnailProps) {
   const colors = useColors();
-  const { paths, start, isDense } = layOutRoute(route, { width, height });
-  const fullStrokeWidth = height > 100 ? 4 : 2.5;
-  const strokeWidth = isDense ? fullStrokeWidth / 3 : fullStrokeWidth;
-  const lineProps = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' } as const;
+  const lines = buildRouteLines(route);
+  const layout = layOutLines(lines, { width, height });
+  const fullWidth = Math.min(LINE_WIDTH.max, Math.max(LINE_WIDTH.min, height * LINE_WIDTH.heightFraction));
+  const lineWidth = isRouteDense(lines) ? fullWidth * DENSE_LINE_WIDTH_FRACTION : fullWidth;
   return (
-    <View
-      aria-hidden
-      style={{
-        width,
-        height,
-        borderRadius: radius.md,
-        overflow: 'hidden',
-        backgroundColor: colors.mapBackground,
-      }}
-    >
-      <Svg width={width} height={height}>
-        <Path d={buildGridPath({ width, height })} stroke={colors.mapGrid} />
-        {start && (
+    <ThumbnailFrame width={width} height={height}>
+      {layout && (
+        <G fill="none" strokeLinecap="round" strokeLinejoin="round">
           <Path
-            d={[...paths.values()].join('')}
+            d={layout.paths.map(({ path }) => path).join('')}
             stroke={colors.surface}
-            strokeWidth={strokeWidth + 2}
-            {...lineProps}
+            strokeWidth={lineWidth + 2 * OUTLINE_WIDTH}
           />
-        )}
-        {[...paths].map(([kind, path]) => (
-          <Path
-            key={kind}
-            d={path}
-            stroke={getLineColor(kind, colors)}
-            strokeWidth={strokeWidth}
-            {...lineProps}
-          />
-        ))}
-        {start && hasStartMarker && (
-          <Circle
-            cx={start.x}
-            cy={start.y}
-            r={fullStrokeWidth + 1}
-            fill={colors.surface}
-            stroke={colors.text}
-            strokeWidth={2}
-          />
-        )}
-      </Svg>
-    </View>
+          {layout.paths.map(({ kind, path }) => (
+            <Path key={kind} d={path} stroke={getLineColor(kind, colors)} strokeWidth={lineWidth} />
+          ))}
+        </G>
+      )}
+      {layout && hasStartMarker && (
+        <Circle
+          cx={layout.start.x}
+          cy={layout.start.y}
+          r={fullWidth + OUTLINE_WIDTH}
+          fill={colors.surface}
+          stroke={colors.text}
+          strokeWidth={2}
+        />
+      )}
+    </ThumbnailFrame>
   );
 }

@@ -1,10 +1,10 @@
 import type { Colors } from '@ride/core/design/colors';
 import type { RouteLine } from '@ride/core/map/buildRouteLines';
-import { isRouteDense } from '@ride/core/map/isRouteDense';
 import { buildGridLines } from '@ride/core/map/mapScale';
 import type { MapCamera, Position, Size } from '@ride/core/map/mercator';
+import { isRouteDense } from '@ride/core/map/routeShape';
 import type { Feature, FeatureCollection } from 'geojson';
-import { getLineColor } from './getLineColor';
+import { getLineColor, LINE_KINDS_BOTTOM_FIRST } from './lineStyle';
 
 const LINE_WIDTH = 4.5;
 const DENSE_LINE_WIDTH = 1.5;
@@ -28,10 +28,9 @@ export function buildGridOverlay(camera: MapCamera | null, size: Size, colors: C
 
 export function buildRouteOverlay(lines: RouteLine[], colors: Colors): FeatureCollection {
   const width = isRouteDense(lines) ? DENSE_LINE_WIDTH : LINE_WIDTH;
-  const removedLines = lines.filter(({ kind }) => kind === 'removed');
-  const keptLines = lines.filter(({ kind }) => kind !== 'removed');
+  const orderedLines = LINE_KINDS_BOTTOM_FIRST.flatMap((kind) => lines.filter((line) => line.kind === kind));
   return collectFeatures(
-    [...removedLines, ...keptLines].map(({ kind, positions }) => ({
+    orderedLines.map(({ kind, positions }) => ({
       type: 'Feature',
       properties: {
         color: getLineColor(kind, colors),

@@ -29,7 +29,7 @@ export function useDetailedMap() {
     reportError: () => setHasFailed(true),
     showMenu: () =>
       dialogs.showMenu({
-        title: 'Map',
+        title: isEnabled ? 'You’re using the detailed map' : 'You’re using the simple map',
         message:
           'The detailed map shows roads and bridleways. It needs a connection, and its provider sees which area you view.',
         items: [

@@ -8,11 +8,13 @@ import { useRider } from '../../state/RiderContext';
 import { Column } from '../../ui/layout';
 import { QueryView } from '../../ui/QueryView';
 import { Section } from '../../ui/Section';
-import { Skeleton } from '../../ui/states';
+import { ErrorState, Skeleton } from '../../ui/states';
 import { spacing } from '../../ui/tokens';
 import { HiddenSessionsCard } from './HiddenSessionsCard';
 import { SessionCard } from './SessionCard';
 import { useHiddenSessionCount, useSessionPages } from './useSessionPages';
+
+const RIDE_CARD_HEIGHT = 152;
 
 interface SessionRow {
   session: ListedSession;
@@ -62,7 +64,8 @@ export function SessionList({ scope, header, empty, ...listProps }: SessionListP
   useScrollToTop(listRef);
 
   function renderFooter() {
-    if (query.hasNextPage) return <Skeleton heights={[148]} />;
+    if (query.isFetchNextPageError) return <ErrorState onRetry={requestNextPage} />;
+    if (query.hasNextPage) return <Skeleton heights={[RIDE_CARD_HEIGHT]} />;
     if (hiddenSessionCount) return <HiddenSessionsCard sessionCount={hiddenSessionCount} />;
     return rows.length === 0 && hiddenSessionCount === 0 ? empty : null;
   }
@@ -81,7 +84,7 @@ export function SessionList({ scope, header, empty, ...listProps }: SessionListP
       ListHeaderComponent={<Column gap="md">{header}</Column>}
       ListFooterComponent={
         <View style={styles.row}>
-          <QueryView query={query}>{renderFooter}</QueryView>
+          <QueryView query={query} loadingHeights={[RIDE_CARD_HEIGHT, RIDE_CARD_HEIGHT]}>{renderFooter}</QueryView>
         </View>
       }
       {...listProps}

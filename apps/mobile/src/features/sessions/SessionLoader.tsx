@@ -7,6 +7,8 @@ import { QueryView } from '../../ui/QueryView';
 import { ScrollScreen } from '../../ui/screens';
 import { NotFoundState } from '../../ui/states';
 
+const LOADING_HEIGHTS = [220, 160, 220];
+
 interface SessionLoaderProps {
   sessionId: string;
   /** The height of a transparent navigation bar. */
@@ -24,7 +26,7 @@ export function SessionLoader({ sessionId, topInset = 0, children }: SessionLoad
   return (
     <ScrollScreen>
       <Column fill style={{ paddingTop: topInset }}>
-        <QueryView query={query}>
+        <QueryView query={query} loadingHeights={LOADING_HEIGHTS}>
           {() => (
             <NotFoundState
               title="Session not found"

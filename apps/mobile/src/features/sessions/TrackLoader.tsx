@@ -6,13 +6,8 @@ import { Button } from '../../ui/Button';
 import { ScrollScreen } from '../../ui/screens';
 import { EmptyState, Skeleton } from '../../ui/states';
 import { SessionLoader } from './SessionLoader';
+import { TRACK_UNAVAILABLE_MESSAGES } from './sessionText';
 import { useTrack } from './useTrack';
-
-export const TRACK_UNAVAILABLE_MESSAGES = {
-  offline: 'The full recording isn’t on this phone yet. It downloads once you’re online.',
-  not_uploaded: 'The full recording is still uploading from the phone that made it.',
-  error: 'The full recording couldn’t be downloaded. Nothing has been lost.',
-};
 
 type RenderScreen = (session: SessionWithRelations, track: Track) => ReactNode;
 

@@ -60,6 +60,12 @@ describe('Session detail', () => {
     expect(screen.queryByText('Splits')).toBeNull();
   });
 
+  it('shows the calories within the trim', async () => {
+    await openRide(await createDeviceWithRide({ energyKcal: 300, trimEndOffsetSec: 600 }));
+
+    expect(await screen.findByLabelText('Est. calories: 100 kcal')).toBeOnTheScreen();
+  });
+
   it('queues a rejected upload again on Retry', async () => {
     const signedIn = await createDeviceWithRide();
     await signedIn.database.orm.update(sessionUploads).set({ syncState: 'rejected' });
@@ -115,6 +121,20 @@ describe('corrections', () => {
     await pressControl('Undo');
 
     expect(await screen.findByRole('button', { name: 'Trot' })).toBeOnTheScreen();
+  });
+});
+
+describe('manual entry', () => {
+  it('clears the error on Minutes when Hours gives the duration', async () => {
+    renderApp((await createSignedInDevice()).device);
+    await pressControl('Add a past session');
+    await pressControl('Enter it by hand');
+    await pressControl('Save session');
+    await screen.findByText('Enter at least 1 minute.');
+
+    await fillField('Hours', '1');
+
+    await waitFor(() => expect(screen.queryByText('Enter at least 1 minute.')).toBeNull());
   });
 });
 

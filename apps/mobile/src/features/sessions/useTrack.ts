@@ -1,7 +1,7 @@
 import { loadTrack } from '@ride/client/sessions/loadTrack';
 import type { Track } from '@ride/core/analysis/Track';
 import { hasErrorCode } from '@ride/core/api/ApiError';
-import { buildTrack } from '@ride/core/sessions/buildTrack';
+import { buildTrack, getTrimRange } from '@ride/core/sessions/buildTrack';
 import type { Session } from '@ride/core/sessions/session';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useMemo } from 'react';
@@ -18,13 +18,15 @@ export function useTrack(session: Session): TrackState {
   const { networkMonitor } = useDependencies();
   const { database, apiClient } = useAccountServices();
   const { id, trackRevision, trackChunkCount, isTrackStored } = session;
+  // Another rider receives only the points within the trim.
+  const servedRange = session.projection === 'full' ? null : getTrimRange(session);
   const {
     data: points,
     error,
     refetch,
   } = useQuery({
     // A revision's points never change, so edits do not invalidate this query.
-    queryKey: ['sessionTrack', id, trackRevision, trackChunkCount],
+    queryKey: ['sessionTrack', id, trackRevision, trackChunkCount, servedRange],
     queryFn: () => loadTrack(database, apiClient, { id, trackRevision, trackChunkCount }),
     staleTime: Infinity,
     gcTime: 0,

@@ -16,6 +16,7 @@ import { Text } from '../../ui/Text';
 import { useColors, useIsLargeText } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
 
+const CARD_HEIGHT = 107;
 const MAX_BAR_HEIGHT = 46;
 const MIN_BAR_HEIGHT = 4;
 
@@ -68,12 +69,13 @@ export function WeekCard({ scope }: { scope: SessionScope }) {
   const { formatter, today } = useRider();
   const isLargeText = useIsLargeText();
   const weekStart = getWeekStart(today);
-  const { data: week } = useDatabaseQuery(
+  const { data: week, isError } = useDatabaseQuery(
     ['weekSummary', scope, weekStart],
     (database) => summarizeWeek(database, scope, weekStart),
     { placeholderData: keepPreviousData },
   );
-  if (!week) return <Skeleton heights={[107]} />;
+  // The list below reports a failure of the database.
+  if (!week) return isError ? null : <Skeleton heights={[CARD_HEIGHT]} />;
   const Layout = isLargeText ? Column : Row;
   return (
     <Card variant="hero" onPress={() => navigation.navigate('Stats', { scope })}>

@@ -16,7 +16,7 @@ import { Button } from '../../../ui/Button';
 import { GaitLegend } from '../../../ui/GaitBar';
 import { Column } from '../../../ui/layout';
 import { ScrollScreen } from '../../../ui/screens';
-import { radius } from '../../../ui/tokens';
+import { radius, spacing } from '../../../ui/tokens';
 import { SessionMap } from '../../map/SessionMap';
 import { formatTimeOfDay } from '../sessionText';
 import { TrackLoader } from '../TrackLoader';
@@ -51,10 +51,8 @@ function TrimEditor({ session, track }: { session: Session; track: Track }) {
   });
   async function confirmTrim() {
     const message = describeTrim(session, track, range, formatter);
-    if (
-      await dialogs.confirm({ title: 'Save this trim?', message, confirmLabel: 'Trim', isDestructive: true })
-    )
-      save.mutate();
+    const isConfirmed = await dialogs.confirm({ title: 'Save this trim?', message, confirmLabel: 'Trim' });
+    if (isConfirmed) save.mutate();
   }
 
   return (
@@ -74,7 +72,7 @@ function TrimEditor({ session, track }: { session: Session; track: Track }) {
           gaitSegments={track.gaitSegments}
           pauses={track.pauses}
           keptRange={keptRange}
-          topInset={16}
+          topInset={spacing.lg}
           style={styles.map}
         />
       )}
@@ -97,9 +95,9 @@ function TrimEditor({ session, track }: { session: Session; track: Track }) {
       {bounds.endOffsetSec - bounds.startOffsetSec < session.durationSec && (
         <Banner
           tone="neutral"
-          message="This was trimmed before."
+          message="Part of the recording is trimmed off."
           action={{
-            label: 'Show it all',
+            label: 'Show all',
             onPress: () => setBounds({ startOffsetSec: 0, endOffsetSec: session.durationSec }),
           }}
         />

@@ -33,13 +33,16 @@ export function describeTrim(
 ): string {
   const trimmed = analyzeTrack({ ...track, range });
   const formatDistance = (distanceM: number) => formatQuantity(formatter.formatDistance(distanceM, 2));
+  const removedStartSec = range.startOffsetSec - session.trimStartOffsetSec;
+  const removedEndSec = session.trimEndOffsetSec - range.endOffsetSec;
+  const removesTime = removedStartSec > 0 || removedEndSec > 0;
   return [
-    describeEdgeChange('start', range.startOffsetSec - session.trimStartOffsetSec),
-    describeEdgeChange('end', session.trimEndOffsetSec - range.endOffsetSec),
+    describeEdgeChange('start', removedStartSec),
+    describeEdgeChange('end', removedEndSec),
     `Moving time: ${formatDuration(session.movingSec)} → ${formatDuration(trimmed.movingSec)}`,
     session.distanceM + trimmed.distanceM > 0 &&
       `Distance: ${formatDistance(session.distanceM)} → ${formatDistance(trimmed.distanceM)}`,
-    'You can bring it back later with another trim.',
+    removesTime && 'You can bring it back later with another trim.',
   ]
     .filter(Boolean)
     .join('\n');

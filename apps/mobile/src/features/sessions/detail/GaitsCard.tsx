@@ -1,6 +1,7 @@
 import { formatCount, formatDuration } from '@ride/core/formatting/text';
 import { getTrimRange } from '@ride/core/sessions/buildTrack';
 import type { Session } from '@ride/core/sessions/session';
+import { sumGaitSec } from '@ride/core/sessions/sessionContent';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../../ui/Card';
 import { Row } from '../../../ui/layout';
@@ -12,10 +13,6 @@ import { GaitLabel } from './GaitLabel';
 const LISTED_GAITS = ['walk', 'trot', 'canter', 'halt'] as const;
 /** Shorter gaps in the motion data are too narrow to see in the bar. */
 const MIN_EXPLAINED_GAP_SEC = 10;
-
-export function sumGaitSec({ haltSec, walkSec, trotSec, canterSec }: Session): number {
-  return haltSec + walkSec + trotSec + canterSec;
-}
 
 export function GaitsCard({ session }: { session: Session }) {
   const isLargeText = useIsLargeText();

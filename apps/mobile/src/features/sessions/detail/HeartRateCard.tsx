@@ -30,7 +30,7 @@ export function HeartRateCard({ session, track }: { session: Session; track: Tra
   const stretches = useMemo(() => (track ? buildHeartRateSeries(track) : []), [track]);
   if (averageHeartRateBpm === null || maxHeartRateBpm === null) return null;
 
-  const summary = `Average ${averageHeartRateBpm} · Max ${maxHeartRateBpm} bpm`;
+  const summary = `Average ${averageHeartRateBpm} · Max\u00A0${maxHeartRateBpm}\u00A0bpm`;
   return (
     <Card
       title="Heart rate"

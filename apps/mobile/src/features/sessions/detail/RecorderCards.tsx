@@ -1,5 +1,7 @@
 import { updateSession } from '@ride/client/sessions/sessionWrites';
+import { isRecordedSession } from '@ride/core/sessions/isRecordedSession';
 import type { Session, SessionDetails } from '@ride/core/sessions/session';
+import { hasRoute } from '@ride/core/sessions/sessionContent';
 import { useAppNavigation } from '../../../navigation/routes';
 import { useAccountServices } from '../../../state/AccountServices';
 import { useAction } from '../../../state/queries';
@@ -34,7 +36,6 @@ export function VisibilityCard({ session }: { session: Session }) {
     errorTitle: 'Couldn’t change who sees this ride',
     run: (changes: Partial<SessionDetails>) => updateSession(database, session.id, changes),
   });
-  const isInFeed = session.source === 'phone' || session.source === 'watch';
   return (
     <Card variant="list">
       <SwitchRow
@@ -43,7 +44,7 @@ export function VisibilityCard({ session }: { session: Session }) {
         isOn={session.isPrivate}
         onChange={(isPrivate) => update.mutate({ isPrivate })}
       />
-      {isInFeed && session.routePreview.length > 1 && (
+      {isRecordedSession(session) && hasRoute(session) && (
         <SwitchRow
           title="Show route to friends"
           subtitle="The area around the start and finish stays hidden."

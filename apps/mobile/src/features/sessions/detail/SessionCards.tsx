@@ -1,11 +1,12 @@
 import type { SessionWithRelations } from '@ride/client/sessions/listSessionPage';
 import { computeTurningBalance } from '@ride/core/sessions/computeTurningBalance';
+import { sumGaitSec } from '@ride/core/sessions/sessionContent';
 import { PlanResultCard } from '../../plans/PlanResultCard';
 import { ProcessingNotice } from '../../recording/ProcessingNotice';
 import type { TrackState } from '../useTrack';
 import { BalanceCard } from './BalanceCard';
 import { DeeperStats } from './DeeperStats';
-import { GaitsCard, sumGaitSec } from './GaitsCard';
+import { GaitsCard } from './GaitsCard';
 import { HeartRateCard } from './HeartRateCard';
 import { ActionsCard, NotesCard, VisibilityCard } from './RecorderCards';
 import { SessionFigures } from './SessionFigures';
@@ -24,7 +25,6 @@ export function SessionCards({
   const { kind, projection } = session;
   const track = trackState.status === 'loaded' ? trackState.track : null;
   const isRecorder = projection === 'full';
-
   const hasTrack = isRecorder || projection === 'shared';
   const hasGaits = projection !== 'plan_result' && sumGaitSec(session) > 0;
   const hasBalance = kind === 'ride' && (hasGaits || Boolean(computeTurningBalance(session)?.advice));
@@ -32,7 +32,7 @@ export function SessionCards({
   return (
     <>
       <SessionHeading session={session} />
-      <SessionFigures session={session} />
+      <SessionFigures session={session} track={track} />
       <ProcessingNotice sessionId={session.id} />
       <SessionNotices session={session} trackState={trackState} />
       {hasGaits && <GaitsCard session={session} />}

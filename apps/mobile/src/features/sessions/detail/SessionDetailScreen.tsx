@@ -1,10 +1,14 @@
 import type { SessionWithRelations } from '@ride/client/sessions/listSessionPage';
+import { isArenaRoute } from '@ride/core/map/routeShape';
+import { hasRoute } from '@ride/core/sessions/sessionContent';
 import { getSessionTitle } from '@ride/core/sessions/sessionLabels';
 import { useLayoutEffect, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppNavigation, type ScreenProps } from '../../../navigation/routes';
+import { Landscape } from '../../../ui/Landscape';
 import { useBottomPadding } from '../../../ui/screens';
+import { SESSION_KIND_ICONS } from '../../../ui/sessionKindIcons';
 import { createThemedStyles, useColors } from '../../../ui/theme';
 import { radius, spacing } from '../../../ui/tokens';
 import { SessionLoader } from '../SessionLoader';
@@ -15,7 +19,9 @@ import { SessionHeaderButtons } from './SessionHeaderButtons';
 
 /** The transparent navigation bar's height below the status bar, rounded up. */
 const NAVIGATION_BAR_HEIGHT = 56;
+// The heights below the navigation bar.
 const MAP_HEIGHT = 260;
+const ILLUSTRATION_HEIGHT = 110;
 
 /** Gives the navigation bar its buttons and, once content has scrolled under it, a background and the title. */
 function useSessionHeader(session: SessionWithRelations, isScrolled: boolean) {
@@ -39,26 +45,30 @@ function SessionDetail({ session, topInset }: { session: SessionWithRelations; t
   const trackState = useTrack(session);
   const [isScrolled, setIsScrolled] = useState(false);
   useSessionHeader(session, isScrolled);
-  const hasMap = session.routePreview.length > 1 && !session.hasWeakGps;
-  const scrollThreshold = hasMap ? MAP_HEIGHT - radius.sheet : spacing.sm;
+  const isArenaWithoutTrack = trackState.status === 'unavailable' && isArenaRoute(session.routePreview);
+  const hasMap = hasRoute(session) && !isArenaWithoutTrack;
+  const pictureHeight = hasMap ? MAP_HEIGHT : ILLUSTRATION_HEIGHT;
+  const pictureStyle = { height: topInset + pictureHeight };
 
   return (
     <ScrollView
       scrollEventThrottle={32}
-      onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > scrollThreshold)}
+      onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > pictureHeight - radius.sheet)}
       contentContainerStyle={{ paddingBottom }}
     >
-      {hasMap && (
+      {hasMap ? (
         <SavedRouteMap
           session={session}
           track={trackState.status === 'loaded' ? trackState.track : null}
           onPress={() => navigation.navigate('SessionRoute', { sessionId: session.id })}
           topInset={topInset - spacing.lg}
           bottomInset={radius.sheet}
-          style={{ height: topInset + MAP_HEIGHT }}
+          style={pictureStyle}
         />
+      ) : (
+        <Landscape subject={session.kind === 'ride' ? 'horseAndRider' : SESSION_KIND_ICONS[session.kind]} style={pictureStyle} />
       )}
-      <View style={[styles.content, hasMap ? styles.sheet : { paddingTop: topInset + spacing.sm }]}>
+      <View style={styles.sheet}>
         <SessionCards session={session} trackState={trackState} />
       </View>
     </ScrollView>
@@ -75,8 +85,10 @@ export function SessionDetailScreen({ route }: ScreenProps<'SessionDetail'>) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  content: { gap: spacing.md, paddingHorizontal: spacing.screen, backgroundColor: colors.background },
   sheet: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.screen,
+    backgroundColor: colors.background,
     marginTop: -radius.sheet,
     paddingTop: spacing.screen,
     borderTopLeftRadius: radius.sheet,

@@ -2,6 +2,7 @@ import type { SessionWithRelations } from '@ride/client/sessions/listSessionPage
 import { joinDetails } from '@ride/core/formatting/text';
 import { getSessionTitle, RIDE_TYPE_LABELS } from '@ride/core/sessions/sessionLabels';
 import { LockSimpleIcon } from 'phosphor-react-native/src/icons/LockSimple';
+import { StyleSheet } from 'react-native';
 import { useRider } from '../../../state/RiderContext';
 import { Pill } from '../../../ui/badges';
 import { Column, Row } from '../../../ui/layout';
@@ -11,6 +12,8 @@ import { PersonalBestPills } from '../../stats/PersonalBestPills';
 import { SyncStatePill } from '../../sync/SyncStatePill';
 import { SessionAvatar } from '../SessionAvatar';
 import { formatTimeOfDay, getHorseName, getOtherRiderName, SOURCE_LABELS } from '../sessionText';
+
+const AVATAR_SIZE = 46;
 
 export function SessionHeading({ session }: { session: SessionWithRelations }) {
   const { account, formatter, today } = useRider();
@@ -23,16 +26,18 @@ export function SessionHeading({ session }: { session: SessionWithRelations }) {
   return (
     <Column gap="sm">
       <Row gap="md">
-        <SessionAvatar session={session} size={46} />
+        <SessionAvatar session={session} size={AVATAR_SIZE} />
         <Column fill>
-          <Text variant="title" role="heading">
-            {getSessionTitle(session)}
-          </Text>
+          <Row gap="sm">
+            <Text variant="title" role="heading" style={styles.title}>
+              {getSessionTitle(session)}
+            </Text>
+            {!isLargeText && syncPill}
+          </Row>
           <Text variant="caption" color="textSecondary">
             {joinDetails([getHorseName(session), getOtherRiderName(session, account.id), `${date}, ${time}`])}
           </Text>
         </Column>
-        {!isLargeText && syncPill}
       </Row>
       <Row gap="sm" wrap>
         {isOwn && <PersonalBestPills session={session} />}
@@ -48,3 +53,5 @@ export function SessionHeading({ session }: { session: SessionWithRelations }) {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ title: { flex: 1 } });

@@ -1,5 +1,6 @@
 import type { SessionWithRelations } from '@ride/client/sessions/listSessionPage';
 import { requeueSession } from '@ride/client/sync/requeueRows';
+import { sumGaitSec } from '@ride/core/sessions/sessionContent';
 import { CloudArrowDownIcon } from 'phosphor-react-native/src/icons/CloudArrowDown';
 import { CloudWarningIcon } from 'phosphor-react-native/src/icons/CloudWarning';
 import { GpsSlashIcon } from 'phosphor-react-native/src/icons/GpsSlash';
@@ -9,9 +10,13 @@ import { useAccountServices } from '../../../state/AccountServices';
 import { useAction } from '../../../state/queries';
 import { Banner } from '../../../ui/Banner';
 import { usePendingData } from '../../recording/ProcessingNotice';
-import { TRACK_UNAVAILABLE_MESSAGES } from '../TrackLoader';
+import { TRACK_UNAVAILABLE_MESSAGES } from '../sessionText';
 import type { TrackState } from '../useTrack';
-import { sumGaitSec } from './GaitsCard';
+
+const LIMITED_PROJECTION_MESSAGES = {
+  totals_only: 'This private ride shows totals only.',
+  plan_result: 'You see this session’s time and how it followed the plan.',
+};
 
 function RejectedUploadNotice({ sessionId }: { sessionId: string }) {
   const { database } = useAccountServices();
@@ -31,9 +36,7 @@ function RejectedUploadNotice({ sessionId }: { sessionId: string }) {
 }
 
 function RouteNotice({ session }: { session: SessionWithRelations }) {
-  if (session.projection === 'totals_only')
-    return <Banner tone="neutral" icon={LockSimpleIcon} message="This private ride shows totals only." />;
-  if (!session.hasWeakGps || session.projection === 'plan_result') return null;
+  if (!session.hasWeakGps) return null;
   return session.distanceM > 0 ? (
     <Banner
       tone="neutral"
@@ -60,7 +63,7 @@ function MissingGaitsNotice({ session }: { session: SessionWithRelations }) {
   const message =
     session.source === 'import'
       ? 'Imported rides have no gaits, because activity files don’t hold the horse’s movement.'
-      : 'Gaits are measured by your phone, and it sensed no movement of the horse on this ride.';
+      : 'Gaits are measured by the rider’s phone, which sensed no movement of the horse.';
   return <Banner tone="neutral" icon={InfoIcon} title="No gaits" message={message} />;
 }
 
@@ -72,6 +75,8 @@ export function SessionNotices({
   session: SessionWithRelations;
   trackState: TrackState;
 }) {
+  if (session.projection === 'totals_only' || session.projection === 'plan_result')
+    return <Banner tone="neutral" icon={LockSimpleIcon} message={LIMITED_PROJECTION_MESSAGES[session.projection]} />;
   return (
     <>
       {session.syncState === 'rejected' && <RejectedUploadNotice sessionId={session.id} />}

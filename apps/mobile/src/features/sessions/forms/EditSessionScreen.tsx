@@ -15,7 +15,7 @@ import { Button } from '../../../ui/Button';
 import { FormScreen } from '../../../ui/screens';
 import { SessionLoader } from '../SessionLoader';
 import { getHorseName } from '../sessionText';
-import { HorseField, RideTypeField, TitleAndNotesFields } from './detailFields';
+import { DetailFields } from './DetailFields';
 
 function EditSessionForm({ session }: { session: SessionWithRelations }) {
   const navigation = useAppNavigation();
@@ -45,11 +45,9 @@ function EditSessionForm({ session }: { session: SessionWithRelations }) {
       <FormScreen
         footer={<Button label="Save changes" isLoading={save.isPending} onPress={() => void submit()} />}
       >
-        {kind === 'ride' && (
-          <HorseField savedHorse={horseId && horseName ? { id: horseId, name: horseName } : undefined} />
-        )}
-        {kind === 'ride' && <RideTypeField />}
-        <TitleAndNotesFields
+        <DetailFields
+          isRide={kind === 'ride'}
+          savedHorse={horseId && horseName ? { id: horseId, name: horseName } : undefined}
           titlePlaceholder={getSessionTitle({ ...session, title: null, rideType: form.watch('rideType') })}
         />
       </FormScreen>
