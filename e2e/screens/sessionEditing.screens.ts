@@ -36,7 +36,11 @@ test('corrections of a hack', async ({ rider, openPhone }) => {
 
 test('editing a ride’s details', async ({ rider, openPhone }) => {
   const horseId = await createSyncedHorse(rider, { name: 'Ballyhooly Midnight Masquerade the Third' });
-  await createSyncedSession(rider, { horseId, rideType: 'hack', notes: 'Spooked at the new gate, then settled.' });
+  await createSyncedSession(rider, {
+    horseId,
+    rideType: 'hack',
+    notes: 'Spooked at the new gate, then settled.',
+  });
   const phone = await openPhone(rider);
   await phone.pressControl(/Morning hack/);
   await phone.pressControl('Edit details');

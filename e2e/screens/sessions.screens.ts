@@ -166,8 +166,11 @@ test('detail of a ride with weak GPS and no gaits, on a deleted horse', async ({
   await captureScreen(phone, 'session', 'weak-gps');
 });
 
-
-test('detail of a session of which a trainer sees only the plan’s result', async ({ server, rider, openPhone }) => {
+test('detail of a session of which a trainer sees only the plan’s result', async ({
+  server,
+  rider,
+  openPhone,
+}) => {
   const pupil = await createRider(server, { displayName: 'Amara Diallo' });
   const horseId = await createSyncedHorse(pupil);
   await grantAccess(server, pupil, rider);
@@ -195,10 +198,18 @@ test('detail of a session of which a trainer sees only the plan’s result', asy
 test('detail of a strength session whose track is still uploading', async ({ rider, openPhone }) => {
   await createLocalSession(
     rider,
-    { ...WITHOUT_GAITS, kind: 'strength', distanceM: 0, averageHeartRateBpm: 120, maxHeartRateBpm: 120, energyKcal: 214 },
+    {
+      ...WITHOUT_GAITS,
+      kind: 'strength',
+      distanceM: 0,
+      averageHeartRateBpm: 120,
+      maxHeartRateBpm: 120,
+      energyKcal: 214,
+    },
     buildTrackPoints(1801, { latitude: null, longitude: null }),
   );
-  rider.network.send = (url, init) => (url.endsWith('/track') ? Promise.reject(new Error('offline')) : fetch(url, init));
+  rider.network.send = (url, init) =>
+    url.endsWith('/track') ? Promise.reject(new Error('offline')) : fetch(url, init);
   await expect(rider.sync()).rejects.toThrow();
   const phone = await openPhone(rider);
   await phone.pressControl(/Morning strength/);

@@ -1,7 +1,12 @@
 import type { Phone } from './Phone';
 
 /** Holds the mouse down after dragging sideways from the middle of a control. */
-export async function dragControl(phone: Phone, name: string | RegExp, role: 'img' | 'slider', distance: number) {
+export async function dragControl(
+  phone: Phone,
+  name: string | RegExp,
+  role: 'img' | 'slider',
+  distance: number,
+) {
   const control = phone.getControl(name, role);
   await control.hover();
   const box = await control.boundingBox();
@@ -9,4 +14,3 @@ export async function dragControl(phone: Phone, name: string | RegExp, role: 'im
   await phone.page.mouse.down();
   await phone.page.mouse.move(box.x + box.width / 2 + distance, box.y + box.height / 2, { steps: 5 });
 }
-

@@ -8,7 +8,12 @@ import { horseAccess } from '../access/accessSchema';
 import type { ClientDatabase } from '../database/ClientDatabase';
 import { horses } from '../horses/horseSchema';
 import { createHorse, deleteHorse } from '../horses/horseWrites';
-import { countSessionsBefore, hasAnySession, listSessionPage, type SessionPageRequest } from './listSessionPage';
+import {
+  countSessionsBefore,
+  hasAnySession,
+  listSessionPage,
+  type SessionPageRequest,
+} from './listSessionPage';
 import { sessions } from './sessionSchema';
 import { createSession } from './sessionWrites';
 import { summarizeWeek } from './summarizeWeek';
@@ -98,16 +103,26 @@ it('counts the sessions before startDate', async () => {
 it.each([
   { role: 'co_rider', hasSession: true },
   { role: 'trainer', hasSession: false },
-] as const)('returns hasAnySession $hasSession for the $role of another rider’s ridden horse', async ({ role, hasSession }) => {
-  const ownerId = createUuid();
-  const horseId = await createHorse(database, buildHorseFields());
-  await insertSession('2027-05-01', { horseId });
-  await database.orm.update(horses).set({ ownerId });
-  await database.orm.update(sessions).set({ userId: ownerId });
-  await database.orm.insert(horseAccess).values({ id: createUuid(), ownerId, granteeId: database.accountId, grantedAt: TEST_INSTANT, horseId, role });
+] as const)(
+  'returns hasAnySession $hasSession for the $role of another rider’s ridden horse',
+  async ({ role, hasSession }) => {
+    const ownerId = createUuid();
+    const horseId = await createHorse(database, buildHorseFields());
+    await insertSession('2027-05-01', { horseId });
+    await database.orm.update(horses).set({ ownerId });
+    await database.orm.update(sessions).set({ userId: ownerId });
+    await database.orm.insert(horseAccess).values({
+      id: createUuid(),
+      ownerId,
+      granteeId: database.accountId,
+      grantedAt: TEST_INSTANT,
+      horseId,
+      role,
+    });
 
-  expect(await hasAnySession(database)).toBe(hasSession);
-});
+    expect(await hasAnySession(database)).toBe(hasSession);
+  },
+);
 
 describe('summarizeWeek', () => {
   it('sums moving time from Monday to Sunday', async () => {

@@ -4,7 +4,9 @@ import { encodeTrack } from '@ride/core/sessions/trackChunk';
 import type { TrackPoint } from '@ride/core/sessions/trackPoint';
 import { eq } from 'drizzle-orm';
 import type { ClientDatabase } from '../database/ClientDatabase';
+import { reopenPlan } from '../plans/planWrites';
 import { writeMutation } from '../sync/writeMutation';
+import { findSession } from './findSession';
 import { sessions, sessionUploads, trackChunks } from './sessionSchema';
 import { replaceTrackChunks } from './trackStorage';
 
@@ -87,10 +89,15 @@ export function replaceSessionTrack(
   );
 }
 
+/** Also reopens the session's plan, when no other session completed it. */
 export function deleteSession(database: ClientDatabase, sessionId: string): Promise<void> {
-  return writeMutation(database, { type: 'session.delete', rowId: sessionId }, async ({ orm }) => {
-    await orm.delete(sessions).where(eq(sessions.id, sessionId));
-    await orm.delete(trackChunks).where(eq(trackChunks.sessionId, sessionId));
-    await orm.delete(sessionUploads).where(eq(sessionUploads.sessionId, sessionId));
+  return database.write(async (transaction) => {
+    const session = await findSession(transaction, sessionId);
+    await writeMutation(transaction, { type: 'session.delete', rowId: sessionId }, async ({ orm }) => {
+      await orm.delete(sessions).where(eq(sessions.id, sessionId));
+      await orm.delete(trackChunks).where(eq(trackChunks.sessionId, sessionId));
+      await orm.delete(sessionUploads).where(eq(sessionUploads.sessionId, sessionId));
+    });
+    if (session?.planId) await reopenPlan(transaction, session.planId);
   });
 }

@@ -23,4 +23,3 @@ it('spaces grid lines 200 m apart at zoom 14', () => {
 
   expect(spacingDeg * 111_319.5).toBeCloseTo(200, 1);
 });
-

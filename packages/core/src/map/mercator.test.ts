@@ -27,4 +27,3 @@ describe('fitCamera', () => {
     expect(fitCamera([[8, 50]], SIZE, PADDING, 18)?.zoom).toBe(18);
   });
 });
-

@@ -25,6 +25,9 @@ it.each([
   { lapCount: 10, radiusM: 150, isArena: false },
   { lapCount: 1, radiusM: 20, isArena: false },
   { lapCount: 0, radiusM: 20, isArena: false },
-])('returns isArenaRoute $isArena for $lapCount laps of radius $radiusM m', ({ lapCount, radiusM, isArena }) => {
-  expect(isArenaRoute(buildLaps(lapCount, radiusM))).toBe(isArena);
-});
+])(
+  'returns isArenaRoute $isArena for $lapCount laps of radius $radiusM m',
+  ({ lapCount, radiusM, isArena }) => {
+    expect(isArenaRoute(buildLaps(lapCount, radiusM))).toBe(isArena);
+  },
+);

@@ -21,7 +21,10 @@ it('divides the energy by the heart rate above 60 bpm', () => {
 });
 
 it('divides the energy by unpaused time when there is no heart rate', () => {
-  const session = buildSessionFields({ ...FIRST_HALF, pauses: [{ startOffsetSec: 1000, endOffsetSec: 1600 }] });
+  const session = buildSessionFields({
+    ...FIRST_HALF,
+    pauses: [{ startOffsetSec: 1000, endOffsetSec: 1600 }],
+  });
 
   expect(estimateTrimmedEnergyKcal(300, 1800, buildTrack(session, []))).toBe(225);
 });

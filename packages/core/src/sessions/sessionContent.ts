@@ -1,7 +1,10 @@
 import type { Session } from './session';
 
 /** False also with weak GPS, whose few fixes would draw a misleading line. */
-export function hasRoute({ routePreview, hasWeakGps }: Pick<Session, 'routePreview' | 'hasWeakGps'>): boolean {
+export function hasRoute({
+  routePreview,
+  hasWeakGps,
+}: Pick<Session, 'routePreview' | 'hasWeakGps'>): boolean {
   return routePreview.length > 1 && !hasWeakGps;
 }
 

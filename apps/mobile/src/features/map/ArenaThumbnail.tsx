@@ -22,8 +22,8 @@ export function ArenaThumbnail({ width, height, gaitSegments }: ArenaThumbnailPr
   return (
     <ThumbnailFrame width={width} height={height}>
       <G transform={`translate(${width / 2} ${height / 2}) scale(${scale})`} fill="none" strokeWidth={2.25}>
-        <Rect x={-29} y={-19} width={58} height={38} rx={5} fill={colors.surface} />
-        <Rect x={-24.5} y={-14.5} width={49} height={29} rx={7} stroke={trackColor} />
+        <Rect transform="translate(-29 -19)" width={58} height={38} rx={5} fill={colors.surface} />
+        <Rect transform="translate(-24.5 -14.5)" width={49} height={29} rx={7} stroke={trackColor} />
         <Circle cx={-10} cy={0} r={10} stroke={leftColor} />
         <Circle cx={10} cy={0} r={10} stroke={rightColor} />
       </G>

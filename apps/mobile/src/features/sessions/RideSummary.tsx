@@ -38,7 +38,11 @@ export function RideSummary({ session }: { session: ListedSession }) {
           {hasDistance && (
             <Figure variant="figureSmall" label="Distance" {...formatter.formatDistance(distanceM)} />
           )}
-          <Figure variant="figureSmall" label={session.source === 'manual' ? 'Duration' : 'Moving'} value={formatDuration(movingSec)} />
+          <Figure
+            variant="figureSmall"
+            label={session.source === 'manual' ? 'Duration' : 'Moving'}
+            value={formatDuration(movingSec)}
+          />
           {hasGaits && (
             <Figure
               variant="figureSmall"

@@ -53,7 +53,9 @@ export const SessionCard = memo(function SessionCard({ session }: { session: Lis
             {!isLargeText && pill}
           </Row>
           <Text variant="caption" color="textSecondary">
-            {isRide ? describeRide(session, formatter, account.id) : describeFitnessSession(session, formatter)}
+            {isRide
+              ? describeRide(session, formatter, account.id)
+              : describeFitnessSession(session, formatter)}
           </Text>
           {isLargeText && pill && <Row>{pill}</Row>}
         </Column>

@@ -84,7 +84,9 @@ export function SessionList({ scope, header, empty, ...listProps }: SessionListP
       ListHeaderComponent={<Column gap="md">{header}</Column>}
       ListFooterComponent={
         <View style={styles.row}>
-          <QueryView query={query} loadingHeights={[RIDE_CARD_HEIGHT, RIDE_CARD_HEIGHT]}>{renderFooter}</QueryView>
+          <QueryView query={query} loadingHeights={[RIDE_CARD_HEIGHT, RIDE_CARD_HEIGHT]}>
+            {renderFooter}
+          </QueryView>
         </View>
       }
       {...listProps}

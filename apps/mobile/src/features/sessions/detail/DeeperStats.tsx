@@ -8,7 +8,11 @@ import { LockedCard } from '../../../ui/states';
 import { GaitStatisticsCard } from './GaitStatisticsCard';
 import { SplitsCard } from './SplitsCard';
 
-function describeLockedStatistics({ hasSpeed, hasHeartRate, hasGaitStatistics }: Record<'hasSpeed' | 'hasHeartRate' | 'hasGaitStatistics', boolean>): string {
+function describeLockedStatistics({
+  hasSpeed,
+  hasHeartRate,
+  hasGaitStatistics,
+}: Record<'hasSpeed' | 'hasHeartRate' | 'hasGaitStatistics', boolean>): string {
   if (!hasGaitStatistics) return 'Premium adds splits.';
   if (!hasSpeed) return 'Premium adds heart rate by gait.';
   return `Premium adds ${hasHeartRate ? 'speed and heart rate' : 'speed'} by gait, and splits.`;

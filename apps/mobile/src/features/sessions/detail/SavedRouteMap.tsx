@@ -18,11 +18,6 @@ export function SavedRouteMap({ session, track, ...mapProps }: SavedRouteMapProp
     return isArenaRoute(routePreview) ? [] : routePreview;
   }, [track, routePreview]);
   return (
-    <SessionMap
-      points={points}
-      gaitSegments={session.gaitSegments}
-      pauses={session.pauses}
-      {...mapProps}
-    />
+    <SessionMap points={points} gaitSegments={session.gaitSegments} pauses={session.pauses} {...mapProps} />
   );
 }

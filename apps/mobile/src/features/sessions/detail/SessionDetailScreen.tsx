@@ -53,7 +53,9 @@ function SessionDetail({ session, topInset }: { session: SessionWithRelations; t
   return (
     <ScrollView
       scrollEventThrottle={32}
-      onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > pictureHeight - radius.sheet)}
+      onScroll={({ nativeEvent }) =>
+        setIsScrolled(nativeEvent.contentOffset.y > pictureHeight - radius.sheet)
+      }
       contentContainerStyle={{ paddingBottom }}
     >
       {hasMap ? (
@@ -66,7 +68,10 @@ function SessionDetail({ session, topInset }: { session: SessionWithRelations; t
           style={pictureStyle}
         />
       ) : (
-        <Landscape subject={session.kind === 'ride' ? 'horseAndRider' : SESSION_KIND_ICONS[session.kind]} style={pictureStyle} />
+        <Landscape
+          subject={session.kind === 'ride' ? 'horseAndRider' : SESSION_KIND_ICONS[session.kind]}
+          style={pictureStyle}
+        />
       )}
       <View style={styles.sheet}>
         <SessionCards session={session} trackState={trackState} />

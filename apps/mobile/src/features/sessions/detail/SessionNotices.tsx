@@ -76,7 +76,13 @@ export function SessionNotices({
   trackState: TrackState;
 }) {
   if (session.projection === 'totals_only' || session.projection === 'plan_result')
-    return <Banner tone="neutral" icon={LockSimpleIcon} message={LIMITED_PROJECTION_MESSAGES[session.projection]} />;
+    return (
+      <Banner
+        tone="neutral"
+        icon={LockSimpleIcon}
+        message={LIMITED_PROJECTION_MESSAGES[session.projection]}
+      />
+    );
   return (
     <>
       {session.syncState === 'rejected' && <RejectedUploadNotice sessionId={session.id} />}

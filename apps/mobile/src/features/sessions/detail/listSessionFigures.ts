@@ -32,24 +32,35 @@ function getAverageFigure({ kind, distanceM, movingSec }: Session, formatter: Fo
 function getEnergyFigure(session: Session, track: Track | null, formatter: Formatter): SessionFigure | false {
   const { energyKcal, durationSec } = session;
   if (energyKcal === null) return false;
-  if (!isTrimmed(session)) return { label: 'Calories', value: formatter.formatNumber(energyKcal), unit: 'kcal' };
+  if (!isTrimmed(session))
+    return { label: 'Calories', value: formatter.formatNumber(energyKcal), unit: 'kcal' };
   return {
     label: 'Est. calories',
     ...(track
-      ? { value: formatter.formatNumber(estimateTrimmedEnergyKcal(energyKcal, durationSec, track)), unit: 'kcal' }
+      ? {
+          value: formatter.formatNumber(estimateTrimmedEnergyKcal(energyKcal, durationSec, track)),
+          unit: 'kcal',
+        }
       : { value: null }),
   };
 }
 
 /** Only what was measured: a figure without data is left out. */
-export function listSessionFigures(session: Session, track: Track | null, formatter: Formatter): SessionFigure[] {
+export function listSessionFigures(
+  session: Session,
+  track: Track | null,
+  formatter: Formatter,
+): SessionFigure[] {
   const { kind, source, distanceM, movingSec, elapsedSec, climbM, maxSpeedMps, hasWeakGps } = session;
   const hasDistance = distanceM > 0;
   const hasSpeed = hasDistance && movingSec > 0 && !hasWeakGps;
   const distance = formatter.formatDistance(distanceM, distanceM < LONG_DISTANCE_M ? 2 : 1);
   return [
     hasDistance && !hasWeakGps && { label: 'Distance', ...distance },
-    { label: source === 'manual' || kind === 'strength' ? 'Duration' : 'Moving time', value: formatDuration(movingSec) },
+    {
+      label: source === 'manual' || kind === 'strength' ? 'Duration' : 'Moving time',
+      value: formatDuration(movingSec),
+    },
     hasSpeed && source !== 'manual' && { label: 'Climb', ...formatter.formatHeight(climbM) },
     hasSpeed && getAverageFigure(session, formatter),
     hasSpeed && maxSpeedMps !== null && { label: 'Maximum', ...formatter.formatSpeed(maxSpeedMps) },

@@ -21,7 +21,13 @@ export function DetailFields({ isRide, savedHorse, titlePlaceholder }: DetailFie
     <>
       {isRide && <HorseChips horseId={horseId.value} onChange={horseId.onChange} savedHorse={savedHorse} />}
       {isRide && <RideTypeChips rideType={rideType.value} onChange={rideType.onChange} />}
-      <FormTextField control={control} name="title" label="Title" placeholder={titlePlaceholder} returnKeyType="done" />
+      <FormTextField
+        control={control}
+        name="title"
+        label="Title"
+        placeholder={titlePlaceholder}
+        returnKeyType="done"
+      />
       <FormTextField
         control={control}
         name="notes"

@@ -64,13 +64,14 @@ function ManualSessionForm({ defaultHorseId }: { defaultHorseId: string | null }
       navigation.replace('SessionDetail', { sessionId: id });
     },
   });
-  const submit = form.handleSubmit(
-    (fields) => save.mutate({ ...fields, id: createUuid(), isPrivate: preferences.areNewRidesPrivate }),
-    (errors) => {
-      // An invalid text field gets the focus and so scrolls into view. A picker does not.
-      if (errors.date ?? errors.time) scrollRef.current?.scrollTo({ y: 0 });
-    },
-  );
+  const submit = () =>
+    form.handleSubmit(
+      (fields) => save.mutate({ ...fields, id: createUuid(), isPrivate: preferences.areNewRidesPrivate }),
+      (errors) => {
+        // An invalid text field gets the focus and so scrolls into view. A picker does not.
+        if (errors.date ?? errors.time) scrollRef.current?.scrollTo({ y: 0 });
+      },
+    )();
 
   return (
     <FormProvider {...form}>
