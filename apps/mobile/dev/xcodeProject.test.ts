@@ -127,6 +127,8 @@ describe('the iPhone app', () => {
     ],
     ['ServerHost', '$(SERVER_HOST)'],
     ['NSAppTransportSecurity.NSAllowsArbitraryLoads', false],
+    // The screen option statusBarStyle requires this value.
+    ['UIViewControllerBasedStatusBarAppearance', true],
     ['NSLocationTemporaryUsageDescriptionDictionary.Recording', expect.stringContaining('precise location')],
     // App Store Connect requires this key, because the image picker links the camera API.
     ['NSCameraUsageDescription', expect.stringContaining('photo')],

@@ -10,6 +10,8 @@ export const pickBrowserDocuments: PickDocuments = () =>
           uri: URL.createObjectURL(file),
           name: file.name,
           byteCount: file.size,
+          // The browser makes no copy.
+          deleteCopy: () => Promise.resolve(),
         })),
       );
     input.click();

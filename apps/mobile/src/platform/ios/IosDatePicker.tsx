@@ -9,6 +9,8 @@ export function IosDatePicker({ label, mode, value, onChange, minimumDate, maxim
   const parseLimit = (date?: string) => (mode === 'date' && date ? parsePickerValue(mode, date) : undefined);
   return (
     <DateTimePicker
+      // The library applies a new value before new limits, so the old limits would clamp it.
+      key={[minimumDate, maximumDate].join()}
       accessibilityLabel={label}
       mode={mode}
       display="compact"

@@ -1,15 +1,12 @@
-import type {
-  FileStorage,
-  FileTransfer,
-  FileUpload,
-  StoredFile,
-  TransferResponse,
-} from '@ride/client/files/FileStorage';
+import type { FileStorage, FileTransfer, StoredFile, TransferResponse } from '@ride/client/files/FileStorage';
 import { Dirs, FileSystem } from 'react-native-file-access';
 import { v4 as createUuid } from 'uuid';
+import { createUploadFile } from './createUploadFile';
 import { getDirectoryPath, getFilePath, getFileUri } from './iosFilePaths';
+import NativeFileUploader from './specs/NativeFileUploader';
 
-async function deleteIfPresent(path: string): Promise<void> {
+/** `path` can also be a file URI. */
+export async function deleteIfPresent(path: string): Promise<void> {
   if (await FileSystem.exists(path)) await FileSystem.unlink(path);
 }
 
@@ -20,6 +17,8 @@ async function prepareFilePath(file: StoredFile): Promise<string> {
 }
 
 export class IosFileStorage implements FileStorage {
+  readonly upload = createUploadFile(NativeFileUploader);
+
   async listFileNames(accountId: string): Promise<string[]> {
     const directoryPath = getDirectoryPath(accountId);
     return (await FileSystem.exists(directoryPath)) ? FileSystem.ls(directoryPath) : [];
@@ -43,22 +42,6 @@ export class IosFileStorage implements FileStorage {
 
   deleteDirectory(accountId: string): Promise<void> {
     return deleteIfPresent(getDirectoryPath(accountId));
-  }
-
-  /** React Native reads a `{ uri }` body natively, so the file never enters the JavaScript heap. */
-  upload({ url, method, headers, signal, sourceUri, onProgress }: FileUpload): Promise<TransferResponse> {
-    return new Promise((resolve, reject) => {
-      const request = new XMLHttpRequest();
-      request.open(method, url);
-      Object.entries(headers).forEach(([name, value]) => request.setRequestHeader(name, value));
-      request.upload.onprogress = ({ loaded, total }) => onProgress(loaded, total);
-      request.onload = () => resolve({ statusCode: request.status, bodyText: request.responseText });
-      request.onerror = () => reject(new Error(`${method} ${url} received no response`));
-      request.ontimeout = request.onerror;
-      request.onabort = request.onerror;
-      signal.addEventListener('abort', () => request.abort());
-      request.send({ uri: sourceUri });
-    });
   }
 
   /** The library also writes an error response's body to its path, so the download goes to a temporary file. */

@@ -23,7 +23,7 @@ import { getBundledFontUri } from './getBundledFontUri';
 import { iosAppleSignIn } from './iosAppleSignIn';
 import { IosDatePicker } from './IosDatePicker';
 import { iosEntitlements } from './iosEntitlements';
-import { IosFileStorage } from './IosFileStorage';
+import { deleteIfPresent, IosFileStorage } from './IosFileStorage';
 import { IosNotificationScheduler } from './IosNotificationScheduler';
 import { IosRouteMap } from './IosRouteMap';
 import type { LaunchProperties } from './LaunchProperties';
@@ -62,7 +62,7 @@ export function createIosDependencies({ apiBaseUrl, appVersion }: LaunchProperti
     appleSignIn: iosAppleSignIn,
     entitlements: iosEntitlements,
     getFontUri: getBundledFontUri,
-    pickDocuments: createPickDocuments({ pick, keepLocalCopy }),
+    pickDocuments: createPickDocuments({ pick, keepLocalCopy }, deleteIfPresent),
     triggerHaptic,
     applyAppearance,
     detailedMap: OPEN_FREE_MAP,

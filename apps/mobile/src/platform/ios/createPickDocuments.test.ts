@@ -5,7 +5,8 @@ function createPicker() {
     pick: jest.fn().mockResolvedValue([{ uri: 'file:///tmp/Inbox/ride.gpx', name: 'ride.gpx', size: 512 }]),
     keepLocalCopy: jest.fn(),
   };
-  return { picker, pickDocuments: createPickDocuments(picker) };
+  const deleteFile = jest.fn();
+  return { picker, deleteFile, pickDocuments: createPickDocuments(picker, deleteFile) };
 }
 
 describe('createPickDocuments', () => {
@@ -13,9 +14,19 @@ describe('createPickDocuments', () => {
     const { picker, pickDocuments } = createPicker();
     picker.keepLocalCopy.mockResolvedValue([{ status: 'success', localUri: 'file:///Caches/1/ride.gpx' }]);
 
-    expect(await pickDocuments()).toEqual([
+    expect(await pickDocuments()).toMatchObject([
       { uri: 'file:///Caches/1/ride.gpx', name: 'ride.gpx', byteCount: 512 },
     ]);
+  });
+
+  it('deletes the file in the caches directory', async () => {
+    const { picker, deleteFile, pickDocuments } = createPicker();
+    picker.keepLocalCopy.mockResolvedValue([{ status: 'success', localUri: 'file:///Caches/1/ride.gpx' }]);
+    const [document] = await pickDocuments();
+
+    await document?.deleteCopy();
+
+    expect(deleteFile).toHaveBeenCalledWith('file:///Caches/1/ride.gpx');
   });
 
   it('rejects when a file cannot be moved', async () => {

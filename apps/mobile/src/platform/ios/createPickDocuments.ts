@@ -7,7 +7,10 @@ type PickerModule = Pick<typeof DocumentPicker, 'keepLocalCopy' | 'pick'>;
 const cancellationSchema = z.object({ code: z.literal('OPERATION_CANCELED') });
 
 /** iOS declares no type identifier for TCX or FIT, so every file is offered and the server checks its content. */
-export function createPickDocuments(picker: PickerModule): PickDocuments {
+export function createPickDocuments(
+  picker: PickerModule,
+  deleteFile: (uri: string) => Promise<void>,
+): PickDocuments {
   /** iOS empties the picker's temporary directory within minutes, while later files still wait for their upload. */
   async function moveToCaches(document: DocumentPicker.DocumentPickerResponse): Promise<PickedDocument> {
     const name = document.name ?? 'Activity';
@@ -17,7 +20,8 @@ export function createPickDocuments(picker: PickerModule): PickDocuments {
       destination: 'cachesDirectory',
     });
     if (result.status === 'error') throw new Error(`keepLocalCopy failed for ${name}: ${result.copyError}`);
-    return { uri: result.localUri, name, byteCount: document.size };
+    const uri = result.localUri;
+    return { uri, name, byteCount: document.size, deleteCopy: () => deleteFile(uri) };
   }
 
   return async () => {

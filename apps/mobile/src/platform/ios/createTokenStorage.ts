@@ -13,7 +13,9 @@ export function createTokenStorage(keychain: KeychainModule): TokenStorage {
   return {
     async load() {
       const entry = await keychain.getGenericPassword({ service });
-      return entry ? credentialsSchema.parse(JSON.parse(entry.password)) : null;
+      if (!entry) return null;
+      // An entry outlives updates and reinstalls. One in another format counts as signed out, not as unreadable.
+      return credentialsSchema.safeParse(JSON.parse(entry.password)).data ?? null;
     },
     async save(credentials) {
       // A ride syncs while the phone is locked, and a backup must not carry the tokens to another phone.
