@@ -9,9 +9,9 @@ import { users } from './accountSchema';
 const ACCESS_TOKEN_LIFETIME_MS = 15 * MS_PER_MINUTE;
 const ALGORITHM = 'HS256';
 
-type TokenDependencies = Pick<ServerDependencies, 'clock' | 'tokenSecret'>;
+type SigningDependencies = Pick<ServerDependencies, 'clock' | 'tokenSecret'>;
 
-export function signAccessToken({ clock, tokenSecret }: TokenDependencies, userId: string): Promise<string> {
+export function signAccessToken({ clock, tokenSecret }: SigningDependencies, userId: string): Promise<string> {
   return new SignJWT()
     .setProtectedHeader({ alg: ALGORITHM })
     .setSubject(userId)
@@ -19,7 +19,7 @@ export function signAccessToken({ clock, tokenSecret }: TokenDependencies, userI
     .sign(tokenSecret);
 }
 
-async function findTokenSubject({ clock, tokenSecret }: TokenDependencies, token: string) {
+async function findTokenSubject({ clock, tokenSecret }: SigningDependencies, token: string) {
   try {
     const options = { algorithms: [ALGORITHM], currentDate: new Date(clock.getNowMs()) };
     return (await jwtVerify(token, tokenSecret, options)).payload.sub;
@@ -32,7 +32,7 @@ async function findTokenSubject({ clock, tokenSecret }: TokenDependencies, token
 /** Requires the bearer token of an existing user on every route that is not public. */
 export function registerAuthentication(
   app: App,
-  dependencies: TokenDependencies & Pick<ServerDependencies, 'database'>,
+  dependencies: SigningDependencies & Pick<ServerDependencies, 'database'>,
 ): void {
   app.decorateRequest('userId', '');
   app.addHook('preParsing', async (request) => {

@@ -18,7 +18,8 @@ import { createFriendship } from '../../../test/friendFactories';
 import { createSyncedPlan } from '../../../test/planFactories';
 import { setUpTestServer } from '../../../test/setUpTestServer';
 import { createEmail, requestCode, signInWithEmail } from '../../../test/signInRequests';
-import { enqueueJob } from '../../jobs/Job';
+import { enqueueAchievementRefresh } from '../feed/enqueueAchievementRefresh';
+import { enqueuePhotoCleanup } from '../photos/photoJobs';
 import { sessions } from '../sessions/sessionSchema';
 import { users } from './accountSchema';
 
@@ -94,7 +95,8 @@ describe('deletion', () => {
     await requestCode(server, email);
     const signedTransaction = await server.appStore.purchaseSubscription(rider.userId, 'monthly');
     await rider.apiClient.request(submitTransactionRoute, { body: { signedTransaction } });
-    await enqueueJob(server.database, 'taskWithoutWorker', { userId: rider.userId });
+    await enqueueAchievementRefresh(server.database, rider.userId);
+    await enqueuePhotoCleanup(server.database, rider.userId);
     return { rider, coRider, horseId, identifiers: [rider.userId, rider.handle, email, sessionId] };
   }
 

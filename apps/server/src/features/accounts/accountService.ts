@@ -8,7 +8,7 @@ import type { ServerDependencies } from '../../ServerDependencies';
 import { users, type UserRow } from './accountSchema';
 import { issueTokens, type TokenDependencies } from './refreshTokens';
 
-export type AccountDependencies = Pick<ServerDependencies, 'database' | 'clock'>;
+type AccountDependencies = Pick<ServerDependencies, 'database' | 'clock'>;
 
 export function getTrialPeriod(clock: Clock): Pick<UserRow, 'createdAt' | 'trialEndsAt'> {
   const nowMs = clock.getNowMs();

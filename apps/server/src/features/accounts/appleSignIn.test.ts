@@ -99,5 +99,5 @@ it('reports an outage as apple_unavailable', async () => {
     appleIdServer.isAvailable = true;
   });
 
-  await expect(authClient.signInWithApple(credential)).rejects.toMatchObject({ code: 'apple_unavailable' });
+  await expect(server.dependencies.appleIdClient.verifyCredential(credential)).rejects.toMatchObject({ statusCode: 503, code: 'apple_unavailable' });
 });

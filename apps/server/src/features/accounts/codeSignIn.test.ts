@@ -1,4 +1,5 @@
 import { afterEach, expect, it, onTestFinished } from 'vitest';
+import { SmtpSink } from '../../../dev/SmtpSink';
 import { createRider } from '../../../test/factories';
 import { setUpTestServer } from '../../../test/setUpTestServer';
 import {
@@ -10,8 +11,8 @@ import {
 } from '../../../test/signInRequests';
 import { createApp } from '../../app';
 import { createSmtpMailer } from '../../mail/Mailer';
-import { SmtpSink } from '../../../dev/SmtpSink';
 import { signInCodes } from './accountSchema';
+import { sendSignInCode } from './codeSignIn';
 
 const server = await setUpTestServer();
 const authClient = createTestAuthClient(server);
@@ -138,7 +139,7 @@ it.each([
 ])('reports SMTP status %i as %s', async (failureStatus, expectedCode) => {
   server.smtpSink.failureStatus = failureStatus;
 
-  await expect(authClient.requestCode(createEmail())).rejects.toMatchObject({ code: expectedCode });
+  await expect(sendSignInCode(server.dependencies, createEmail())).rejects.toMatchObject({ code: expectedCode });
 });
 
 it('reports a stopped SMTP server as mail_unavailable', async () => {
@@ -154,7 +155,7 @@ it('reports a stopped SMTP server as mail_unavailable', async () => {
 it('does not count requests during an SMTP outage toward the limit', async () => {
   const email = createEmail();
   server.smtpSink.failureStatus = 451;
-  await repeatRequest(5, () => authClient.requestCode(email));
+  await repeatRequest(5, () => sendSignInCode(server.dependencies, email));
   server.smtpSink.failureStatus = null;
 
   await expect(signInWithEmail(server, email)).resolves.toMatchObject({ account: { email } });

@@ -1,19 +1,20 @@
 import { setPasswordRoute } from '@ride/core/accounts/accountRoutes';
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 import { createRider, type TestRider } from '../../../test/factories';
 import { setUpTestServer } from '../../../test/setUpTestServer';
 import { createEmail, createTestAuthClient, signInWithEmail } from '../../../test/signInRequests';
+import { setPassword } from './passwordSignIn';
 
 const server = await setUpTestServer();
 const authClient = createTestAuthClient(server);
 const PASSWORD = 'café au galop';
 
-function setPassword({ apiClient, credentials }: TestRider, refreshToken = credentials.refreshToken) {
+function submitPassword({ apiClient, credentials }: TestRider, refreshToken = credentials.refreshToken) {
   return apiClient.request(setPasswordRoute, { body: { password: PASSWORD, refreshToken } });
 }
 
 it('signs in with the password in either Unicode normal form', async () => {
-  const { id, email } = await setPassword(await createRider(server));
+  const { id, email } = await submitPassword(await createRider(server));
 
   const { account } = await authClient.signInWithPassword(email, PASSWORD.normalize('NFD'));
 
@@ -22,7 +23,7 @@ it('signs in with the password in either Unicode normal form', async () => {
 
 it('gives one response for a wrong password, no password and no account', async () => {
   const emails = [
-    (await setPassword(await createRider(server))).email,
+    (await submitPassword(await createRider(server))).email,
     (await createRider(server)).credentials.account.email,
     createEmail(),
   ];
@@ -36,7 +37,7 @@ it('gives one response for a wrong password, no password and no account', async 
 });
 
 it('returns 429 for the right password after 10 failures', async () => {
-  const { email } = await setPassword(await createRider(server));
+  const { email } = await submitPassword(await createRider(server));
   await Promise.allSettled(
     Array.from({ length: 10 }, () => authClient.signInWithPassword(email, 'wrong password')),
   );
@@ -48,7 +49,7 @@ it('signs out only the other phones when the password is set', async () => {
   const rider = await createRider(server);
   const otherPhone = await signInWithEmail(server, rider.credentials.account.email);
 
-  await setPassword(rider);
+  await submitPassword(rider);
 
   const results = await Promise.allSettled(
     [rider.credentials, otherPhone].map(({ refreshToken }) => authClient.refreshTokens(refreshToken)),
@@ -59,7 +60,44 @@ it('signs out only the other phones when the password is set', async () => {
 it('leaves another user signed in when their refresh token is sent', async () => {
   const { refreshToken } = (await createRider(server)).credentials;
 
-  await setPassword(await createRider(server), refreshToken);
+  await submitPassword(await createRider(server), refreshToken);
 
   await expect(authClient.refreshTokens(refreshToken)).resolves.toHaveProperty('accessToken');
+});
+
+/** Starts `sendRequest` during a password change, which commits once the request waits for its lock. */
+async function sendDuringPasswordChange({ userId }: TestRider, sendRequest: () => Promise<unknown>) {
+  const { results } = await server.database.transaction(async (transaction) => {
+    await setPassword(transaction, userId, { password: 'new password', refreshToken: 'another phone' });
+    const pendingResults = Promise.allSettled([sendRequest()]);
+    await vi.waitUntil(hasBlockedQuery, { timeout: 20_000 });
+    return { results: pendingResults };
+  });
+  return (await results)[0];
+}
+
+async function hasBlockedQuery() {
+  const { rowCount } = await server.pool.query(
+    `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
+  );
+  return rowCount !== 0;
+}
+
+it('refuses a token refresh that overlaps a password change', async () => {
+  const rider = await createRider(server);
+
+  const result = await sendDuringPasswordChange(rider, () =>
+    authClient.refreshTokens(rider.credentials.refreshToken),
+  );
+
+  expect(result).toMatchObject({ reason: { code: 'invalid_refresh_token' } });
+});
+
+it('refuses the old password in a sign-in that overlaps a password change', async () => {
+  const rider = await createRider(server);
+  const { email } = await submitPassword(rider);
+
+  const result = await sendDuringPasswordChange(rider, () => authClient.signInWithPassword(email, PASSWORD));
+
+  expect(result).toMatchObject({ reason: { code: 'invalid_password' } });
 });

@@ -15,16 +15,25 @@ const FAILURES_PER_ADDRESS: RateLimit = {
   windowMs: MS_PER_HOUR,
 };
 
+const createMismatchError = () => new ApiError(401, 'invalid_password', 'email and password match no account');
+
 export async function signInWithPassword(
   dependencies: TokenDependencies,
   { email, password }: { email: string; password: string },
 ): Promise<Credentials> {
+  const { database } = dependencies;
   await consumeAttempt(dependencies, FAILURES_PER_ADDRESS, email);
-  const [user] = await dependencies.database.select().from(users).where(eq(users.email, email));
+  const [user] = await database.select().from(users).where(eq(users.email, email));
   const isMatch = await verifyPassword(password, user?.passwordHash ?? null);
-  if (!user || !isMatch) throw new ApiError(401, 'invalid_password', 'email and password match no account');
+  if (!user || !isMatch) throw createMismatchError();
   await releaseAttempt(dependencies, FAILURES_PER_ADDRESS, email);
-  return issueCredentials(dependencies, user.id);
+
+  // setPassword may have run during the slow verification, and would not have revoked these tokens.
+  return database.transaction(async (transaction) => {
+    const [lockedUser] = await transaction.select().from(users).where(eq(users.id, user.id)).for('share');
+    if (lockedUser?.passwordHash !== user.passwordHash) throw createMismatchError();
+    return issueCredentials({ ...dependencies, database: transaction }, user.id);
+  });
 }
 
 /** Whoever knew the old password is signed out: only the family of `refreshToken` stays valid. */

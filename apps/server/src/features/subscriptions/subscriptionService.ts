@@ -44,6 +44,7 @@ async function upsertTransaction(
     .where(eq(transactions.transactionId, transactionId));
 }
 
+/** An unchanged value writes nothing, because a new row version makes other phones pull again. */
 async function updatePremiumUntil(database: Database, userId: string) {
   const latestEnd = database
     .select({ endsAt: sql`max(greatest(${transactions.expiresAt}, ${transactions.gracePeriodEndsAt}))` })
@@ -52,7 +53,7 @@ async function updatePremiumUntil(database: Database, userId: string) {
   await database
     .update(users)
     .set({ premiumUntil: sql`${latestEnd}` })
-    .where(eq(users.id, userId));
+    .where(and(eq(users.id, userId), sql`${users.premiumUntil} is distinct from ${latestEnd}`));
 }
 
 /**

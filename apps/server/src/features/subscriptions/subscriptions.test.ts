@@ -4,11 +4,13 @@ import {
   submitTransactionRoute,
 } from '@ride/core/entitlements/subscriptionRoutes';
 import { ApiClient } from '@ride/client/api/ApiClient';
+import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { createDevelopmentCa } from '../../../dev/createDevelopmentCa';
 import { FakeAppStore, type SubscriptionEvent } from '../../../dev/FakeAppStore';
 import { createRider, type TestRider } from '../../../test/factories';
 import { setUpTestServer } from '../../../test/setUpTestServer';
+import { users } from '../accounts/accountSchema';
 
 const server = await setUpTestServer();
 const { appStore } = server;
@@ -92,6 +94,16 @@ describe('a transaction from the phone', () => {
     await expect(submitTransaction(await createRider(server), signedTransaction)).rejects.toMatchObject({
       statusCode: 409,
     });
+  });
+
+  it('keeps the user’s row version when it is sent again', async () => {
+    const { rider, signedTransaction } = await createSubscriber();
+    const readUser = () => server.database.select().from(users).where(eq(users.id, rider.userId));
+    const expectedRows = await readUser();
+
+    await submitTransaction(rider, signedTransaction);
+
+    expect(await readUser()).toEqual(expectedRows);
   });
 
   it('does not undo a refund', async () => {

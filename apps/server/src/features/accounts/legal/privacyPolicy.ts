@@ -11,7 +11,7 @@ export const PRIVACY_POLICY: LegalDocument = {
         'Your account: email address, name, handle, time zone, and when your trial or subscription ends. If you set a password, we keep only a hash of it. If you use Sign in with Apple, we keep Apple’s identifier for you and a token that lets us end the link.',
         'Your sessions: route, speed, altitude, gaits, turning, notes, and the heart rate and calories from your watch. Raw motion readings are analysed on your phone and are not uploaded. Files you import are processed on our server.',
         'Your horses, their photos and care dates, your plans, challenges, friends, shares, blocks and reports. Photos are stored without their location or camera details.',
-        'To limit sign-in attempts, we keep a scrambled form of your network address for about an hour.',
+        'To limit sign-in attempts, we keep a scrambled form of your network and email addresses for up to two hours.',
       ],
     },
     {
