@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { countTrialDaysLeft, describeTrialEnd, isTrialEndingSoon } from './describeTrial';
-import { getEntitlement, getHistoryStartDate } from './getEntitlement';
+import { getEntitlement, getHistoryStartDate, isFreeTierConfirmed } from './getEntitlement';
 
 const TRIAL_ACCOUNT = {
   trialEndsAt: '2027-05-15T09:00:00.000Z',
@@ -47,6 +47,15 @@ describe('getEntitlement', () => {
     const account = { ...TRIAL_ACCOUNT, checkedAt: '2027-05-20T09:00:00.000Z' };
 
     expect(getEntitlement(account, Date.parse('2027-05-02'))).toEqual({ tier: 'free' });
+  });
+});
+
+describe('isFreeTierConfirmed', () => {
+  it.each([
+    ['2027-06-01T08:59:59.999Z', false],
+    ['2027-06-01T09:00:00.000Z', true],
+  ])('for a subscription until 1 June 09:00 that was checked at %s is %s', (checkedAt, isExpected) => {
+    expect(isFreeTierConfirmed({ ...SUBSCRIBED_ACCOUNT, checkedAt })).toBe(isExpected);
   });
 });
 

@@ -8,9 +8,11 @@ const ENTITLEMENT_CACHE_DAY_COUNT = 7;
 
 export type Entitlement = { tier: 'premium' | 'trial'; endsAt: string } | { tier: 'free' };
 
+type EntitlementFields = Pick<Account, 'trialEndsAt' | 'premiumUntil' | 'checkedAt'>;
+
 /** A subscription counts for 7 days after the server last confirmed it. A trial needs no confirmation. */
 export function getEntitlement(
-  { trialEndsAt, premiumUntil, checkedAt }: Pick<Account, 'trialEndsAt' | 'premiumUntil' | 'checkedAt'>,
+  { trialEndsAt, premiumUntil, checkedAt }: EntitlementFields,
   deviceNowMs: number,
 ): Entitlement {
   // A device clock that is set back does not revive what the server has seen expire.
@@ -20,6 +22,11 @@ export function getEntitlement(
     return { tier: 'premium', endsAt: premiumUntil };
   }
   return nowMs < Date.parse(trialEndsAt) ? { tier: 'trial', endsAt: trialEndsAt } : { tier: 'free' };
+}
+
+/** False while only the phone's clock says that Premium has ended: the subscription may have renewed since. */
+export function isFreeTierConfirmed(account: EntitlementFields): boolean {
+  return getEntitlement(account, Date.parse(account.checkedAt)).tier === 'free';
 }
 
 export function hasPremiumFeatures(entitlement: Entitlement): boolean {

@@ -3,6 +3,7 @@ import {
   describeTrialEnd,
   isTrialEndingSoon,
 } from '@ride/core/entitlements/describeTrial';
+import { isFreeTierConfirmed } from '@ride/core/entitlements/getEntitlement';
 import { toLocalDate } from '@ride/core/time/localDates';
 import { useRider } from '../../state/RiderContext';
 import type { Tone } from '../../ui/tones';
@@ -26,9 +27,10 @@ export function usePremiumStatus(): { label: string; tone: Tone } {
     };
   }
   if (account.premiumUntil === null) return { label: 'Your trial has ended', tone: 'warning' };
-  const isAwaitingConfirmation = getLocalDate(account.premiumUntil) > today;
   return {
-    label: isAwaitingConfirmation ? 'Go online to confirm your subscription' : 'Your subscription has ended',
+    label: isFreeTierConfirmed(account)
+      ? 'Your subscription has ended'
+      : 'Go online to confirm your subscription',
     tone: 'warning',
   };
 }

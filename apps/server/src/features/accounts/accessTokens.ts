@@ -11,7 +11,10 @@ const ALGORITHM = 'HS256';
 
 type SigningDependencies = Pick<ServerDependencies, 'clock' | 'tokenSecret'>;
 
-export function signAccessToken({ clock, tokenSecret }: SigningDependencies, userId: string): Promise<string> {
+export function signAccessToken(
+  { clock, tokenSecret }: SigningDependencies,
+  userId: string,
+): Promise<string> {
   return new SignJWT()
     .setProtectedHeader({ alg: ALGORITHM })
     .setSubject(userId)

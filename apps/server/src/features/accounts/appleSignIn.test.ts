@@ -99,5 +99,8 @@ it('reports an outage as apple_unavailable', async () => {
     appleIdServer.isAvailable = true;
   });
 
-  await expect(server.dependencies.appleIdClient.verifyCredential(credential)).rejects.toMatchObject({ statusCode: 503, code: 'apple_unavailable' });
+  await expect(server.dependencies.appleIdClient.verifyCredential(credential)).rejects.toMatchObject({
+    statusCode: 503,
+    code: 'apple_unavailable',
+  });
 });

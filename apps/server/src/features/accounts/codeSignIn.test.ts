@@ -139,7 +139,9 @@ it.each([
 ])('reports SMTP status %i as %s', async (failureStatus, expectedCode) => {
   server.smtpSink.failureStatus = failureStatus;
 
-  await expect(sendSignInCode(server.dependencies, createEmail())).rejects.toMatchObject({ code: expectedCode });
+  await expect(sendSignInCode(server.dependencies, createEmail())).rejects.toMatchObject({
+    code: expectedCode,
+  });
 });
 
 it('reports a stopped SMTP server as mail_unavailable', async () => {

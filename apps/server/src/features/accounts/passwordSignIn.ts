@@ -15,7 +15,8 @@ const FAILURES_PER_ADDRESS: RateLimit = {
   windowMs: MS_PER_HOUR,
 };
 
-const createMismatchError = () => new ApiError(401, 'invalid_password', 'email and password match no account');
+const createMismatchError = () =>
+  new ApiError(401, 'invalid_password', 'email and password match no account');
 
 export async function signInWithPassword(
   dependencies: TokenDependencies,

@@ -47,7 +47,11 @@ async function lockTokenOwner(transaction: Database, refreshToken: string): Prom
     .select({ userId: refreshTokens.userId })
     .from(refreshTokens)
     .where(eq(refreshTokens.familyId, getFamilyId(refreshToken)));
-  await transaction.select({ id: users.id }).from(users).where(inArray(users.id, ownerIds)).for('no key update');
+  await transaction
+    .select({ id: users.id })
+    .from(users)
+    .where(inArray(users.id, ownerIds))
+    .for('no key update');
 }
 
 /** Deletes the family's older tokens. Returns null when `refreshToken` is not valid. */
