@@ -1,10 +1,16 @@
 import { Camera, GeoJSONSource, Layer, Map as MapView } from '@maplibre/maplibre-react-native';
 import { useMemo } from 'react';
-import { Dirs } from 'react-native-file-access';
 import { buildBundledStyle, MAX_MAP_ZOOM, OVERLAYS } from '../mapStyle';
 import type { RouteMapProps } from '../RouteMap';
+import { getResourceUri } from './iosFilePaths';
 
-const BASEMAP_URL = encodeURI(`file://${Dirs.MainBundleDir}/basemap.json`);
+const BASEMAP_URL = getResourceUri('basemap.json');
+
+// GeoJSONSource is memoized, and serializes its data whenever a prop changes, its children included.
+const SOURCES = OVERLAYS.map(({ id, layers }) => ({
+  id,
+  children: layers.map((layer) => <Layer key={layer.id} {...layer} />),
+}));
 
 export function IosRouteMap({
   colorScheme,
@@ -16,15 +22,6 @@ export function IosRouteMap({
   onDetailedStyleError,
 }: RouteMapProps) {
   const bundledStyle = useMemo(() => buildBundledStyle(BASEMAP_URL, colorScheme), [colorScheme]);
-  // GeoJSONSource is memoized, and serializes its data whenever a prop changes, its children included.
-  const layersById = useMemo(
-    () =>
-      OVERLAYS.map(({ id, layers }) => ({
-        id,
-        children: layers.map((layer) => <Layer key={layer.id} {...layer} />),
-      })),
-    [],
-  );
   return (
     <MapView
       mapStyle={detailedStyleUrl ?? bundledStyle}
@@ -45,7 +42,7 @@ export function IosRouteMap({
       }}
     >
       <Camera initialViewState={camera ?? undefined} maxZoom={MAX_MAP_ZOOM} duration={0} {...camera} />
-      {layersById.map(({ id, children }) => (
+      {SOURCES.map(({ id, children }) => (
         <GeoJSONSource key={id} id={id} data={overlays[id]}>
           {children}
         </GeoJSONSource>

@@ -19,10 +19,10 @@ import { createSensorRecorder } from './createSensorRecorder';
 import { createTokenStorage } from './createTokenStorage';
 import { createWatchSession } from './createWatchSession';
 import { deviceClock, getDeviceLocale } from './deviceClock';
-import { getBundledFontUri } from './getBundledFontUri';
 import { iosAppleSignIn } from './iosAppleSignIn';
 import { IosDatePicker } from './IosDatePicker';
 import { iosEntitlements } from './iosEntitlements';
+import { getResourceUri } from './iosFilePaths';
 import { deleteIfPresent, IosFileStorage } from './IosFileStorage';
 import { IosNotificationScheduler } from './IosNotificationScheduler';
 import { IosRouteMap } from './IosRouteMap';
@@ -37,17 +37,18 @@ import NativeWatchSession from './specs/NativeWatchSession';
 import { triggerHaptic } from './triggerHaptic';
 
 export function createIosDependencies({ apiBaseUrl, appVersion }: LaunchProperties): AppDependencies {
+  const appLifecycle = createAppLifecycle(AppState);
   return {
     apiBaseUrl,
     appVersion,
     locale: getDeviceLocale(),
     clock: deviceClock,
-    appLifecycle: createAppLifecycle(AppState),
+    appLifecycle,
     networkMonitor: createNetworkMonitor(NetInfo),
     sendRequest: fetch,
     tokenStorage: createTokenStorage(Keychain),
     databaseStorage: createDatabaseStorage(openAsync),
-    dialogs: createDialogPresenter(Alert, ActionSheetIOS),
+    dialogs: createDialogPresenter(Alert, ActionSheetIOS, appLifecycle),
     links: linkService,
     sensorRecorder: createSensorRecorder(NativeSensorRecorder),
     permissions: createPermissionService({ check, request }),
@@ -61,7 +62,7 @@ export function createIosDependencies({ apiBaseUrl, appVersion }: LaunchProperti
     authClient: createAuthClient(apiBaseUrl, fetch),
     appleSignIn: iosAppleSignIn,
     entitlements: iosEntitlements,
-    getFontUri: getBundledFontUri,
+    getFontUri: (fontName) => getResourceUri(`${fontName}.ttf`),
     pickDocuments: createPickDocuments({ pick, keepLocalCopy }, deleteIfPresent),
     triggerHaptic,
     applyAppearance,

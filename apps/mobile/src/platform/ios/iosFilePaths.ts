@@ -10,6 +10,15 @@ export function getFilePath({ accountId, fileName }: StoredFile): string {
   return `${getDirectoryPath(accountId)}/${fileName}`;
 }
 
+function toFileUri(path: string): string {
+  return `file://${path.split('/').map(encodeURIComponent).join('/')}`;
+}
+
 export function getFileUri(file: StoredFile): string {
-  return `file://${getFilePath(file).split('/').map(encodeURIComponent).join('/')}`;
+  return toFileUri(getFilePath(file));
+}
+
+/** A file that the Xcode target copies into the app's bundle. */
+export function getResourceUri(fileName: string): string {
+  return toFileUri(`${Dirs.MainBundleDir}/${fileName}`);
 }

@@ -1,5 +1,6 @@
 import type { AlertButton, AppStateStatus } from 'react-native';
 import { Emitter } from '../../../dev/fakes/Emitter';
+import { FakeAppLifecycle } from '../../../dev/fakes/FakeAppLifecycle';
 import { createAppLifecycle } from './createAppLifecycle';
 import { createDialogPresenter } from './createDialogPresenter';
 import { createNetworkMonitor } from './createNetworkMonitor';
@@ -80,7 +81,11 @@ describe('createDialogPresenter', () => {
   ])('resolves a confirmation after %s to %s', async (label, expected) => {
     const pressButton = (_title: string, _message?: string, buttons?: AlertButton[]) =>
       buttons?.find((button) => button.text === label)?.onPress?.(undefined);
-    const dialogs = createDialogPresenter({ alert: pressButton }, { showActionSheetWithOptions: jest.fn() });
+    const dialogs = createDialogPresenter(
+      { alert: pressButton },
+      { showActionSheetWithOptions: jest.fn() },
+      new FakeAppLifecycle(),
+    );
 
     expect(await dialogs.confirm({ title: 'Delete this ride?', confirmLabel: 'Delete' })).toBe(expected);
   });
@@ -93,12 +98,36 @@ describe('createDialogPresenter', () => {
     const dialogs = createDialogPresenter(
       { alert: jest.fn() },
       { showActionSheetWithOptions: ({ options }, onSelect) => onSelect(options.indexOf(label)) },
+      new FakeAppLifecycle(),
     );
 
     dialogs.showMenu({ items: [{ label: 'Edit', onSelect: () => selectedLabels.push('Edit') }] });
 
     expect(selectedLabels).toEqual(expected);
   });
+
+  it.each([
+    [[], 0],
+    [[true], 1],
+    [[true, false, true], 1],
+  ])(
+    'after an alert in the background and the foreground states %j, has shown it %d times',
+    (states, expectedCount) => {
+      const appLifecycle = new FakeAppLifecycle();
+      const alert = jest.fn();
+      const dialogs = createDialogPresenter(
+        { alert },
+        { showActionSheetWithOptions: jest.fn() },
+        appLifecycle,
+      );
+      appLifecycle.setInForeground(false);
+
+      void dialogs.showAlert({ title: 'Not everything synced' });
+      states.forEach((isInForeground) => appLifecycle.setInForeground(isInForeground));
+
+      expect(alert).toHaveBeenCalledTimes(expectedCount);
+    },
+  );
 });
 
 describe('picker values', () => {
