@@ -1,5 +1,6 @@
 import type { AccessTokenSource } from '@ride/client/api/ApiClient';
 import type { Account } from '@ride/core/accounts/account';
+import { ErrorBoundary } from 'react-error-boundary';
 import { AccountEffects } from '../features/accounts/AccountEffects';
 import { CareEffects } from '../features/care/CareEffects';
 import { ChallengeEffects } from '../features/challenges/ChallengeEffects';
@@ -14,6 +15,24 @@ import { AppNavigationContainer } from '../navigation/AppNavigationContainer';
 import { RootNavigator } from '../navigation/RootNavigator';
 import { AccountServicesProvider } from './AccountServicesProvider';
 import { RiderProvider } from './RiderProvider';
+
+const EFFECT_COMPONENTS = [
+  AccountEffects,
+  RejectionNotifier,
+  RecordingEffects,
+  HorseEffects,
+  CareEffects,
+  HealthEffects,
+  ChallengeEffects,
+  PremiumEffects,
+];
+
+// An error in an effect would otherwise unmount the whole app, and the recorder with it.
+const effects = EFFECT_COMPONENTS.map((Effects, index) => (
+  <ErrorBoundary key={index} fallback={null}>
+    <Effects />
+  </ErrorBoundary>
+));
 
 interface SignedInAppProps {
   account: Account;
@@ -33,20 +52,7 @@ export function SignedInApp({ account, tokenSource, onClosed }: SignedInAppProps
       <RiderProvider account={account}>
         <RecordingProvider>
           <WatchProvider>
-            <AppNavigationContainer
-              effects={
-                <>
-                  <AccountEffects />
-                  <RejectionNotifier />
-                  <RecordingEffects />
-                  <HorseEffects />
-                  <CareEffects />
-                  <HealthEffects />
-                  <ChallengeEffects />
-                  <PremiumEffects />
-                </>
-              }
-            >
+            <AppNavigationContainer effects={effects}>
               <RootNavigator />
             </AppNavigationContainer>
           </WatchProvider>

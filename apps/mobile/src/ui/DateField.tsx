@@ -22,7 +22,7 @@ export function DateField({ mode = 'date', hint, error, ...pickerProps }: DateFi
         wrap
         style={[styles.frame, error !== undefined && styles.invalid]}
       >
-        <Text aria-hidden>{pickerProps.label}</Text>
+        <Text>{pickerProps.label}</Text>
         <DatePicker mode={mode} {...pickerProps} />
       </Row>
       <FieldNote hint={hint} error={error} />
