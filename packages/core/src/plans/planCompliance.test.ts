@@ -63,12 +63,28 @@ it('ignores the gait of a step in a fitness session', () => {
   expect(computeForStep({}, [0, 300], { kind: 'run', gaitSegments: [] }).fraction).toBe(1);
 });
 
-it('counts a step that was not reached as zero', () => {
+it.each([
+  ['a timed', 60],
+  ['an untimed', null],
+])('counts %s step that was not reached as zero', (_description, durationSec) => {
   const step = { text: 'Walk', durationSec: 1200, gait: 'walk' as const };
   const planStepRanges = [
     { step, startOffsetSec: 0, endOffsetSec: 1200 },
-    { step, startOffsetSec: 1200, endOffsetSec: 1200 },
+    { step: { ...step, durationSec }, startOffsetSec: 1200, endOffsetSec: 1200 },
   ];
 
   expect(computePlanCompliance(buildSessionFields({ planStepRanges })).fraction).toBe(0.5);
+});
+
+it('leaves a step without motion data out of the fraction', () => {
+  const step = { text: 'Walk', durationSec: 600, gait: 'walk' as const };
+  const session = buildSessionFields({
+    gaitSegments: [{ startOffsetSec: 0, endOffsetSec: 600, gait: 'walk' }],
+    planStepRanges: [
+      { step, startOffsetSec: 0, endOffsetSec: 600 },
+      { step, startOffsetSec: 600, endOffsetSec: 1200 },
+    ],
+  });
+
+  expect(computePlanCompliance(session).fraction).toBe(1);
 });

@@ -23,9 +23,21 @@ export interface StepResult {
   unmeasuredSec: number;
 }
 
+/** Achieved over measured target time, from 0 to 1. Null for a step that was ridden without any motion data. */
+export function computeStepFraction({
+  activeSec,
+  targetSec,
+  achievedSec,
+  unmeasuredSec,
+}: StepResult): number | null {
+  if (activeSec === 0) return 0;
+  if (unmeasuredSec === activeSec) return null;
+  return achievedSec / (Math.max(targetSec, activeSec) - unmeasuredSec);
+}
+
 export interface PlanCompliance {
   stepResults: StepResult[];
-  /** Achieved over target time, from 0 to 1. Null when nothing was measured. */
+  /** The mean of the steps' fractions, so that an untimed step counts too. Null when nothing was measured. */
   fraction: number | null;
 }
 
@@ -52,12 +64,9 @@ function computeStepResult(session: ComplianceSession, stepRange: PlanStepRange)
 
 export function computePlanCompliance(session: ComplianceSession): PlanCompliance {
   const stepResults = session.planStepRanges.map((stepRange) => computeStepResult(session, stepRange));
-  let achievedSec = 0;
-  let measurableTargetSec = 0;
-  for (const result of stepResults) {
-    achievedSec += result.achievedSec;
-    measurableTargetSec += result.targetSec - result.unmeasuredSec;
-  }
   const hasMeasuredTime = stepResults.some((result) => result.activeSec > result.unmeasuredSec);
-  return { stepResults, fraction: hasMeasuredTime ? Math.min(1, achievedSec / measurableTargetSec) : null };
+  if (!hasMeasuredTime) return { stepResults, fraction: null };
+  const stepFractions = stepResults.map(computeStepFraction).filter((fraction) => fraction !== null);
+  const fractionSum = stepFractions.reduce((sum, fraction) => sum + fraction, 0);
+  return { stepResults, fraction: fractionSum / stepFractions.length };
 }

@@ -1,5 +1,5 @@
 import { formatDuration, joinDetails } from '@ride/core/formatting/text';
-import type { StepResult } from '@ride/core/plans/planCompliance';
+import { computeStepFraction, type StepResult } from '@ride/core/plans/planCompliance';
 import { GAIT_LABELS } from '@ride/core/sessions/gait';
 import { Column, Row } from '../../ui/layout';
 import { ProgressBar } from '../../ui/ProgressBar';
@@ -21,7 +21,7 @@ function describeStepResult({ step, activeSec, achievedSec, targetSec, unmeasure
 }
 
 export function StepResultRow({ result, stepIndex }: { result: StepResult; stepIndex: number }) {
-  const { step, achievedSec, targetSec } = result;
+  const { step } = result;
   const description = describeStepResult(result);
   return (
     <Row
@@ -39,7 +39,11 @@ export function StepResultRow({ result, stepIndex }: { result: StepResult; stepI
             {description}
           </Text>
         </Column>
-        <ProgressBar label={description} fraction={achievedSec / targetSec} color={step.gait ?? 'primary'} />
+        <ProgressBar
+          label={description}
+          fraction={computeStepFraction(result) ?? 0}
+          color={step.gait ?? 'primary'}
+        />
       </Column>
     </Row>
   );
