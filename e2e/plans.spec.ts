@@ -1,14 +1,13 @@
+import { endShare } from '@ride/client/access/shares';
+import { createRider, grantAccess } from '@ride/server/test/factories';
 import { createSyncedPlan } from '@ride/server/test/planFactories';
 import { expect, test } from './support/fixtures';
-import type { Phone } from './support/Phone';
-
-const PLAN_NAME = /^Transitions on a circle/;
 
 test('saves the order of steps after a drag', async ({ rider, openPhone }) => {
   await createSyncedPlan(rider);
   const phone = await openPhone(rider);
   await phone.openTab('Plans');
-  await phone.pressControl(PLAN_NAME);
+  await phone.pressControl(/^Transitions on a circle/);
   await phone.pressControl('Edit plan');
   const handles = phone.screen.getByTestId('step-drag-handle');
   const stepTexts = phone.getText(/^(Warm up|20 m circle|Canter large)/);
@@ -29,32 +28,20 @@ test('saves the order of steps after a drag', async ({ rider, openPhone }) => {
   await expect(stepTexts).toHaveText([/^20 m circle/, /^Warm up/, /^Canter large/]);
 });
 
-async function openPlan(phone: Phone) {
+test('closes a trainer’s editor when the rider stops sharing', async ({ server, rider, openPhone }) => {
+  const trainer = await createRider(server);
+  const grantId = await grantAccess(server, rider, trainer);
+  const phone = await openPhone(trainer);
   await phone.openTab('Plans');
-  await phone.pressControl(PLAN_NAME);
-}
+  await phone.pressControl(/^Your riders/);
+  await phone.pressControl(/^Maya Reed/);
+  await phone.pressControl('Nothing planned. Plan Saturday 15 May');
+  await phone.pressControl(/^Trot intervals/);
+  await phone.getControl('Save plan').waitFor();
 
-test('duplicates a plan', async ({ rider, openPhone }) => {
-  await createSyncedPlan(rider);
-  const phone = await openPhone(rider);
-  await openPlan(phone);
+  await endShare(rider.database, grantId);
+  await rider.sync();
+  await phone.returnToForeground();
 
-  await phone.pressControl('Duplicate');
-  await phone.pressControl(/^Duplicate to/);
-
-  await expect(phone.getControl(PLAN_NAME)).toHaveCount(2);
-});
-
-test('offers a deleted plan’s template for a new plan', async ({ rider, openPhone }) => {
-  await createSyncedPlan(rider);
-  const phone = await openPhone(rider);
-  await openPlan(phone);
-  await phone.pressControl('Save as a template');
-  await phone.pressDialogButton('OK');
-  await phone.pressControl('Delete plan');
-  await phone.pressDialogButton('Delete');
-
-  await phone.getControl('Plan a session').first().click();
-
-  await expect(phone.getText('Your templates')).toBeVisible();
+  await expect(phone.getControl('Calendar not shared', 'heading')).toBeVisible();
 });

@@ -8,7 +8,7 @@ test('shows a trainer’s plan for tomorrow on the rider’s calendar', async ({
   const trainerPhone = await openPhone(trainer);
 
   await trainerPhone.openTab('Plans');
-  await trainerPhone.pressControl('Your riders');
+  await trainerPhone.pressControl(/^Your riders/);
   await trainerPhone.pressControl(/^Maya Reed/);
   await trainerPhone.pressControl('Nothing planned. Plan Saturday 15 May');
   await trainerPhone.pressControl(/^Trot intervals/);

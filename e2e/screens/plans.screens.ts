@@ -1,44 +1,12 @@
 import { createPlanTemplate, deletePlan, setPlanStatus } from '@ride/client/plans/planWrites';
 import { buildPlanDetails } from '@ride/core/test/planFactories';
-import { seedPlans } from '@ride/server/dev/demo/seedPlans';
-import { createRider, createSyncedHorse, grantAccess, type TestRider } from '@ride/server/test/factories';
+import { createRider, createSyncedHorse, grantAccess } from '@ride/server/test/factories';
 import { createSyncedPlan } from '@ride/server/test/planFactories';
-import type { TestServer } from '@ride/server/test/startTestServer';
-import { captureScreen } from '../support/captureScreen';
+import { captureLoadingAndError, captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 import type { Phone } from '../support/Phone';
 import { finishRecording, pressStart, saveRecording, simulateStretches } from '../support/recording';
-
-const FURTHER_RIDER_NAMES = [
-  'Alexandra Montgomery-Fitzwilliam',
-  'Chloe Dubois',
-  'Erik Johansson',
-  'Hana Sato',
-  'Liam O’Brien',
-  'Priya Nair',
-  'Tomás Herrera',
-];
-
-/** The demo's plans for `owner` and their trainer, on Friday 14 May 2027. */
-async function seedCalendar(server: TestServer, owner: TestRider) {
-  const trainer = await createRider(server, { displayName: 'Ingrid Holm' });
-  const horseIds = {
-    juniper: await createSyncedHorse(owner, { breed: 'Irish Sport Horse' }),
-    atlas: await createSyncedHorse(owner, { name: 'Atlas' }),
-  };
-  await grantAccess(server, owner, trainer);
-  await grantAccess(server, owner, trainer, { horseId: horseIds.juniper, role: 'trainer' });
-  await seedPlans({
-    dependencies: server.dependencies,
-    today: '2027-05-14',
-    owner,
-    coRider: owner,
-    trainer,
-    horseIds,
-    createRider: (_handle, displayName) => createRider(server, { displayName }),
-  });
-  return trainer;
-}
+import { seedCalendar } from '../support/seedCalendar';
 
 async function scrollTo(phone: Phone, name: string | RegExp) {
   await phone.getControl(name).evaluate((element) => element.scrollIntoView({ block: 'end' }));
@@ -47,14 +15,15 @@ async function scrollTo(phone: Phone, name: string | RegExp) {
 test('calendar and plan detail', async ({ server, rider, openPhone }) => {
   await seedCalendar(server, rider);
   const phone = await openPhone(rider);
-  await phone.openTab('Plans');
+  await phone.getText('Planned for today').waitFor();
+  await captureLoadingAndError(phone, 'plans', () => phone.openTab('Plans'));
   await phone.getControl(/^Start this session/).waitFor();
   await captureScreen(phone, 'plans', 'month');
 
   await phone.pressControl('Week', 'radio');
   await captureScreen(phone, 'plans', 'week');
 
-  await phone.pressControl(/^Rhythm in all gaits/);
+  await captureLoadingAndError(phone, 'plan-detail', () => phone.pressControl(/^Rhythm in all gaits/));
   await phone.getText('Planned and ridden').waitFor();
   await captureScreen(phone, 'plan-detail', 'ridden');
 
@@ -79,7 +48,7 @@ test('templates and the plan editor', async ({ rider, openPhone }) => {
   await phone.getText('Nothing planned yet').waitFor();
   await captureScreen(phone, 'plans', 'empty');
 
-  await phone.pressControl('Plan a session');
+  await captureLoadingAndError(phone, 'plan-templates', () => phone.pressControl('Plan a session'));
   await phone.getText('Your templates').waitFor();
   await captureScreen(phone, 'plan-templates', 'populated');
 
@@ -101,6 +70,8 @@ test('templates and the plan editor', async ({ rider, openPhone }) => {
 
 test('calendar on the free tier', async ({ server, openPhone }) => {
   const rider = await createRider(server, { trialEndsAt: '2027-05-01T09:00:00.000Z' });
+  await createSyncedHorse(rider);
+  await createSyncedHorse(rider, { name: 'Atlas' });
   await createSyncedPlan(rider, { date: '2027-05-12' });
   await setPlanStatus(
     rider.database,
@@ -117,28 +88,51 @@ test('calendar on the free tier', async ({ server, openPhone }) => {
   await phone.pressControl('Saturday 15 May', 'radio');
   await phone.getText('Plan ahead with Premium').waitFor();
   await captureScreen(phone, 'plans', 'locked-offline');
-});
 
-test('a trainer with twelve riders', async ({ server, rider, openPhone }) => {
-  const trainer = await seedCalendar(server, rider);
-  for (const displayName of FURTHER_RIDER_NAMES) {
-    await grantAccess(server, await createRider(server, { displayName }), trainer);
-  }
-  const phone = await openPhone(trainer);
-  await phone.openTab('Plans');
-  await phone.pressControl('Your riders');
-  await phone.getText('12 riders').waitFor();
-  await captureScreen(phone, 'trained-riders', 'populated');
+  await phone.pressControl('Week', 'radio');
+  await captureScreen(phone, 'plans', 'week-locked');
 
-  await phone.pressControl(/^Maya Reed/);
-  await phone.getControl(/^Transitions on a circle/).waitFor();
-  await captureScreen(phone, 'rider-calendar', 'week');
+  await phone.pressControl('Nothing planned. Plan Friday 14 May');
+  await phone.pressControl(/^Core for riders/);
+  await phone.getText('Planning for another day needs Premium.').waitFor();
+  await captureScreen(phone, 'plan-form', 'fitness-free-tier');
+  await phone.goBack();
+  await phone.goBack();
 
   await phone.pressControl(/^Transitions on a circle/);
-  await phone.pressControl('Copy to riders');
-  await phone.pressControl(/^Amara Diallo/, 'checkbox');
-  await phone.pressControl(/^Chloe Dubois/, 'checkbox');
-  await captureScreen(phone, 'copy-plan', 'selected');
+  await phone.pressControl('Duplicate');
+  await phone.pressControl('Monday 17 May', 'radio');
+  await captureScreen(phone, 'plan-date', 'duplicate-locked');
+});
+
+test('a co-rider’s view of a plan with the longest texts', async ({ server, rider, openPhone }) => {
+  const owner = await createRider(server, { displayName: 'Alexandra Montgomery-Fitzwilliam' });
+  const horseId = await createSyncedHorse(owner, { name: 'Sir Reginald Featherstonehaugh the Third' });
+  await grantAccess(server, owner, rider, { horseId, role: 'co_rider' });
+  const step = {
+    text: 'Ride a 10 m circle in the corner, then shoulder-in down the long side to B, and half-pass back to the centre line at G',
+    durationSec: 4500,
+    gait: 'trot',
+  } as const;
+  await createSyncedPlan(owner, {
+    horseId,
+    title: 'Preparation for the regional championship: lateral work and the second test',
+    steps: [step, { ...step, durationSec: null, gait: 'canter' }, step],
+  });
+  const phone = await openPhone({ ...rider, locale: 'en-US' });
+  await phone.openTab('Plans');
+  await phone.getControl(/^Start this session/).waitFor();
+  await captureScreen(phone, 'plans', 'long-names');
+
+  await phone.pressControl(/^Preparation/);
+  await phone.getControl('Save as a template').waitFor();
+  await captureScreen(phone, 'plan-detail', 'read-only-long-names');
+
+  await phone.pressControl('Start this session');
+  await pressStart(phone);
+  await phone.pressControl('Plan', 'radio');
+  await simulateStretches(phone, ['trot', 20]);
+  await captureScreen(phone, 'live', 'plan-long-step-imperial');
 });
 
 test('the plan during and after a ride', async ({ rider, openPhone }) => {

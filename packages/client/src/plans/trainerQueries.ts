@@ -9,7 +9,7 @@ import { getPlanViewer } from './getPlanViewer';
 import { listCalendarPlans, type PlanWithNames } from './planQueries';
 import { plans } from './planSchema';
 
-/** A rider who shares their calendar or a horse with the signed-in trainer. */
+/** A rider who shares their calendar or an unarchived horse with the signed-in trainer. */
 export interface TrainedRider extends Rider {
   /** False when the trainer may plan only for trainedHorses. */
   isCalendarShared: boolean;
@@ -21,8 +21,9 @@ export interface TrainedRider extends Rider {
 /** Ordered by name. */
 export async function listTrainedRiders(database: ClientDatabase): Promise<TrainedRider[]> {
   const { orm } = database;
-  const { trainedRiderIds, trainedHorses } = await getPlanViewer(database);
+  const { trainedRiderIds } = await getPlanViewer(database);
   const activeHorses = (await listHorses(database)).filter((horse) => !horse.isArchived);
+  const activeTrainedHorses = activeHorses.filter((horse) => horse.roles.includes('trainer'));
   const plannedHorses = await orm
     .selectDistinct({ horseId: plans.horseId, ownerId: plans.ownerId })
     .from(plans)
@@ -30,28 +31,31 @@ export async function listTrainedRiders(database: ClientDatabase): Promise<Train
   const rows = await orm
     .select()
     .from(riders)
-    .where(inArray(riders.id, [...trainedRiderIds, ...trainedHorses.map((horse) => horse.ownerId)]));
+    .where(inArray(riders.id, [...trainedRiderIds, ...activeTrainedHorses.map((horse) => horse.ownerId)]));
 
   return rows
     .sort((left, right) => left.displayName.localeCompare(right.displayName))
     .map((rider) => {
-      const isTrained = (horse: Horse) =>
-        horse.ownerId === rider.id && trainedHorses.some(({ id }) => id === horse.id);
+      const trainedHorses = activeTrainedHorses.filter((horse) => horse.ownerId === rider.id);
       const isPlanned = (horse: Horse) =>
         plannedHorses.some(({ horseId, ownerId }) => horseId === horse.id && ownerId === rider.id);
       return {
         ...rider,
         isCalendarShared: trainedRiderIds.includes(rider.id),
-        trainedHorses: activeHorses.filter(isTrained),
-        assignableHorses: activeHorses.filter((horse) => isTrained(horse) || isPlanned(horse)),
+        trainedHorses,
+        assignableHorses: activeHorses.filter((horse) => trainedHorses.includes(horse) || isPlanned(horse)),
       };
     });
+}
+
+export interface TrainedRiderWithPlans extends TrainedRider {
+  plans: PlanWithNames[];
 }
 
 export async function listTrainedRidersWithPlans(
   database: ClientDatabase,
   range: DateRange,
-): Promise<(TrainedRider & { plans: PlanWithNames[] })[]> {
+): Promise<TrainedRiderWithPlans[]> {
   const trainedRiders = await listTrainedRiders(database);
   return Promise.all(
     trainedRiders.map(async (rider) => ({

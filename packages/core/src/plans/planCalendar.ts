@@ -20,6 +20,10 @@ export function getMonthGridRange(localDate: string): DateRange {
   };
 }
 
+export function isDateInRange(localDate: string, { startDate, endDate }: DateRange): boolean {
+  return startDate <= localDate && localDate <= endDate;
+}
+
 export function listDates({ startDate, endDate }: DateRange): string[] {
   return Array.from({ length: countDaysBetween(startDate, endDate) + 1 }, (_, index) =>
     addDays(startDate, index),

@@ -18,3 +18,13 @@ export type PlanStep = z.infer<typeof planStepSchema>;
 export function sumStepDurationsSec(steps: readonly PlanStep[]): number {
   return steps.reduce((sum, step) => sum + (step.durationSec ?? 0), 0);
 }
+
+export function areStepsEqual(steps: readonly PlanStep[], otherSteps: readonly PlanStep[]): boolean {
+  return (
+    steps.length === otherSteps.length &&
+    steps.every(({ text, durationSec, gait }, stepIndex) => {
+      const otherStep = otherSteps[stepIndex];
+      return text === otherStep?.text && durationSec === otherStep.durationSec && gait === otherStep.gait;
+    })
+  );
+}

@@ -3,6 +3,7 @@ import { CircleIcon } from 'phosphor-react-native/src/icons/Circle';
 import type { ReactNode } from 'react';
 import { Icon } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
+import { useIsLargeText } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 
 interface CheckRowProps {
@@ -13,11 +14,13 @@ interface CheckRowProps {
   onChange: (isChecked: boolean) => void;
 }
 
-export function CheckRow({ isChecked, onChange, ...rowProps }: CheckRowProps) {
+export function CheckRow({ leading, isChecked, onChange, ...rowProps }: CheckRowProps) {
+  const isLargeText = useIsLargeText();
   return (
     <Touchable role="checkbox" aria-checked={isChecked} onPress={() => onChange(!isChecked)}>
       <ListRow
         {...rowProps}
+        leading={!isLargeText && leading}
         trailing={
           isChecked ? (
             <Icon source={CheckCircleIcon} color="primary" weight="fill" size={26} />

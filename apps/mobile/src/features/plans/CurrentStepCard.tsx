@@ -10,9 +10,10 @@ import { Icon } from '../../ui/Icon';
 import { Column, Row } from '../../ui/layout';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Text } from '../../ui/Text';
-import { createThemedStyles, FontScaleContext, useIsLargeText } from '../../ui/theme';
+import { createThemedStyles, FontScaleContext } from '../../ui/theme';
 import { radius, sizes } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
+import { FontScaleLimit } from './FontScaleLimit';
 
 /** Longer text takes the smaller title size, so that the timer stays in view. */
 const MAX_HEADING_TEXT_LENGTH = 48;
@@ -27,13 +28,13 @@ interface CurrentStepCardProps {
 
 export function CurrentStepCard({ currentStep, stepCount, onAdvance }: CurrentStepCardProps) {
   const styles = useStyles();
-  const hasLittleSpace = useIsLargeText() || currentStep.step.text.length > MAX_HEADING_TEXT_LENGTH;
-  const fontScale = Math.min(useContext(FontScaleContext), MAX_FONT_SCALE);
+  const isCompact =
+    useContext(FontScaleContext) > MAX_FONT_SCALE || currentStep.step.text.length > MAX_HEADING_TEXT_LENGTH;
   const { step, stepIndex, elapsedSec } = currentStep;
   const position = `Step ${stepIndex + 1} of ${stepCount}`;
   const advanceLabel = stepIndex + 1 < stepCount ? 'Next step' : 'End last step';
   return (
-    <FontScaleContext value={fontScale}>
+    <FontScaleLimit maxScale={MAX_FONT_SCALE}>
       <Card variant="hero">
         <Column
           accessible
@@ -49,7 +50,7 @@ export function CurrentStepCard({ currentStep, stepCount, onAdvance }: CurrentSt
             </Text>
             {step.gait && <Pill label={GAIT_LABELS[step.gait]} tone={step.gait} />}
           </Row>
-          <Text variant={hasLittleSpace ? 'title' : 'heading'} color="onHero">
+          <Text variant={isCompact ? 'title' : 'heading'} color="onHero">
             {step.text}
           </Text>
         </Column>
@@ -89,7 +90,7 @@ export function CurrentStepCard({ currentStep, stepCount, onAdvance }: CurrentSt
           </Column>
         )}
       </Card>
-    </FontScaleContext>
+    </FontScaleLimit>
   );
 }
 

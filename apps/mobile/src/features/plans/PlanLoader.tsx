@@ -4,9 +4,9 @@ import type { PlanViewer } from '@ride/core/plans/planAccess';
 import type { ReactNode } from 'react';
 import { useAppNavigation } from '../../navigation/routes';
 import { useDatabaseQuery } from '../../state/queries';
-import { QueryView } from '../../ui/QueryView';
 import { ScrollScreen } from '../../ui/screens';
 import { NotFoundState } from '../../ui/states';
+import { PendingScreen } from './PendingScreen';
 import { usePlanningRules, type PlanningRules } from './usePlanningRules';
 
 export interface LoadedPlan {
@@ -16,32 +16,36 @@ export interface LoadedPlan {
   rules: PlanningRules;
 }
 
-/** The loading, error and not-found states of every screen about one plan. `children` renders the screen. */
-export function PlanLoader({
-  planId,
-  children,
-}: {
+interface PlanLoaderProps {
   planId: string;
   children: (loaded: LoadedPlan) => ReactNode;
-}) {
+}
+
+function PlanRulesLoader({
+  plan,
+  viewer,
+  children,
+}: Omit<LoadedPlan, 'rules'> & Pick<PlanLoaderProps, 'children'>) {
+  const query = usePlanningRules(plan.ownerId);
+  return query.data ? children({ plan, viewer, rules: query.data }) : <PendingScreen query={query} />;
+}
+
+/** The loading, error and not-found states of every screen about one plan. `children` renders the screen. */
+export function PlanLoader({ planId, children }: PlanLoaderProps) {
   const navigation = useAppNavigation();
-  const planQuery = useDatabaseQuery(['planWithViewer', planId], async (database) => {
+  const query = useDatabaseQuery(['planWithViewer', planId], async (database) => {
     const plan = await findPlan(database, planId);
     return plan && { plan, viewer: await getPlanViewer(database) };
   });
-  const rulesQuery = usePlanningRules(planQuery.data?.plan.ownerId ?? '');
-  if (planQuery.data && rulesQuery.data) return children({ ...planQuery.data, rules: rulesQuery.data });
+  if (query.data === undefined) return <PendingScreen query={query} />;
+  if (query.data !== null) return <PlanRulesLoader {...query.data}>{children}</PlanRulesLoader>;
   return (
     <ScrollScreen>
-      <QueryView<unknown> query={planQuery.data ? rulesQuery : planQuery}>
-        {() => (
-          <NotFoundState
-            title="Plan not found"
-            message="This plan was deleted or is no longer shared with you."
-            onBack={() => navigation.goBack()}
-          />
-        )}
-      </QueryView>
+      <NotFoundState
+        title="Plan not found"
+        message="This plan was deleted or is no longer shared with you."
+        onBack={() => navigation.goBack()}
+      />
     </ScrollScreen>
   );
 }

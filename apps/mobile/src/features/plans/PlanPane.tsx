@@ -15,7 +15,11 @@ import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
 import { CurrentStepCard } from './CurrentStepCard';
+import { FontScaleLimit } from './FontScaleLimit';
 import { LaterSteps, NextStepCard } from './UpcomingSteps';
+
+/** Any larger, and the following steps would outweigh the current one. */
+const MAX_FONT_SCALE = 1.3;
 
 interface PlanPaneProps {
   guide: PlanGuide;
@@ -54,28 +58,30 @@ export function PlanPane({ guide, clock, onChange }: PlanPaneProps) {
   }
 
   return (
-    <ScrollView style={styles.pane} contentContainerStyle={styles.content}>
-      {currentStep ? (
-        <CurrentStepCard
-          currentStep={currentStep}
-          stepCount={guide.steps.length}
-          onAdvance={() => changeGuide(advanceStep(guide, clock))}
-        />
-      ) : (
-        <NoStepCard guide={guide} />
-      )}
-      {nextStep && <NextStepCard step={nextStep} />}
-      {undoneGuide && (
-        <Button
-          label="Return to previous step"
-          icon={ArrowUUpLeftIcon}
-          variant="plain"
-          size="compact"
-          onPress={() => changeGuide(undoneGuide)}
-        />
-      )}
-      <LaterSteps steps={guide.steps} firstStepIndex={nextStepIndex + 1} />
-    </ScrollView>
+    <FontScaleLimit maxScale={MAX_FONT_SCALE}>
+      <ScrollView style={styles.pane} contentContainerStyle={styles.content}>
+        {currentStep ? (
+          <CurrentStepCard
+            currentStep={currentStep}
+            stepCount={guide.steps.length}
+            onAdvance={() => changeGuide(advanceStep(guide, clock))}
+          />
+        ) : (
+          <NoStepCard guide={guide} />
+        )}
+        {nextStep && <NextStepCard step={nextStep} />}
+        {undoneGuide && (
+          <Button
+            label="Return to previous step"
+            icon={ArrowUUpLeftIcon}
+            variant="plain"
+            size="compact"
+            onPress={() => changeGuide(undoneGuide)}
+          />
+        )}
+        <LaterSteps steps={guide.steps} firstStepIndex={nextStepIndex + 1} />
+      </ScrollView>
+    </FontScaleLimit>
   );
 }
 

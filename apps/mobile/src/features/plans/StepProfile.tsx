@@ -9,6 +9,8 @@ import { radius } from '../../ui/tokens';
 
 const BLOCK_HEIGHTS = { halt: 6, walk: 11, trot: 22, canter: 34 };
 const NO_GAIT_BLOCK_HEIGHT = 16;
+/** Fainter than halt's gray. */
+const NO_GAIT_OPACITY = 0.3;
 /** An untimed step is drawn as wide as one of this duration. */
 const UNTIMED_STEP_WIDTH_SEC = 180;
 /** Above this, the gaps would take more width than the blocks. */
@@ -30,7 +32,8 @@ function StepBlocks({ steps, gap, borderRadius }: StepsProps & { gap: number; bo
             flexGrow: durationSec ?? UNTIMED_STEP_WIDTH_SEC,
             height: gait ? BLOCK_HEIGHTS[gait] : NO_GAIT_BLOCK_HEIGHT,
             borderRadius,
-            backgroundColor: colors[gait ?? 'border'],
+            backgroundColor: colors[gait ?? 'textSecondary'],
+            opacity: gait ? 1 : NO_GAIT_OPACITY,
           }}
         />
       ))}
@@ -51,7 +54,7 @@ export function StepProfile({ steps }: StepsProps) {
         <GaitLegend gaits={gaits} />
         {steps.some((step) => step.gait === null) && (
           <Row gap="xs">
-            <View style={[styles.legendDot, { backgroundColor: colors.border }]} />
+            <View style={[styles.legendDot, { backgroundColor: colors.textSecondary }]} />
             <Text variant="caption" color="textSecondary">
               Any gait
             </Text>
@@ -74,6 +77,6 @@ export function StepThumbnail({ steps }: StepsProps) {
 const styles = StyleSheet.create({
   blocks: { flexDirection: 'row', alignItems: 'flex-end' },
   legend: { rowGap: 0 },
-  legendDot: { width: 10, height: 10, borderRadius: radius.full },
+  legendDot: { opacity: NO_GAIT_OPACITY, width: 10, height: 10, borderRadius: radius.full },
   thumbnail: { width: 40, height: BLOCK_HEIGHTS.canter, justifyContent: 'flex-end' },
 });

@@ -12,22 +12,30 @@ import { spacing } from '../../ui/tokens';
 function UpcomingStep({ step, isNext }: { step: PlanStep; isNext: boolean }) {
   const color = isNext ? 'text' : 'textSecondary';
   const variant = isNext ? 'label' : 'detail';
+  const gaitLabel = step.gait && GAIT_LABELS[step.gait];
+  const durationText = step.durationSec !== null && formatDuration(step.durationSec);
   return (
-    <Row accessible gap="md" style={!isNext && styles.laterStep}>
+    <Row
+      accessible
+      role="group"
+      aria-label={joinDetails([isNext && 'Next', gaitLabel, step.text, durationText])}
+      gap="md"
+      style={!isNext && styles.laterStep}
+    >
       <Column style={styles.dot}>{step.gait && <GaitDot gait={step.gait} />}</Column>
       <Column fill>
         {isNext && (
           <Text variant="caption" color="textSecondary">
-            {joinDetails(['Next', step.gait && GAIT_LABELS[step.gait]])}
+            {joinDetails(['Next', gaitLabel])}
           </Text>
         )}
         <Text variant={variant} color={color}>
           {step.text}
         </Text>
       </Column>
-      {step.durationSec !== null && (
+      {durationText && (
         <Text variant={variant} color={color} isTabular>
-          {formatDuration(step.durationSec)}
+          {durationText}
         </Text>
       )}
     </Row>

@@ -1,6 +1,6 @@
 import { getPlanViewer } from '@ride/client/plans/getPlanViewer';
 import { listCalendarPlans } from '@ride/client/plans/planQueries';
-import { listTrainedRiders } from '@ride/client/plans/trainerQueries';
+import { listTrainedRiders, listTrainedRidersWithPlans } from '@ride/client/plans/trainerQueries';
 import type { DateRange } from '@ride/core/plans/planCalendar';
 import { keepPreviousData } from '@tanstack/react-query';
 import { useDatabaseQuery } from '../../state/queries';
@@ -18,6 +18,14 @@ export function useCalendarPlans(ownerId: string, range: DateRange) {
   return useDatabaseQuery(
     ['calendarPlans', ownerId, range],
     (database) => listCalendarPlans(database, ownerId, range),
+    { placeholderData: keepPreviousData },
+  );
+}
+
+export function useTrainedRidersWithPlans(range: DateRange) {
+  return useDatabaseQuery(
+    ['trainedRidersWithPlans', range],
+    (database) => listTrainedRidersWithPlans(database, range),
     { placeholderData: keepPreviousData },
   );
 }

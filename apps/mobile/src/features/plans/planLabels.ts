@@ -1,5 +1,14 @@
 import type { PlanWithNames } from '@ride/client/plans/planQueries';
-import { ACTIVITY_TYPE_LABELS, getPlanTarget, type PlanOutcome } from '@ride/core/plans/plan';
+import type { Formatter } from '@ride/core/formatting/Formatter';
+import { joinDetails } from '@ride/core/formatting/text';
+import { describeSteps } from '@ride/core/plans/describePlan';
+import {
+  ACTIVITY_TYPE_LABELS,
+  getPlanTarget,
+  type PlanContent,
+  type PlanOutcome,
+} from '@ride/core/plans/plan';
+import { isDateInRange, type DateRange } from '@ride/core/plans/planCalendar';
 
 export const OUTCOME_LABELS: Record<PlanOutcome, string> = {
   planned: 'Planned',
@@ -19,4 +28,15 @@ export function describePlanAuthor(plan: PlanWithNames, viewerId: string): strin
   if (plan.authorId === viewerId) return null;
   if (plan.authorId === plan.ownerId) return `by ${plan.authorName ?? 'another rider'}`;
   return `from ${plan.authorName ?? 'a trainer'}`;
+}
+
+/** Schooling · 5 steps · 40 min. */
+export function describePlanContent({ activityType, steps }: PlanContent): string {
+  return joinDetails([ACTIVITY_TYPE_LABELS[activityType], describeSteps(steps)]);
+}
+
+/** This week, or 17 May – 23 May. */
+export function describeWeek(week: DateRange, today: string, formatter: Formatter): string {
+  if (isDateInRange(today, week)) return 'This week';
+  return `${formatter.formatDate(week.startDate, 'short')} – ${formatter.formatDate(week.endDate, 'short')}`;
 }

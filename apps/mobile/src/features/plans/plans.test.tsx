@@ -1,9 +1,10 @@
 import { calendarAccess, riders } from '@ride/client/access/accessSchema';
 import type { ClientDatabase } from '@ride/client/database/ClientDatabase';
 import { createHorse } from '@ride/client/horses/horseWrites';
-import { plans } from '@ride/client/plans/planSchema';
-import { createPlan } from '@ride/client/plans/planWrites';
-import { buildHorseFields } from '@ride/core/test/factories';
+import { plans, planTemplates } from '@ride/client/plans/planSchema';
+import { createPlan, createPlanTemplate, updatePlan } from '@ride/client/plans/planWrites';
+import { createSession } from '@ride/client/sessions/sessionWrites';
+import { buildHorseFields, buildSessionFields } from '@ride/core/test/factories';
 import { TEST_INSTANT } from '@ride/core/test/FakeClock';
 import { buildPlanDetails } from '@ride/core/test/planFactories';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
@@ -22,17 +23,17 @@ async function openPlansTab(accountOverrides = {}, arrange?: (database: ClientDa
   return database;
 }
 
+/** Opens today's plan from the Timeline. */
 async function openPlanDetail(
   accountOverrides = {},
-  arrange?: (database: ClientDatabase) => Promise<unknown>,
+  arrange?: (database: ClientDatabase, planId: string) => Promise<unknown>,
 ) {
-  const database = await openPlansTab(accountOverrides, async (arrangedDatabase) => {
-    await createPlan(arrangedDatabase, { ...buildPlanDetails(), ownerId: arrangedDatabase.accountId });
-    await arrange?.(arrangedDatabase);
-  });
-  await screen.findByRole('button', { name: /^Start this session/ });
+  const { device, database } = await createSignedInDevice(accountOverrides);
+  const planId = await createPlan(database, { ...buildPlanDetails(), ownerId: database.accountId });
+  await arrange?.(database, planId);
+  renderApp(device);
   await pressControl(/^Transitions on a circle/);
-  return database;
+  return { database, planId };
 }
 
 async function addTrainedRider(
@@ -75,7 +76,7 @@ it('saves a plan with a timed step', async () => {
 });
 
 it('reorders a step with a VoiceOver action', async () => {
-  const database = await openPlanDetail();
+  const { database } = await openPlanDetail();
   await pressControl('Edit plan');
 
   fireEvent(await screen.findByRole('button', { name: /Canter large/ }), 'accessibilityAction', {
@@ -91,7 +92,7 @@ it('reorders a step with a VoiceOver action', async () => {
 });
 
 it('repeats a plan on the following weeks', async () => {
-  const database = await openPlanDetail();
+  const { database } = await openPlanDetail();
 
   await pressControl('Repeat weekly');
   await pressControl('For 2 more weeks');
@@ -105,7 +106,7 @@ it('repeats a plan on the following weeks', async () => {
 });
 
 it('moves a plan to the chosen day', async () => {
-  const database = await openPlanDetail();
+  const { database } = await openPlanDetail();
   await pressControl('Move to another day');
   await pressControl('Monday 17 May', 'radio');
 
@@ -114,8 +115,123 @@ it('moves a plan to the chosen day', async () => {
   await waitFor(async () => expect(await listPlans(database)).toMatchObject([{ date: '2027-05-17' }]));
 });
 
+it('names the first invalid step beside the Save button', async () => {
+  await openPlanDetail();
+  await pressControl('Edit plan');
+  await pressControl('Add step');
+
+  await pressControl('Save plan');
+
+  expect(await screen.findByText('Check step 4.')).toBeOnTheScreen();
+});
+
+it('drops the horse and the gaits when a plan becomes the rider’s', async () => {
+  const { database } = await openPlanDetail({}, async (arrangedDatabase, planId) => {
+    const horseId = await createHorse(arrangedDatabase, buildHorseFields());
+    await updatePlan(arrangedDatabase, planId, { horseId });
+  });
+  await pressControl('Edit plan');
+  await pressControl('Me', 'radio');
+
+  await pressControl('Save plan');
+
+  await waitFor(async () =>
+    expect(await listPlans(database)).toMatchObject([
+      { activityType: 'strength', horseId: null, steps: [{ gait: null }, { gait: null }, { gait: null }] },
+    ]),
+  );
+});
+
+it('keeps a change of another field that arrives while the editor is open', async () => {
+  const { database, planId } = await openPlanDetail();
+  await pressControl('Edit plan');
+  await fillField('Name', 'Circles');
+  await updatePlan(database, planId, { date: '2027-05-20' });
+
+  await pressControl('Save plan');
+
+  await waitFor(async () =>
+    expect(await listPlans(database)).toMatchObject([{ title: 'Circles', date: '2027-05-20' }]),
+  );
+});
+
+it('starts a new plan on today when a past day is selected', async () => {
+  await openPlansTab();
+  await pressControl('Monday 10 May', 'radio');
+
+  await pressControl('Plan a session');
+  await pressControl(/^Write your own/);
+
+  expect(await screen.findByLabelText('Date')).toHaveDisplayValue('2027-05-14');
+});
+
+it('duplicates a plan to the chosen day', async () => {
+  const { database } = await openPlanDetail();
+  await pressControl('Duplicate');
+  await pressControl('Monday 17 May', 'radio');
+
+  await pressControl('Duplicate to Mon 17 May');
+
+  await waitFor(async () =>
+    expect(await listPlans(database)).toMatchObject([{ date: '2027-05-14' }, { date: '2027-05-17' }]),
+  );
+});
+
+it('saves a plan as a template', async () => {
+  const { database } = await openPlanDetail();
+
+  await pressControl('Save as a template');
+
+  await screen.findByText('Template saved');
+  expect(await database.orm.select().from(planTemplates)).toMatchObject([
+    { title: 'Transitions on a circle', steps: buildPlanDetails().steps },
+  ]);
+});
+
+it('fills a new plan from a saved template', async () => {
+  await openPlansTab({}, (database) => createPlanTemplate(database, buildPlanDetails({ title: 'Show day' })));
+  await pressControl('Plan a session');
+
+  await pressControl(/^Show day/);
+
+  expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Show day');
+});
+
+it('deletes a plan after confirmation', async () => {
+  const { database } = await openPlanDetail();
+  await pressControl('Delete plan');
+
+  await pressControl('Delete');
+
+  await waitFor(async () => expect(await listPlans(database)).toEqual([]));
+});
+
+it('offers no move for a skipped plan', async () => {
+  await openPlanDetail();
+
+  await pressControl('Skip');
+
+  await screen.findByRole('button', { name: 'Mark as planned' });
+  expect(screen.queryByRole('button', { name: 'Move to another day' })).toBeNull();
+});
+
+it('opens Premium for a plan’s session that is older than the free history', async () => {
+  await openPlanDetail(EXPIRED_TRIAL, (database, planId) => {
+    const fields = buildSessionFields({
+      planId,
+      startedAt: '2027-03-01T09:00:00.000Z',
+      localStartDate: '2027-03-01',
+    });
+    return createSession(database, { ...fields, id: createUuid() }, []);
+  });
+
+  await pressControl(/^Your session/);
+
+  expect(await screen.findByRole('button', { name: /^Restore/ })).toBeOnTheScreen();
+});
+
 it('marks a plan as skipped', async () => {
-  const database = await openPlanDetail();
+  const { database } = await openPlanDetail();
 
   await pressControl('Skip');
 
@@ -157,7 +273,7 @@ it('rejects another date in a free rider’s editor', async () => {
 
 it('lets a free trainer copy a plan for another day only to riders with Premium', async () => {
   const premiumRiderIds: string[] = [];
-  const database = await openPlanDetail(EXPIRED_TRIAL, async (arrangedDatabase) => {
+  const { database } = await openPlanDetail(EXPIRED_TRIAL, async (arrangedDatabase) => {
     premiumRiderIds.push(await addTrainedRider(arrangedDatabase, 'Amara', '2028-01-01T00:00:00.000Z'));
     premiumRiderIds.push(await addTrainedRider(arrangedDatabase, 'Ben', '2028-01-01T00:00:00.000Z'));
     await addTrainedRider(arrangedDatabase, 'Chloe');
@@ -171,4 +287,18 @@ it('lets a free trainer copy a plan for another day only to riders with Premium'
   await screen.findByText('Copied to 2 riders');
   const copies = (await listPlans(database)).filter(({ date }) => date === '2027-05-20');
   expect(copies.map(({ ownerId }) => ownerId).sort()).toEqual(premiumRiderIds.sort());
+});
+
+it('leaves a rider who already has the plan out of Select all', async () => {
+  await openPlanDetail({}, async (database) => {
+    await createPlan(database, { ...buildPlanDetails(), ownerId: await addTrainedRider(database, 'Amara') });
+    await addTrainedRider(database, 'Ben');
+    await addTrainedRider(database, 'Chloe');
+  });
+  await pressControl('Copy to riders');
+
+  await pressControl('Select all');
+
+  expect(await screen.findByRole('checkbox', { name: /^Amara/ })).not.toBeChecked();
+  expect(screen.getByRole('button', { name: 'Copy to 2 riders' })).toBeOnTheScreen();
 });

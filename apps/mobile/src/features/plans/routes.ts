@@ -9,6 +9,6 @@ export type PlanRoutes = {
   EditPlan: { planId: string };
   PlanDate: { planId: string; action: 'move' | 'duplicate' };
   TrainedRiders: undefined;
-  RiderCalendar: { riderId: string; date?: string };
+  RiderCalendar: { riderId: string; date: string };
   CopyPlan: { planId: string };
 };

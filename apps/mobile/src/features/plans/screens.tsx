@@ -2,11 +2,11 @@ import { Stack } from '../../navigation/routes';
 import { CopyPlanScreen } from '../trainer/CopyPlanScreen';
 import { RiderCalendarScreen } from '../trainer/RiderCalendarScreen';
 import { TrainedRidersScreen } from '../trainer/TrainedRidersScreen';
+import { PlanDateScreen } from './detail/PlanDateScreen';
+import { PlanDetailScreen } from './detail/PlanDetailScreen';
 import { EditPlanScreen } from './form/EditPlanScreen';
 import { NewPlanScreen } from './form/NewPlanScreen';
 import { PlanTemplatesScreen } from './form/PlanTemplatesScreen';
-import { PlanDateScreen } from './PlanDateScreen';
-import { PlanDetailScreen } from './PlanDetailScreen';
 
 export const planScreens = (
   <>

@@ -10,11 +10,14 @@ export function usePlanCreation(ownerId: string) {
   const { data: rules } = usePlanningRules(ownerId);
   const showLock = usePlanningLock();
 
-  const isDateLocked = (date: string) => date !== today && rules?.canPlanOtherDays === false;
+  const isDateLocked = (date: string) => date > today && rules?.canPlanOtherDays === false;
   const openTemplates = (date: string) => navigation.navigate('PlanTemplates', { ownerId, date });
-  return {
-    isDateLocked,
-    startPlanning: (date: string) =>
-      isDateLocked(date) ? showLock(() => openTemplates(today)) : openTemplates(date),
-  };
+
+  /** A past date is replaced by today, because a new plan for it would count as missed at once. */
+  function startPlanning(date: string) {
+    if (isDateLocked(date)) showLock(() => openTemplates(today));
+    else openTemplates(date < today ? today : date);
+  }
+
+  return { isDateLocked, startPlanning };
 }

@@ -3,7 +3,8 @@ import { useDependencies } from '../../platform/AppDependencies';
 
 export const PLANNING_LOCK_TEXT = {
   title: 'Plan ahead with Premium',
-  message: 'The free version plans for today only. Existing plans, and plans from a trainer, stay usable.',
+  message:
+    'Without Premium you can plan for today only. Existing plans, and plans from a trainer, stay usable.',
 };
 
 /** Returns the function that explains the free tier's limit. `onPlanToday` adds the action that is still free. */

@@ -7,11 +7,16 @@ import { useTrainedRiders } from './planHooks';
 
 /** What the signed-in rider may put on one calendar. */
 export interface PlanningRules {
-  isOwnCalendar: boolean;
+  /** False when the calendar's owner no longer shares it or a horse. */
+  canPlan: boolean;
+  /** Null on the rider's own calendar. */
+  trainedRiderName: string | null;
   /** False for a horse's trainer, whose plans must name one of `horses`. */
   canPlanWithoutHorse: boolean;
   canPlanOtherDays: boolean;
   horses: Horse[];
+  /** The rider's own horses that are read-only on the free tier. */
+  lockedHorses: Horse[];
 }
 
 /** A query, in the form that QueryView takes. */
@@ -25,7 +30,8 @@ export function usePlanningRules(ownerId: string) {
   const owner = ridersQuery.data?.find((rider) => rider.id === ownerId);
   const data: PlanningRules | undefined = horsesQuery.data &&
     ridersQuery.data && {
-      isOwnCalendar,
+      canPlan: isOwnCalendar || owner !== undefined,
+      trainedRiderName: owner?.displayName ?? null,
       canPlanWithoutHorse: isOwnCalendar || owner?.isCalendarShared === true,
       canPlanOtherDays: canPlanOtherDays(
         { authorHasPremium: hasPremium, ownerPremiumEndsAt: owner?.premiumEndsAt ?? null },
@@ -34,10 +40,10 @@ export function usePlanningRules(ownerId: string) {
       horses: isOwnCalendar
         ? horsesQuery.data.filter((horse) => !horse.isLocked)
         : (owner?.assignableHorses ?? []),
+      lockedHorses: isOwnCalendar ? horsesQuery.data.filter((horse) => horse.isLocked) : [],
     };
   return {
     data,
     isError: horsesQuery.isError || ridersQuery.isError,
-    refetch: () => Promise.all([horsesQuery.refetch(), ridersQuery.refetch()]),
   };
 }

@@ -1,8 +1,7 @@
 import type { PlanWithNames } from '@ride/client/plans/planQueries';
 import { createPlans } from '@ride/client/plans/planWrites';
-import { formatCount, joinDetails } from '@ride/core/formatting/text';
-import { describeSteps } from '@ride/core/plans/describePlan';
-import { ACTIVITY_TYPE_LABELS, planContentSchema } from '@ride/core/plans/plan';
+import { formatCount } from '@ride/core/formatting/text';
+import { planContentSchema } from '@ride/core/plans/plan';
 import { useState } from 'react';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { useDependencies } from '../../platform/AppDependencies';
@@ -12,10 +11,10 @@ import { useRider } from '../../state/RiderContext';
 import { Button, LinkButton } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { DateField } from '../../ui/DateField';
-import { Column } from '../../ui/layout';
+import { QueryView } from '../../ui/QueryView';
 import { ScrollScreen } from '../../ui/screens';
 import { Section } from '../../ui/Section';
-import { Text } from '../../ui/Text';
+import { PlanHeading } from '../plans/PlanHeading';
 import { PlanLoader } from '../plans/PlanLoader';
 import { RecipientRow } from './RecipientRow';
 import { useRecipients } from './useRecipients';
@@ -30,22 +29,19 @@ function CopyPlanForm({ plan }: { plan: PlanWithNames }) {
   const { formatter, today } = useRider();
   const [date, setDate] = useState(plan.date > today ? plan.date : today);
   const [selection, setSelection] = useState<HorseIdsByRiderId>({});
-  const recipients = useRecipients(plan, date);
+  const query = useRecipients(plan, date);
 
-  const availableRecipients = recipients.filter((recipient) => recipient.unavailableReason === null);
+  const availableRecipients = (query.data ?? []).filter((recipient) => recipient.unavailableReason === null);
   const copies = availableRecipients.flatMap(({ rider }) => {
     const horseId = selection[rider.id];
     return horseId === undefined
       ? []
       : [{ ...planContentSchema.parse(plan), ownerId: rider.id, horseId, date }];
   });
-  // Selecting all leaves out the rider who already has this plan on that date.
-  const otherRecipients = availableRecipients.filter(
-    ({ rider }) => rider.id !== plan.ownerId || date !== plan.date,
-  );
+  const newRecipients = availableRecipients.filter((recipient) => !recipient.hasPlanAlready);
   const selectAll = () =>
     setSelection(
-      Object.fromEntries(otherRecipients.map(({ rider, horseIdOptions }) => [rider.id, horseIdOptions[0]])),
+      Object.fromEntries(newRecipients.map(({ rider, horseIdOptions }) => [rider.id, horseIdOptions[0]])),
     );
 
   const copy = useAction({
@@ -72,14 +68,7 @@ function CopyPlanForm({ plan }: { plan: PlanWithNames }) {
         />
       }
     >
-      <Column gap="xxs">
-        <Text variant="title" role="heading">
-          {plan.title}
-        </Text>
-        <Text variant="caption" color="textSecondary">
-          {joinDetails([ACTIVITY_TYPE_LABELS[plan.activityType], describeSteps(plan.steps)])}
-        </Text>
-      </Column>
+      <PlanHeading plan={plan} />
       <DateField label="Date" value={date} onChange={setDate} minimumDate={today} />
       <Section
         title="Riders"
@@ -87,20 +76,24 @@ function CopyPlanForm({ plan }: { plan: PlanWithNames }) {
           copies.length > 0 ? (
             <LinkButton label="Clear" onPress={() => setSelection({})} />
           ) : (
-            otherRecipients.length > 1 && <LinkButton label="Select all" onPress={selectAll} />
+            newRecipients.length > 1 && <LinkButton label="Select all" onPress={selectAll} />
           )
         }
       >
-        <Card variant="list">
-          {recipients.map((recipient) => (
-            <RecipientRow
-              key={recipient.rider.id}
-              recipient={recipient}
-              horseId={selection[recipient.rider.id]}
-              onChange={(horseId) => setSelection({ ...selection, [recipient.rider.id]: horseId })}
-            />
-          ))}
-        </Card>
+        <QueryView query={query} loadingHeights={[320]}>
+          {(recipients) => (
+            <Card variant="list">
+              {recipients.map((recipient) => (
+                <RecipientRow
+                  key={recipient.rider.id}
+                  recipient={recipient}
+                  horseId={selection[recipient.rider.id]}
+                  onChange={(horseId) => setSelection({ ...selection, [recipient.rider.id]: horseId })}
+                />
+              ))}
+            </Card>
+          )}
+        </QueryView>
       </Section>
     </ScrollScreen>
   );

@@ -1,20 +1,16 @@
-import type { TrainedRider } from '@ride/client/plans/trainerQueries';
+import { joinDetails } from '@ride/core/formatting/text';
 import { StyleSheet } from 'react-native';
 import { RiderAvatar } from '../../ui/badges';
 import { Chip, ChipGroup } from '../../ui/Chip';
 import { Column } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
+import { useIsLargeText } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
 import { HorseAvatar } from '../horses/HorseAvatar';
 import { CheckRow } from '../plans/CheckRow';
+import type { Recipient } from './buildRecipient';
 
-export interface Recipient {
-  rider: TrainedRider;
-  /** The horses that the copy can name, the default first. Null stands for none. */
-  horseIdOptions: (string | null)[];
-  /** Why the rider cannot receive the copy, in riders' words. */
-  unavailableReason: string | null;
-}
+const AVATAR_SIZE = 40;
 
 interface RecipientRowProps {
   recipient: Recipient;
@@ -25,23 +21,29 @@ interface RecipientRowProps {
 
 export function RecipientRow({ recipient, horseId, onChange }: RecipientRowProps) {
   const { rider, horseIdOptions, unavailableReason } = recipient;
-  const avatar = <RiderAvatar displayName={rider.displayName} />;
+  const isLargeText = useIsLargeText();
+  const avatar = !isLargeText && <RiderAvatar displayName={rider.displayName} size={AVATAR_SIZE} />;
   if (unavailableReason !== null) {
     return <ListRow title={rider.displayName} subtitle={unavailableReason} leading={avatar} />;
   }
   const findHorse = (id: string | null | undefined) =>
     rider.assignableHorses.find((horse) => horse.id === id);
+  const hasHorseChoice = horseIdOptions.length > 1;
+  const planTitles = rider.plans.map(({ title }) => title).join(', ');
   return (
     <>
       <CheckRow
         title={rider.displayName}
-        subtitle={findHorse(horseId)?.name ?? `@${rider.handle}`}
+        subtitle={joinDetails([
+          !hasHorseChoice && findHorse(horseIdOptions[0])?.name,
+          planTitles ? `Already has ${planTitles}` : 'Nothing planned that day',
+        ])}
         leading={avatar}
         isChecked={horseId !== undefined}
         onChange={(isChecked) => onChange(isChecked ? horseIdOptions[0] : undefined)}
       />
-      {horseId !== undefined && horseIdOptions.length > 1 && (
-        <Column style={styles.horses}>
+      {horseId !== undefined && hasHorseChoice && (
+        <Column style={!isLargeText && styles.horses}>
           <ChipGroup label={`Horse for ${rider.displayName}`}>
             {horseIdOptions.map((optionId) => {
               const horse = findHorse(optionId);
@@ -62,4 +64,4 @@ export function RecipientRow({ recipient, horseId, onChange }: RecipientRowProps
   );
 }
 
-const styles = StyleSheet.create({ horses: { paddingLeft: 40 + spacing.md } });
+const styles = StyleSheet.create({ horses: { paddingLeft: AVATAR_SIZE + spacing.md } });

@@ -1,5 +1,6 @@
 import type { PlanWithNames } from '@ride/client/plans/planQueries';
 import { canCompletePlan } from '@ride/core/plans/planAccess';
+import { CalendarBlankIcon } from 'phosphor-react-native/src/icons/CalendarBlank';
 import { CalendarPlusIcon } from 'phosphor-react-native/src/icons/CalendarPlus';
 import { StyleSheet } from 'react-native';
 import { useAppNavigation } from '../../../navigation/routes';
@@ -29,16 +30,15 @@ function PlanCard({ plan }: { plan: PlanWithNames }) {
   );
 }
 
-/** The plans of one date, or the way to add the first. */
-export function DayAgenda({
-  ownerId,
-  date,
-  plans,
-}: {
+interface DayAgendaProps {
   ownerId: string;
   date: string;
+  /** The plans of `date`. */
   plans: PlanWithNames[];
-}) {
+}
+
+/** The plans of one date, or the way to add the first. */
+export function DayAgenda({ ownerId, date, plans }: DayAgendaProps) {
   const navigation = useAppNavigation();
   const { today } = useRider();
   const { isDateLocked, startPlanning } = usePlanCreation(ownerId);
@@ -48,12 +48,19 @@ export function DayAgenda({
   }
   return (
     <Card variant="planned" style={styles.emptyCard}>
-      <ListRow
-        title={date < today ? 'Nothing was planned' : 'Nothing planned yet'}
-        subtitle="Use a template or write your own."
-        leading={<IconBadge icon={CalendarPlusIcon} />}
-        onPress={() => startPlanning(date)}
-      />
+      {date < today ? (
+        <ListRow
+          title="Nothing was planned"
+          leading={<IconBadge icon={CalendarBlankIcon} tone="neutral" />}
+        />
+      ) : (
+        <ListRow
+          title="Nothing planned yet"
+          subtitle="Use a template or write your own."
+          leading={<IconBadge icon={CalendarPlusIcon} />}
+          onPress={() => startPlanning(date)}
+        />
+      )}
     </Card>
   );
 }

@@ -1,13 +1,12 @@
-import type { ColorName } from '@ride/core/design/colors';
-import { useContext } from 'react';
 import { View } from 'react-native';
 import { useRider } from '../../../state/RiderContext';
 import { Text } from '../../../ui/Text';
-import { createThemedStyles, FontScaleContext } from '../../../ui/theme';
+import { createThemedStyles } from '../../../ui/theme';
 import { radius } from '../../../ui/tokens';
+import { FontScaleLimit } from '../FontScaleLimit';
 
 /** Seven discs share the screen's width, so their digits cannot grow further. */
-const MAX_FONT_SCALE = 1.3;
+export const MAX_CALENDAR_FONT_SCALE = 1.3;
 
 interface DayNumberProps {
   date: string;
@@ -17,20 +16,20 @@ interface DayNumberProps {
 
 export function DayNumber({ date, isSelected = false, isDimmed = false }: DayNumberProps) {
   const styles = useStyles();
-  const fontScale = useContext(FontScaleContext);
   const isToday = date === useRider().today;
-  const unselectedColor: ColorName = isDimmed ? 'textSecondary' : 'text';
+  const unselectedColor = isDimmed ? 'textSecondary' : 'text';
+  const regularVariant = isDimmed ? 'caption' : 'detail';
   return (
     <View style={[styles.disc, isToday && styles.today, isSelected && styles.selected]}>
-      <FontScaleContext value={Math.min(fontScale, MAX_FONT_SCALE)}>
+      <FontScaleLimit maxScale={MAX_CALENDAR_FONT_SCALE}>
         <Text
-          variant={isSelected || isToday ? 'label' : 'detail'}
+          variant={isSelected || isToday ? 'label' : regularVariant}
           color={isSelected ? 'onPrimary' : unselectedColor}
           isTabular
         >
           {Number(date.slice('YYYY-MM-'.length))}
         </Text>
-      </FontScaleContext>
+      </FontScaleLimit>
     </View>
   );
 }

@@ -8,7 +8,8 @@ import { Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { sizes, spacing } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/Touchable';
-import { DayNumber } from './DayNumber';
+import { FontScaleLimit } from '../FontScaleLimit';
+import { DayNumber, MAX_CALENDAR_FONT_SCALE } from './DayNumber';
 import { PlanDots } from './PlanDots';
 
 interface MonthGridProps {
@@ -52,13 +53,15 @@ export function MonthGrid({ selectedDate, plans, onSelectDate }: MonthGridProps)
 
   return (
     <View role="radiogroup" aria-label={formatter.formatDate(selectedDate, 'monthAndYear')}>
-      <Row aria-hidden style={styles.weekdays}>
-        {listDates(getWeekRange(selectedDate)).map((date) => (
-          <Text key={date} variant="caption" color="textSecondary" align="center" style={styles.weekday}>
-            {formatter.formatDate(date, 'weekdayInitial')}
-          </Text>
-        ))}
-      </Row>
+      <FontScaleLimit maxScale={MAX_CALENDAR_FONT_SCALE}>
+        <Row aria-hidden style={styles.weekdays}>
+          {listDates(getWeekRange(selectedDate)).map((date) => (
+            <Text key={date} variant="caption" color="textSecondary" align="center" style={styles.weekday}>
+              {formatter.formatDate(date, 'weekdayInitial')}
+            </Text>
+          ))}
+        </Row>
+      </FontScaleLimit>
       {weekStartDates.map((startDate) => (
         <Row key={startDate}>{listDates(getWeekRange(startDate)).map(renderDay)}</Row>
       ))}

@@ -1,4 +1,4 @@
-import { getMonthGridRange, getWeekRange } from '@ride/core/plans/planCalendar';
+import { getMonthGridRange, getWeekRange, isDateInRange } from '@ride/core/plans/planCalendar';
 import { useState } from 'react';
 import { useRider } from '../../../state/RiderContext';
 import { Button, LinkButton } from '../../../ui/Button';
@@ -6,6 +6,7 @@ import { QueryView } from '../../../ui/QueryView';
 import { Section } from '../../../ui/Section';
 import { SegmentedControl } from '../../../ui/SegmentedControl';
 import { useCalendarPlans } from '../planHooks';
+import { describeWeek } from '../planLabels';
 import { DayAgenda } from './DayAgenda';
 import { MonthGrid } from './MonthGrid';
 import { PeriodStepper, type CalendarPeriod } from './PeriodStepper';
@@ -31,7 +32,6 @@ export function PlanCalendar({ ownerId, initialPeriod, selectedDate, onSelectDat
   // The month grid contains the selected week, so one query serves both periods.
   const query = useCalendarPlans(ownerId, getMonthGridRange(selectedDate));
   const week = getWeekRange(selectedDate);
-  const isInWeek = (date: string) => week.startDate <= date && date <= week.endDate;
   const selectToday = () => onSelectDate(today);
 
   return (
@@ -62,9 +62,12 @@ export function PlanCalendar({ ownerId, initialPeriod, selectedDate, onSelectDat
             </>
           ) : (
             <>
-              <WeekSummary week={week} plans={plans.filter((plan) => isInWeek(plan.date))} />
-              <WeekAgenda ownerId={ownerId} date={selectedDate} plans={plans} />
-              {!isInWeek(today) && (
+              <WeekSummary
+                title={describeWeek(week, today, formatter)}
+                plans={plans.filter((plan) => isDateInRange(plan.date, week))}
+              />
+              <WeekAgenda ownerId={ownerId} week={week} plans={plans} />
+              {!isDateInRange(today, week) && (
                 <Button label="Show this week" variant="plain" size="compact" onPress={selectToday} />
               )}
             </>

@@ -5,7 +5,7 @@ import { radius } from '../../../ui/tokens';
 import { getCoatColor } from '../../horses/coatColors';
 
 const MAX_DOT_COUNT = 3;
-const DOT_SIZE = 7;
+const DOT_SIZE = 8;
 
 /** A dot for each of a day's plans, in its horse's color: filled when done, and a gray dash when skipped. */
 export function PlanDots({ plans }: { plans: readonly Plan[] }) {
@@ -29,6 +29,6 @@ export function PlanDots({ plans }: { plans: readonly Plan[] }) {
 
 const styles = StyleSheet.create({
   dots: { flexDirection: 'row', alignItems: 'center', gap: 3, height: DOT_SIZE },
-  dot: { width: DOT_SIZE, height: DOT_SIZE, borderWidth: 1.5, borderRadius: radius.full },
+  dot: { width: DOT_SIZE, height: DOT_SIZE, borderWidth: 2, borderRadius: radius.full },
   dash: { width: DOT_SIZE, height: 2, borderRadius: radius.full },
 });

@@ -1,5 +1,5 @@
 import type { PlanWithNames } from '@ride/client/plans/planQueries';
-import { getWeekRange, listDates } from '@ride/core/plans/planCalendar';
+import { listDates, type DateRange } from '@ride/core/plans/planCalendar';
 import { LockSimpleIcon } from 'phosphor-react-native/src/icons/LockSimple';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { useRider } from '../../../state/RiderContext';
@@ -14,52 +14,66 @@ import { PlanRow } from '../PlanRow';
 import { usePlanCreation } from '../usePlanCreation';
 import { DayNumber } from './DayNumber';
 
-/** The seven days of the date's week, each with its plans. */
-export function WeekAgenda({
-  ownerId,
-  date,
-  plans,
-}: {
-  ownerId: string;
-  date: string;
-  plans: PlanWithNames[];
-}) {
+/** A past day has no control. */
+function EmptyDay({ ownerId, date }: { ownerId: string; date: string }) {
   const styles = useStyles();
   const { formatter, today } = useRider();
   const { isDateLocked, startPlanning } = usePlanCreation(ownerId);
+  const label = (
+    <Text variant="detail" color="textSecondary" style={styles.emptyLabel}>
+      Nothing planned
+    </Text>
+  );
+  if (date < today) return <Row style={styles.emptyDay}>{label}</Row>;
+  return (
+    <Touchable
+      aria-label={`Nothing planned. Plan ${formatter.formatDate(date, 'long')}`}
+      onPress={() => startPlanning(date)}
+      style={styles.emptyDay}
+    >
+      {label}
+      {isDateLocked(date) ? (
+        <Icon source={LockSimpleIcon} color="textSecondary" size={sizes.smallIcon} />
+      ) : (
+        <Icon source={PlusIcon} color="primary" size={sizes.smallIcon} weight="bold" />
+      )}
+    </Touchable>
+  );
+}
+
+interface WeekAgendaProps {
+  ownerId: string;
+  week: DateRange;
+  plans: PlanWithNames[];
+}
+
+/** The seven days of a week, each with its plans. */
+export function WeekAgenda({ ownerId, week, plans }: WeekAgendaProps) {
+  const styles = useStyles();
+  const { formatter, today } = useRider();
   return (
     <Card variant="list" style={styles.card}>
-      {listDates(getWeekRange(date)).map((day, dayIndex) => {
-        const dayPlans = plans.filter((plan) => plan.date === day);
-        const dayLabel = formatter.formatDate(day, 'long');
+      {listDates(week).map((date, dayIndex) => {
+        const dayPlans = plans.filter((plan) => plan.date === date);
         return (
-          <Row key={day} gap="md" style={dayIndex > 0 && styles.divider}>
-            <Column accessible role="heading" aria-label={dayLabel} align="center" style={styles.date}>
+          <Row key={date} gap="md" style={dayIndex > 0 && styles.divider}>
+            <Column
+              accessible
+              role="heading"
+              aria-label={formatter.formatDate(date, 'long')}
+              align="center"
+              style={styles.date}
+            >
               <Text variant="axis" color="textSecondary">
-                {formatter.formatDate(day, 'weekdayInitial')}
+                {formatter.formatDate(date, 'weekdayInitial')}
               </Text>
-              <DayNumber date={day} isSelected={day === today} />
+              <DayNumber date={date} isSelected={date === today} />
             </Column>
             <Column fill>
               {dayPlans.map((plan) => (
                 <PlanRow key={plan.id} plan={plan} isCompact />
               ))}
-              {dayPlans.length === 0 && (
-                <Touchable
-                  aria-label={`Nothing planned. Plan ${dayLabel}`}
-                  onPress={() => startPlanning(day)}
-                  style={styles.emptyDay}
-                >
-                  <Text variant="detail" color="textSecondary" style={styles.emptyLabel}>
-                    Nothing planned
-                  </Text>
-                  <Icon
-                    source={isDateLocked(day) ? LockSimpleIcon : PlusIcon}
-                    color="textSecondary"
-                    size={sizes.smallIcon}
-                  />
-                </Touchable>
-              )}
+              {dayPlans.length === 0 && <EmptyDay ownerId={ownerId} date={date} />}
             </Column>
           </Row>
         );
@@ -71,7 +85,7 @@ export function WeekAgenda({
 const useStyles = createThemedStyles((colors) => ({
   card: { paddingVertical: spacing.xxs, paddingLeft: spacing.md },
   divider: { borderTopWidth: 1, borderTopColor: colors.border },
-  date: { paddingVertical: 6 },
+  date: { paddingVertical: spacing.xs, gap: spacing.xxs },
   emptyDay: { flexDirection: 'row', alignItems: 'center', minHeight: sizes.button },
   emptyLabel: { flex: 1 },
 }));

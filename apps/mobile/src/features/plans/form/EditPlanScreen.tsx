@@ -16,10 +16,11 @@ function PlanEditor({ plan, rules }: LoadedPlan) {
   const { horse } = plan;
   const horses =
     horse && !rules.horses.some(({ id }) => id === horse.id) ? [horse, ...rules.horses] : rules.horses;
+  const lockedHorses = rules.lockedHorses.filter(({ id }) => id !== plan.horseId);
   return (
     <PlanForm
       initialDetails={openedDetails}
-      rules={{ ...rules, horses }}
+      rules={{ ...rules, horses, lockedHorses }}
       savePlan={(details) => updatePlan(database, plan.id, pickChangedFields(openedDetails, details))}
       onSaved={() => navigation.goBack()}
     />

@@ -2,10 +2,8 @@ import { createPlan } from '@ride/client/plans/planWrites';
 import type { PlanContent } from '@ride/core/plans/plan';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useAccountServices } from '../../../state/AccountServices';
-import { QueryView } from '../../../ui/QueryView';
-import { ScrollScreen } from '../../../ui/screens';
+import { CalendarLoader } from '../CalendarLoader';
 import { useOpenCalendar } from '../useOpenCalendar';
-import { usePlanningRules } from '../usePlanningRules';
 import { PlanForm } from './PlanForm';
 
 const EMPTY_CONTENT: PlanContent = { title: '', activityType: 'schooling', steps: [] };
@@ -14,21 +12,16 @@ export function NewPlanScreen({ route }: ScreenProps<'NewPlan'>) {
   const { ownerId, date, template = EMPTY_CONTENT } = route.params;
   const { database } = useAccountServices();
   const openCalendar = useOpenCalendar();
-  const rulesQuery = usePlanningRules(ownerId);
-  const rules = rulesQuery.data;
-  if (!rules) {
-    return (
-      <ScrollScreen>
-        <QueryView query={rulesQuery}>{() => null}</QueryView>
-      </ScrollScreen>
-    );
-  }
   return (
-    <PlanForm
-      initialDetails={{ ...template, date, horseId: rules.horses[0]?.id ?? null }}
-      rules={rules}
-      savePlan={(details) => createPlan(database, { ...details, ownerId })}
-      onSaved={(details) => openCalendar(ownerId, details.date)}
-    />
+    <CalendarLoader ownerId={ownerId}>
+      {(rules) => (
+        <PlanForm
+          initialDetails={{ ...template, date, horseId: rules.horses[0]?.id ?? null }}
+          rules={rules}
+          savePlan={(details) => createPlan(database, { ...details, ownerId })}
+          onSaved={(details) => openCalendar(ownerId, details.date)}
+        />
+      )}
+    </CalendarLoader>
   );
 }

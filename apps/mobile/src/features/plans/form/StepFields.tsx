@@ -19,6 +19,7 @@ export function StepFields({ draft, errors, hasGait, onChange }: StepFieldsProps
     <Column gap="md">
       <TextField
         label="What to do"
+        placeholder={hasGait ? 'Such as 20 m circle at B' : 'Such as 12 squats'}
         defaultValue={draft.text}
         onChangeText={(text) => onChange({ text })}
         error={errors?.text?.message}
@@ -33,6 +34,7 @@ export function StepFields({ draft, errors, hasGait, onChange }: StepFieldsProps
             <TextField
               label="Minutes"
               inputMode="numeric"
+              returnKeyType="done"
               maxLength={3}
               defaultValue={draft.minutes}
               onChangeText={(minutes) => onChange({ minutes })}
@@ -43,6 +45,7 @@ export function StepFields({ draft, errors, hasGait, onChange }: StepFieldsProps
             <TextField
               label="Seconds"
               inputMode="numeric"
+              returnKeyType="done"
               maxLength={2}
               defaultValue={draft.seconds}
               onChangeText={(seconds) => onChange({ seconds })}

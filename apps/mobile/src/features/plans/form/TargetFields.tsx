@@ -5,12 +5,17 @@ import {
   type ActivityType,
   type PlanDetails,
 } from '@ride/core/plans/plan';
+import { LockSimpleIcon } from 'phosphor-react-native/src/icons/LockSimple';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
+import { useAppNavigation } from '../../../navigation/routes';
+import { IconBadge } from '../../../ui/badges';
 import { Chip, ChipGroup } from '../../../ui/Chip';
 import { Field } from '../../../ui/fields';
 import { HorseAvatar } from '../../horses/HorseAvatar';
 import type { PlanningRules } from '../usePlanningRules';
 import type { PlanFormValues } from './planFormSchema';
+
+const AVATAR_SIZE = 24;
 
 interface TargetFieldsProps {
   form: UseFormReturn<PlanFormValues, unknown, PlanDetails>;
@@ -19,6 +24,7 @@ interface TargetFieldsProps {
 
 /** Who the plan is for, and the activity types that fit them. */
 export function TargetFields({ form: { control, setValue }, rules }: TargetFieldsProps) {
+  const navigation = useAppNavigation();
   const [activityType, horseId] = useWatch({ control, name: ['activityType', 'horseId'] });
   const target = getPlanTarget(activityType);
   const selectActivityType = (type: ActivityType) => setValue('activityType', type, { shouldDirty: true });
@@ -34,15 +40,24 @@ export function TargetFields({ form: { control, setValue }, rules }: TargetField
 
   return (
     <>
-      <Field label="For">
+      <Field label={rules.trainedRiderName === null ? 'For' : `For ${rules.trainedRiderName}`}>
         <ChipGroup label="For">
           {rules.horses.map((horse) => (
             <Chip
               key={horse.id}
               label={horse.name}
-              leading={<HorseAvatar horse={horse} size={24} />}
+              leading={<HorseAvatar horse={horse} size={AVATAR_SIZE} />}
               isSelected={target === 'horse' && horseId === horse.id}
               onPress={() => selectHorse(horse.id)}
+            />
+          ))}
+          {rules.lockedHorses.map((horse) => (
+            <Chip
+              key={horse.id}
+              label={horse.name}
+              leading={<IconBadge icon={LockSimpleIcon} tone="warning" size={AVATAR_SIZE} />}
+              isSelected={false}
+              onPress={() => navigation.navigate('Premium')}
             />
           ))}
           {rules.canPlanWithoutHorse && (
@@ -53,7 +68,7 @@ export function TargetFields({ form: { control, setValue }, rules }: TargetField
                 onPress={() => selectHorse(null)}
               />
               <Chip
-                label={rules.isOwnCalendar ? 'Me' : 'The rider'}
+                label={rules.trainedRiderName === null ? 'Me' : 'The rider'}
                 isSelected={target === 'rider'}
                 onPress={selectRider}
               />

@@ -1,5 +1,5 @@
 import type { Plan, PlanFields } from '@ride/core/plans/plan';
-import type { PlanningRules } from './usePlanningRules';
+import type { PlanningRules } from '../usePlanningRules';
 
 /** A copy on the same calendar. It drops a horse that can no longer be planned for, where the rules allow none. */
 export function buildPlanCopy(plan: Plan, rules: PlanningRules, date: string): PlanFields {

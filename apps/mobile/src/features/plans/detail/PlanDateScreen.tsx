@@ -1,29 +1,32 @@
 import { createPlan, updatePlan } from '@ride/client/plans/planWrites';
 import { getMonthGridRange } from '@ride/core/plans/planCalendar';
 import { useState } from 'react';
-import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
-import { useAccountServices } from '../../state/AccountServices';
-import { useAction } from '../../state/queries';
-import { useRider } from '../../state/RiderContext';
-import { Button } from '../../ui/Button';
-import { Card } from '../../ui/Card';
-import { ListRow } from '../../ui/ListRow';
-import { ScrollScreen } from '../../ui/screens';
-import { Section } from '../../ui/Section';
-import { LockedCard } from '../../ui/states';
-import { Text } from '../../ui/Text';
+import { useAppNavigation, type ScreenProps } from '../../../navigation/routes';
+import { useDependencies } from '../../../platform/AppDependencies';
+import { useAccountServices } from '../../../state/AccountServices';
+import { useAction } from '../../../state/queries';
+import { useRider } from '../../../state/RiderContext';
+import { Button } from '../../../ui/Button';
+import { Card } from '../../../ui/Card';
+import { ListRow } from '../../../ui/ListRow';
+import { ScrollScreen } from '../../../ui/screens';
+import { Section } from '../../../ui/Section';
+import { LockedCard } from '../../../ui/states';
+import { Text } from '../../../ui/Text';
 import { buildPlanCopy } from './buildPlanCopy';
-import { MonthGrid } from './calendar/MonthGrid';
-import { PeriodStepper } from './calendar/PeriodStepper';
-import { useCalendarPlans } from './planHooks';
-import { describePlanSubject } from './planLabels';
-import { PlanLoader, type LoadedPlan } from './PlanLoader';
-import { PlanAvatar } from './PlanRow';
-import { useOpenCalendar } from './useOpenCalendar';
-import { PLANNING_LOCK_TEXT } from './usePlanningLock';
+import { MonthGrid } from '../calendar/MonthGrid';
+import { PeriodStepper } from '../calendar/PeriodStepper';
+import { useCalendarPlans } from '../planHooks';
+import { describePlanSubject } from '../planLabels';
+import { PlanHeading } from '../PlanHeading';
+import { PlanLoader, type LoadedPlan } from '../PlanLoader';
+import { PlanAvatar } from '../PlanRow';
+import { useOpenCalendar } from '../useOpenCalendar';
+import { PLANNING_LOCK_TEXT } from '../usePlanningLock';
 
 function PlanDateChooser({ plan, rules, isMove }: LoadedPlan & { isMove: boolean }) {
   const navigation = useAppNavigation();
+  const { triggerHaptic } = useDependencies();
   const { database } = useAccountServices();
   const { formatter, today } = useRider();
   const openCalendar = useOpenCalendar();
@@ -35,24 +38,31 @@ function PlanDateChooser({ plan, rules, isMove }: LoadedPlan & { isMove: boolean
       if (isMove) await updatePlan(database, plan.id, { date });
       else await createPlan(database, buildPlanCopy(plan, rules, date));
     },
-    onSuccess: () => (isMove ? navigation.goBack() : openCalendar(plan.ownerId, date)),
+    onSuccess() {
+      triggerHaptic('success');
+      if (isMove) navigation.goBack();
+      else openCalendar(plan.ownerId, date);
+    },
   });
 
   const isLocked = date !== today && !rules.canPlanOtherDays;
+  const isUnchanged = isMove && date === plan.date;
+  const actionLabel = `${isMove ? 'Move' : 'Duplicate'} to ${formatter.formatDate(date, 'withWeekday')}`;
   const dayPlans = plans.filter((dayPlan) => dayPlan.date === date);
   return (
     <ScrollScreen
       footer={
         <Button
-          label={`${isMove ? 'Move' : 'Duplicate'} to ${formatter.formatDate(date, 'withWeekday')}`}
-          isDisabled={isLocked || (isMove && date === plan.date)}
+          label={isUnchanged ? 'Choose another day' : actionLabel}
+          isDisabled={isLocked || isUnchanged}
           isLoading={save.isPending}
           onPress={() => save.mutate()}
         />
       }
     >
+      <PlanHeading plan={plan} />
       <PeriodStepper period="month" date={date} onChange={setDate}>
-        <Text variant="title" role="heading" align="center">
+        <Text variant="headline" role="heading" align="center">
           {formatter.formatDate(date, 'monthAndYear')}
         </Text>
       </PeriodStepper>

@@ -2,14 +2,14 @@ import { createPlans, createPlanTemplate, deletePlan } from '@ride/client/plans/
 import { formatCount } from '@ride/core/formatting/text';
 import { planContentSchema } from '@ride/core/plans/plan';
 import { listWeeklyRepeatDates } from '@ride/core/plans/planCalendar';
-import { useAppNavigation } from '../../navigation/routes';
-import { useDependencies } from '../../platform/AppDependencies';
-import { useAccountServices } from '../../state/AccountServices';
-import { useAction } from '../../state/queries';
-import { useRider } from '../../state/RiderContext';
+import { useAppNavigation } from '../../../navigation/routes';
+import { useDependencies } from '../../../platform/AppDependencies';
+import { useAccountServices } from '../../../state/AccountServices';
+import { useAction } from '../../../state/queries';
+import { useRider } from '../../../state/RiderContext';
 import { buildPlanCopy } from './buildPlanCopy';
-import type { LoadedPlan } from './PlanLoader';
-import { usePlanningLock } from './usePlanningLock';
+import type { LoadedPlan } from '../PlanLoader';
+import { usePlanningLock } from '../usePlanningLock';
 
 const REPEAT_WEEK_COUNTS = [1, 2, 4, 6, 8, 12];
 

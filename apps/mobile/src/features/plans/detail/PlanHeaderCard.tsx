@@ -2,13 +2,13 @@ import type { PlanWithNames } from '@ride/client/plans/planQueries';
 import { joinDetails } from '@ride/core/formatting/text';
 import { describeSteps } from '@ride/core/plans/describePlan';
 import { ACTIVITY_TYPE_LABELS, getPlanOutcome, getPlanTarget } from '@ride/core/plans/plan';
-import { useRider } from '../../state/RiderContext';
-import { Card } from '../../ui/Card';
-import { Column, Row } from '../../ui/layout';
-import { Text } from '../../ui/Text';
-import { describePlanAuthor, describePlanSubject } from './planLabels';
-import { OutcomePill, PlanAvatar } from './PlanRow';
-import { StepProfile } from './StepProfile';
+import { useRider } from '../../../state/RiderContext';
+import { Card } from '../../../ui/Card';
+import { Column, Row } from '../../../ui/layout';
+import { Text } from '../../../ui/Text';
+import { describePlanAuthor, describePlanSubject } from '../planLabels';
+import { OutcomePill, PlanAvatar } from '../PlanRow';
+import { StepProfile } from '../StepProfile';
 
 export function PlanHeaderCard({ plan }: { plan: PlanWithNames }) {
   const { account, formatter, today } = useRider();

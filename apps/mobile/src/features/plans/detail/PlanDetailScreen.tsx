@@ -1,21 +1,21 @@
 import { canCompletePlan, canEditPlan } from '@ride/core/plans/planAccess';
 import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import { useLayoutEffect } from 'react';
-import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
-import { IconButton } from '../../ui/IconButton';
-import { ScrollScreen } from '../../ui/screens';
+import { useAppNavigation, type ScreenProps } from '../../../navigation/routes';
+import { IconButton } from '../../../ui/IconButton';
+import { ScrollScreen } from '../../../ui/screens';
 import { PlanActionList } from './PlanActionList';
 import { PlanHeaderCard } from './PlanHeaderCard';
-import { PlanLoader, type LoadedPlan } from './PlanLoader';
+import { PlanLoader, type LoadedPlan } from '../PlanLoader';
 import { PlanStatusButtons } from './PlanStatusButtons';
 import { PlanStepsAndResults } from './PlanStepsAndResults';
-import { StartPlanButton } from './StartPlanButton';
+import { StartPlanButton } from '../StartPlanButton';
 
 function PlanDetail(loaded: LoadedPlan) {
   const { plan, viewer } = loaded;
   const navigation = useAppNavigation();
   const canEdit = canEditPlan(viewer, plan);
-  const canComplete = canCompletePlan(viewer, plan);
+  const canStart = plan.status === 'planned' && canCompletePlan(viewer, plan);
 
   useLayoutEffect(() => {
     if (!canEdit) return undefined;
@@ -29,10 +29,10 @@ function PlanDetail(loaded: LoadedPlan) {
   }, [navigation, canEdit, plan.id]);
 
   return (
-    <ScrollScreen footer={canComplete && plan.status === 'planned' && <StartPlanButton plan={plan} />}>
+    <ScrollScreen footer={canStart && <StartPlanButton plan={plan} />}>
       <PlanHeaderCard plan={plan} />
+      {canStart && <PlanStatusButtons planId={plan.id} />}
       <PlanStepsAndResults plan={plan} />
-      {canComplete && <PlanStatusButtons plan={plan} />}
       <PlanActionList {...loaded} />
     </ScrollScreen>
   );

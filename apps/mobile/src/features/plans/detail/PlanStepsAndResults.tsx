@@ -1,21 +1,34 @@
 import { listPlanSessions, type PlanSession } from '@ride/client/plans/planQueries';
 import { formatRoundedDuration, joinDetails } from '@ride/core/formatting/text';
 import type { Plan } from '@ride/core/plans/plan';
-import { useAppNavigation } from '../../navigation/routes';
-import { useDatabaseQuery } from '../../state/queries';
-import { useRider } from '../../state/RiderContext';
-import { IconBadge } from '../../ui/badges';
-import { Card } from '../../ui/Card';
-import { ListRow } from '../../ui/ListRow';
-import { QueryView } from '../../ui/QueryView';
-import { SESSION_KIND_ICONS } from '../../ui/sessionKindIcons';
-import { PlanResultCard } from './PlanResultCard';
-import { StepSummary } from './StepSummary';
+import { areStepsEqual } from '@ride/core/plans/planStep';
+import { LockSimpleIcon } from 'phosphor-react-native/src/icons/LockSimple';
+import { useAppNavigation } from '../../../navigation/routes';
+import { useDatabaseQuery } from '../../../state/queries';
+import { useRider } from '../../../state/RiderContext';
+import { IconBadge } from '../../../ui/badges';
+import { Card } from '../../../ui/Card';
+import { Icon } from '../../../ui/Icon';
+import { ListRow } from '../../../ui/ListRow';
+import { QueryView } from '../../../ui/QueryView';
+import { SESSION_KIND_ICONS } from '../../../ui/sessionKindIcons';
+import { useIsLargeText } from '../../../ui/theme';
+import { sizes } from '../../../ui/tokens';
+import { PlanResultCard } from '../PlanResultCard';
+import { StepSummary } from '../StepSummary';
 
 function SessionRow({ session }: { session: PlanSession }) {
   const navigation = useAppNavigation();
-  const { account, formatter, today } = useRider();
+  const { account, formatter, historyStartDate, today } = useRider();
+  const isLargeText = useIsLargeText();
   const canOpen = session.projection !== 'plan_result';
+  const isLocked = canOpen && historyStartDate !== null && session.localStartDate < historyStartDate;
+
+  function openSession() {
+    if (isLocked) navigation.navigate('Premium');
+    else navigation.navigate('SessionDetail', { sessionId: session.id });
+  }
+
   return (
     <ListRow
       title={session.userId === account.id ? 'Your session' : (session.riderName ?? 'Another rider')}
@@ -23,8 +36,11 @@ function SessionRow({ session }: { session: PlanSession }) {
         formatter.formatRelativeDate(session.localStartDate, today),
         formatRoundedDuration(session.elapsedSec),
       ])}
-      leading={<IconBadge icon={SESSION_KIND_ICONS[session.kind]} />}
-      onPress={canOpen ? () => navigation.navigate('SessionDetail', { sessionId: session.id }) : undefined}
+      trailing={
+        isLocked ? <Icon source={LockSimpleIcon} color="textSecondary" size={sizes.smallIcon} /> : undefined
+      }
+      leading={!isLargeText && <IconBadge icon={SESSION_KIND_ICONS[session.kind]} />}
+      onPress={canOpen ? openSession : undefined}
     />
   );
 }
@@ -36,7 +52,8 @@ function SessionResult({ session }: { session: PlanSession }) {
 }
 
 function hasFollowedSteps(session: PlanSession, { steps }: Plan): boolean {
-  return JSON.stringify(session.planStepRanges.map(({ step }) => step)) === JSON.stringify(steps);
+  const riddenSteps = session.planStepRanges.map(({ step }) => step);
+  return areStepsEqual(riddenSteps, steps);
 }
 
 /** The result of each session that followed the plan, and the plan's steps unless a result already lists them. */
