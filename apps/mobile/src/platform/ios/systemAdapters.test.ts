@@ -47,6 +47,17 @@ describe('createNetworkMonitor', () => {
     expect(monitor.isOnline()).toBe(expected);
   });
 
+  it('turns off the library’s requests to a third-party URL', () => {
+    let shouldRun = true;
+
+    createNetworkMonitor({
+      configure: ({ reachabilityShouldRun }) => (shouldRun = reachabilityShouldRun()),
+      addEventListener: jest.fn(),
+    });
+
+    expect(shouldRun).toBe(false);
+  });
+
   it('notifies only when the connectivity changes', () => {
     const { states, monitor } = createMonitor();
     const listener = jest.fn();
@@ -88,6 +99,19 @@ describe('createDialogPresenter', () => {
     );
 
     expect(await dialogs.confirm({ title: 'Delete this ride?', confirmLabel: 'Delete' })).toBe(expected);
+  });
+
+  it('gives a destructive confirmation the destructive style', () => {
+    const alert = jest.fn();
+    const dialogs = createDialogPresenter(
+      { alert },
+      { showActionSheetWithOptions: jest.fn() },
+      new FakeAppLifecycle(),
+    );
+
+    void dialogs.confirm({ title: 'Delete this ride?', confirmLabel: 'Delete', isDestructive: true });
+
+    expect(alert.mock.calls[0][2]).toMatchObject([{ style: 'cancel' }, { style: 'destructive' }]);
   });
 
   it.each([
