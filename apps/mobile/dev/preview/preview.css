@@ -58,12 +58,21 @@ body {
   outline: none;
 }
 #phone .date-picker {
-  min-height: 44px;
-  box-sizing: border-box;
-  padding: 0 10px;
-  border: 0;
+  position: relative;
+  padding: 6px 12px;
   border-radius: 10px;
-  font: 16px Inter-Regular;
+}
+#phone .date-picker input {
+  position: absolute;
+  inset: -4px 0;
+  width: 100%;
+  opacity: 0;
+  cursor: pointer;
+}
+
+/* The iPhone's navigation bar has side margins, and React Navigation's web header has none. */
+#phone div:has(> div > h1[aria-level='1']) {
+  padding: 0 8px;
 }
 
 .status-bar,

@@ -70,6 +70,8 @@ const useStyles = createThemedStyles((colors) => ({
   target: {
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
+    // The width of a card's content on the smallest phone.
+    maxWidth: 300,
     paddingVertical: spacing.xs,
     justifyContent: 'center',
   },
@@ -79,7 +81,6 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
     gap: spacing.sm,
     minHeight: 36,
-    maxWidth: 260,
     paddingHorizontal: 14,
     borderRadius: radius.full,
     borderWidth: 1,

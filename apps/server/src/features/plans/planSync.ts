@@ -4,8 +4,6 @@ import type { SyncSource } from '../sync/SyncSource';
 import { plans, planTemplates } from './planSchema';
 import { buildPlanVisibilityCondition } from './planVisibility';
 
-export { planMutationHandlers } from './planMutationHandlers';
-
 const planSyncSource: SyncSource = {
   kind: 'plan',
   selectVisibleRows: (userId) =>
