@@ -1,5 +1,5 @@
 import { SIGN_IN_CODE_LIFETIME_MINUTES } from '@ride/core/accounts/accountFields';
-import { LIGHT_COLORS as COLORS } from '@ride/core/design/colors';
+import { DARK_COLORS, LIGHT_COLORS as COLORS } from '@ride/core/design/colors';
 import { renderToStaticMarkup } from 'react-dom/server';
 import type { Mail } from '../../mail/Mailer';
 
@@ -7,7 +7,7 @@ const APP_NAME = 'Horse Riding Tracker';
 const INSTRUCTION = `Enter this code in the app to sign in. It works once, for ${SIGN_IN_CODE_LIFETIME_MINUTES} minutes.`;
 const WARNING = 'If you didn’t ask for a code, you can ignore this email. We will never ask you to share it.';
 
-// Mail clients drop style sheets, web fonts and SVG, so the design is inline styles on system fonts.
+// Some mail clients drop style sheets, web fonts and SVG, so the design is inline styles on system fonts.
 const TITLE_FONT = 'Georgia, serif';
 const STYLES = {
   body: {
@@ -37,6 +37,14 @@ const STYLES = {
   note: { margin: 0, color: COLORS.textSecondary, fontSize: 14 },
 } as const;
 
+/** For the clients that support it, such as Apple Mail. Only `!important` overrides an inline style. */
+const DARK_STYLE_SHEET = `@media (prefers-color-scheme: dark) {
+  body { background: ${DARK_COLORS.background} !important; color: ${DARK_COLORS.text} !important }
+  .card { background: ${DARK_COLORS.surface} !important }
+  .code { background: ${DARK_COLORS.primaryContainer} !important; color: ${DARK_COLORS.primary} !important }
+  .note { color: ${DARK_COLORS.textSecondary} !important }
+}`;
+
 export function buildCodeMail(to: string, code: string): Mail {
   const subject = `${code} is your ${APP_NAME} code`;
   const html = renderToStaticMarkup(
@@ -44,10 +52,12 @@ export function buildCodeMail(to: string, code: string): Mail {
       <head>
         <meta charSet="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
+        <meta name="color-scheme" content="light dark" />
         <title>{subject}</title>
+        <style>{DARK_STYLE_SHEET}</style>
       </head>
       <body style={STYLES.body}>
-        <div style={STYLES.card}>
+        <div className="card" style={STYLES.card}>
           <div style={STYLES.header}>
             <p style={STYLES.brand}>{APP_NAME}</p>
             <p style={STYLES.tagline}>Two athletes. One timeline.</p>
@@ -55,8 +65,12 @@ export function buildCodeMail(to: string, code: string): Mail {
           <div style={STYLES.content}>
             <h1 style={STYLES.title}>Your sign-in code</h1>
             <p style={{ margin: 0 }}>{INSTRUCTION}</p>
-            <p style={STYLES.code}>{code}</p>
-            <p style={STYLES.note}>{WARNING}</p>
+            <p className="code" style={STYLES.code}>
+              {code}
+            </p>
+            <p className="note" style={STYLES.note}>
+              {WARNING}
+            </p>
           </div>
         </div>
       </body>

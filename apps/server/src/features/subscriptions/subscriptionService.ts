@@ -1,5 +1,6 @@
 import { ApiError } from '@ride/core/api/ApiError';
 import { and, desc, eq, isNotNull, isNull, lt, not, sql } from 'drizzle-orm';
+import { acquireTransactionLock } from '../../database/acquireTransactionLock';
 import type { Database } from '../../database/Database';
 import { users } from '../accounts/accountSchema';
 import type { VerifiedTransaction } from './AppStoreVerifier';
@@ -67,7 +68,7 @@ export function storeTransaction(
 ): Promise<void> {
   const { originalTransactionId } = verifiedTransaction;
   return database.transaction(async (transaction) => {
-    await transaction.execute(sql`select pg_advisory_xact_lock(hashtext(${originalTransactionId}))`);
+    await acquireTransactionLock(transaction, `subscription ${originalTransactionId}`);
     const ownerId = (await findOwnerId(transaction, verifiedTransaction)) ?? claimantId;
     if (claimantId !== null && ownerId !== claimantId) {
       throw new ApiError(

@@ -18,7 +18,7 @@ export const PRIVACY_POLICY: LegalDocument = {
       heading: 'Who can see it',
       paragraphs: [
         'Any rider can find your name and handle by searching.',
-        'Friends see a summary of each ride that isn’t private. They see its route only if you turn that on, and then without the parts near its start and finish. Other riders in a challenge see your progress in it.',
+        'Friends see a summary of each ride that isn’t private. They see its route only if you turn that on, and then without the parts near its start and finish. In a head-to-head, the other rider sees your total. If you block them or delete your account, they keep their own result without your name.',
         'People you share a horse with see its profile, care dates, plans and rides, including routes. For a private ride they see totals only. A trainer of your calendar sees your plans and their results.',
         'Anyone you send a live link to can see where you are until the link ends.',
         'Your notes, heart rate and calories are never shown to another rider.',
