@@ -32,7 +32,13 @@ export const accountScreens = (
     <Stack.Screen
       name="Premium"
       component={PremiumScreen}
-      options={{ headerShown: false, presentation: 'fullScreenModal' }}
+      // Not a native modal: iOS would present each screen that opens above it without a back button.
+      options={{
+        headerShown: false,
+        animation: 'slide_from_bottom',
+        gestureEnabled: false,
+        statusBarStyle: 'light',
+      }}
     />
   </>
 );

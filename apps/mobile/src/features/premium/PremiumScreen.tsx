@@ -1,5 +1,5 @@
 import { XIcon } from 'phosphor-react-native/src/icons/X';
-import { ScrollView, StatusBar, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ScreenProps } from '../../navigation/routes';
 import { useRider } from '../../state/RiderContext';
@@ -32,7 +32,6 @@ export function PremiumScreen({ navigation }: ScreenProps<'Premium'>) {
 
   return (
     <View style={styles.screen}>
-      <StatusBar barStyle="light-content" />
       <View style={[styles.statusBarBackground, { height: top }]} />
       <ScrollView contentContainerStyle={styles.content} bounces={false}>
         <DuskScene style={styles.scene} />

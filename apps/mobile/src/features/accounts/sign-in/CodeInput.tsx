@@ -37,6 +37,7 @@ export function CodeInput({ code, isInvalid, onChange }: CodeInputProps) {
         autoComplete="one-time-code"
         autoFocus
         caretHidden
+        selectionColor="transparent"
         keyboardAppearance={useColorScheme()}
         style={styles.input}
       />

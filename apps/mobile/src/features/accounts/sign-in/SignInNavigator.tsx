@@ -15,7 +15,7 @@ export function SignInNavigator({ signOutReason }: { signOutReason: SignOutReaso
   return (
     <AppNavigationContainer>
       <Stack.Navigator screenOptions={{ ...screenOptions, title: 'Sign in' }}>
-        <Stack.Screen name="Welcome" options={{ headerShown: false }}>
+        <Stack.Screen name="Welcome" options={{ headerShown: false, statusBarStyle: 'light' }}>
           {(props) => <WelcomeScreen {...props} signOutReason={signOutReason} />}
         </Stack.Screen>
         <Stack.Screen name="Email" component={EmailScreen} />

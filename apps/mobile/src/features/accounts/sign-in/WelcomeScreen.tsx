@@ -1,8 +1,7 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { EnvelopeSimpleIcon } from 'phosphor-react-native/src/icons/EnvelopeSimple';
 import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
-import { ScrollView, StatusBar } from 'react-native';
+import { ScrollView } from 'react-native';
 import { useDependencies } from '../../../platform/AppDependencies';
 import { Banner } from '../../../ui/Banner';
 import { Button } from '../../../ui/Button';
@@ -34,7 +33,6 @@ export function WelcomeScreen({
   const accountStore = useAccountStore();
   const openLegalPage = useOpenLegalPage();
   const isLargeText = useIsLargeText();
-  const isFocused = useIsFocused();
   const paddingBottom = useBottomPadding() - spacing.md;
   const signInWithApple = useMutation({
     async mutationFn() {
@@ -46,7 +44,6 @@ export function WelcomeScreen({
 
   return (
     <ScrollView style={styles.screen} contentContainerStyle={styles.content} alwaysBounceVertical={false}>
-      {isFocused && <StatusBar barStyle="light-content" />}
       <DuskScene style={styles.scene} />
       <Column gap="md" style={[styles.body, { paddingBottom }]}>
         <Text variant="hero" color="onHero" role="heading">
