@@ -1,11 +1,15 @@
 import { buildHorseFields } from '@ride/core/test/factories';
+import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { createTestDatabase } from '../../test/createTestDatabase';
 import { createTestSession } from '../../test/createTestSession';
 import type { ClientDatabase } from '../database/ClientDatabase';
+import { sessions } from '../sessions/sessionSchema';
 import { canActivateHorse, listLockableHorses, type HorseLimit } from './activeHorse';
 import { listHorses } from './horseQueries';
 import { createHorse, updateHorse } from './horseWrites';
+
+const CO_RIDER_ID = '7c1f0b52-9a64-4d0e-8b3a-2f5d6e7a8b90';
 
 async function createTwoHorses() {
   const database = await createTestDatabase();
@@ -29,6 +33,14 @@ describe('listLockableHorses', () => {
   it('keeps the last ridden horse active by default', async () => {
     const { database, juniperId } = await createTwoHorses();
     await createTestSession(database, { horseId: juniperId });
+    expect(await listLockedNames(database, { hasPremium: false, activeHorseId: null })).toEqual(['Atlas']);
+  });
+
+  it('ignores a co-rider’s later ride for the default', async () => {
+    const { database, atlasId, juniperId } = await createTwoHorses();
+    await createTestSession(database, { horseId: juniperId, localStartDate: '2027-05-13' });
+    const { id } = await createTestSession(database, { horseId: atlasId });
+    await database.orm.update(sessions).set({ userId: CO_RIDER_ID }).where(eq(sessions.id, id));
     expect(await listLockedNames(database, { hasPremium: false, activeHorseId: null })).toEqual(['Atlas']);
   });
 

@@ -1,7 +1,6 @@
-import { desc } from 'drizzle-orm';
+import { and, desc, eq, inArray } from 'drizzle-orm';
 import type { ClientDatabase } from '../database/ClientDatabase';
 import { sessions } from '../sessions/sessionSchema';
-import { buildScopeCondition } from '../sessions/sessionScope';
 import { listHorses, type HorseWithRoles } from './horseQueries';
 
 /** The rider's entitlement and choice, which decide the free tier's one active horse. */
@@ -20,27 +19,22 @@ export function isCountedTowardLimit(horse: HorseWithRoles): boolean {
   return horse.roles.includes('owner') && !horse.isArchived;
 }
 
-async function getLastRideInstant({ orm, accountId }: ClientDatabase, horseId: string): Promise<string> {
-  const [ride] = await orm
-    .select({ startedAt: sessions.startedAt })
-    .from(sessions)
-    .where(buildScopeCondition({ type: 'horse', horseId }, accountId))
-    .orderBy(desc(sessions.localStartDate), desc(sessions.startedAt))
-    .limit(1);
-  return ride?.startedAt ?? '';
-}
-
-/** The first of `horseIds` when none has been ridden. */
-async function findLastRiddenHorseId(
-  database: ClientDatabase,
+/**
+ * The horse that the rider last rode, else the first of `horseIds`.
+ * A co-rider's rides do not count, or they would lock the horse that the owner rides.
+ */
+async function findDefaultActiveHorseId(
+  { orm, accountId }: ClientDatabase,
   horseIds: string[],
 ): Promise<string | undefined> {
-  let latest = { horseId: horseIds[0], startedAt: '' };
-  for (const horseId of horseIds) {
-    const startedAt = await getLastRideInstant(database, horseId);
-    if (startedAt > latest.startedAt) latest = { horseId, startedAt };
-  }
-  return latest.horseId;
+  if (horseIds.length <= 1) return horseIds[0];
+  const [lastRide] = await orm
+    .select({ horseId: sessions.horseId })
+    .from(sessions)
+    .where(and(eq(sessions.userId, accountId), inArray(sessions.horseId, horseIds)))
+    .orderBy(desc(sessions.localStartDate), desc(sessions.startedAt))
+    .limit(1);
+  return lastRide?.horseId ?? horseIds[0];
 }
 
 /** Every horse of listHorses. Without a valid choice, the last ridden one stays active. */
@@ -51,7 +45,7 @@ export async function listLockableHorses(
   const horses = await listHorses(database);
   const limitedIds = hasPremium ? [] : horses.filter(isCountedTowardLimit).map(({ id }) => id);
   const unlockedId =
-    limitedIds.find((id) => id === activeHorseId) ?? (await findLastRiddenHorseId(database, limitedIds));
+    limitedIds.find((id) => id === activeHorseId) ?? (await findDefaultActiveHorseId(database, limitedIds));
   return horses.map((horse) => ({
     ...horse,
     isLocked: limitedIds.includes(horse.id) && horse.id !== unlockedId,

@@ -36,9 +36,13 @@ export function canRideHorse({ roles }: HorseWithRoles): boolean {
   return roles.includes('owner') || roles.includes('co_rider');
 }
 
-/** The horses for pickers and filter chips. */
+/** True for the horses in pickers and filter chips. */
+export function isRideableNow(horse: HorseWithRoles): boolean {
+  return canRideHorse(horse) && !horse.isArchived;
+}
+
 export async function listRideableHorses(database: ClientDatabase): Promise<HorseWithRoles[]> {
-  return (await listHorses(database)).filter((horse) => canRideHorse(horse) && !horse.isArchived);
+  return (await listHorses(database)).filter(isRideableNow);
 }
 
 /** False for a horse that the rider knows only by name. */

@@ -66,6 +66,29 @@ describe('getTrainingSummary', () => {
     const { trend } = await getTrainingSummary(database, ALL, '2027-05-14');
     expect(trend).toEqual({ recentLoad: 40, baselineLoad: 20, direction: 'heavier' });
   });
+
+  it.each([
+    ['13 days', ['2027-05-02', '2027-05-09'], { baselineLoad: null, direction: null }],
+    ['14 days', ['2027-05-01', '2027-05-08'], { baselineLoad: 40, direction: 'steady' }],
+    ['21 days', ['2027-04-24', '2027-05-01', '2027-05-08'], { baselineLoad: 40, direction: 'steady' }],
+  ])('leaves the time before a history of %s out of the baseline', async (_, rideDates, expectedTrend) => {
+    const database = await createDatabaseWithRides(rideDates);
+    const { trend } = await getTrainingSummary(database, ALL, '2027-05-14');
+    expect(trend).toMatchObject(expectedTrend);
+  });
+
+  it.each([
+    [1439, 'lighter'],
+    [1440, 'steady'],
+    [2160, 'steady'],
+    [2161, 'heavier'],
+  ])('rates %i seconds after a week of 1800 as %s', async (movingSec, expectedDirection) => {
+    const database = await createTestDatabase();
+    await createTestSession(database, { localStartDate: '2027-05-01', movingSec: 1800, trotSec: 0 });
+    await createTestSession(database, { localStartDate: '2027-05-14', movingSec, trotSec: 0 });
+    const { trend } = await getTrainingSummary(database, ALL, '2027-05-14');
+    expect(trend.direction).toBe(expectedDirection);
+  });
 });
 
 describe('getHorseLevel', () => {

@@ -10,7 +10,7 @@ import {
   type LoadTrend,
   type TrainingWeek,
 } from '@ride/core/training/trainingWeeks';
-import { and, between, count, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, between, count, desc, sql, type SQLWrapper } from 'drizzle-orm';
 import type { ClientDatabase } from '../database/ClientDatabase';
 import { listUpcomingPlanSteps } from '../plans/planQueries';
 import { sessions } from '../sessions/sessionSchema';
@@ -72,7 +72,11 @@ export async function getTrainingSummary(
     date,
     load: computePlannedLoad(getPlanSessionKind(activityType), steps),
   }));
-  return { weeks: buildTrainingWeeks(days, plannedLoads, today), trend: computeLoadTrend(days, today) };
+  const firstSessionDate = (await findSessionDate(database, scope, 'first')) ?? today;
+  return {
+    weeks: buildTrainingWeeks(days, plannedLoads, today),
+    trend: computeLoadTrend(days, firstSessionDate, today),
+  };
 }
 
 /** The local date of the scope's first or last session, or null when it has none. */
@@ -85,7 +89,7 @@ export async function findSessionDate(
     .select({ date: sessions.localStartDate })
     .from(sessions)
     .where(buildScopeCondition(scope, accountId))
-    .orderBy(position === 'first' ? sessions.localStartDate : sql`${sessions.localStartDate} desc`)
+    .orderBy(position === 'first' ? sessions.localStartDate : desc(sessions.localStartDate))
     .limit(1);
   return session?.date ?? null;
 }

@@ -6,9 +6,9 @@ import { createTextSchema, idSchema, instantSchema, localDateSchema } from '../v
 export const CARE_TYPES = [
   'farrier',
   'vet',
-  'vaccination',
   'dentist',
   'worming',
+  'vaccination',
   'coggins',
   'other',
 ] as const;
@@ -52,18 +52,18 @@ export interface CareInterval {
   unit: 'week' | 'month';
 }
 
-const createWeeks = (count: number): CareInterval => ({ count, unit: 'week' });
-const createMonths = (count: number): CareInterval => ({ count, unit: 'month' });
+const createWeekInterval = (count: number): CareInterval => ({ count, unit: 'week' });
+const createMonthInterval = (count: number): CareInterval => ({ count, unit: 'month' });
 
 /** Shortest first, with the one that a new entry starts with. */
 export const USUAL_CARE_INTERVALS: Record<CareType, { choices: CareInterval[]; initial: CareInterval }> = {
-  farrier: { choices: [4, 5, 6, 8].map(createWeeks), initial: createWeeks(6) },
-  vet: { choices: [1, 6, 12].map(createMonths), initial: createMonths(12) },
-  vaccination: { choices: [6, 12].map(createMonths), initial: createMonths(12) },
-  dentist: { choices: [6, 12].map(createMonths), initial: createMonths(12) },
-  worming: { choices: [2, 3, 6].map(createMonths), initial: createMonths(3) },
-  coggins: { choices: [6, 12].map(createMonths), initial: createMonths(12) },
-  other: { choices: [1, 3, 6, 12].map(createMonths), initial: createMonths(3) },
+  farrier: { choices: [4, 5, 6, 8].map(createWeekInterval), initial: createWeekInterval(6) },
+  vet: { choices: [1, 6, 12].map(createMonthInterval), initial: createMonthInterval(12) },
+  vaccination: { choices: [6, 12].map(createMonthInterval), initial: createMonthInterval(12) },
+  dentist: { choices: [6, 12].map(createMonthInterval), initial: createMonthInterval(12) },
+  worming: { choices: [2, 3, 6].map(createMonthInterval), initial: createMonthInterval(3) },
+  coggins: { choices: [6, 12].map(createMonthInterval), initial: createMonthInterval(12) },
+  other: { choices: [1, 3, 6, 12].map(createMonthInterval), initial: createMonthInterval(3) },
 };
 
 export function addCareInterval(localDate: string, { count, unit }: CareInterval): string {

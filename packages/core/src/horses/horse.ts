@@ -5,6 +5,7 @@ const MAX_HORSE_NAME_LENGTH = 40;
 const MAX_BREED_LENGTH = 60;
 const MIN_BIRTH_YEAR = 1950;
 const MAX_BIRTH_YEAR = 2200;
+export const FUTURE_YEAR_MESSAGE = 'That year hasn’t come yet.';
 export const HORSE_PROJECTIONS = ['full', 'name_only'] as const;
 
 export const horseDetailsSchema = z.object({
@@ -13,7 +14,7 @@ export const horseDetailsSchema = z.object({
   birthYear: z
     .int()
     .min(MIN_BIRTH_YEAR, `Enter a year from ${MIN_BIRTH_YEAR} on.`)
-    .max(MAX_BIRTH_YEAR)
+    .max(MAX_BIRTH_YEAR, FUTURE_YEAR_MESSAGE)
     .nullable(),
   /** New for every photo, so that a cached image never becomes stale. */
   photoId: idSchema.nullable(),

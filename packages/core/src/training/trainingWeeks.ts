@@ -1,13 +1,13 @@
 import { DateTime } from 'luxon';
 import { DAYS_PER_WEEK } from '../time/durations';
-import { addDays, getWeekStart } from '../time/localDates';
+import { addDays, countDaysBetween, getWeekStart } from '../time/localDates';
 import { filterByDate, sumTotals, type DailyTotals, type DateRange } from './dailyTotals';
 import { addLoads, computeSessionLoad, getTotalLoad, ZERO_LOAD, type TrainingLoad } from './trainingLoad';
 
 /** The current week included. */
 export const PAST_WEEK_COUNT = 12;
 const FUTURE_WEEK_COUNT = 4;
-const BASELINE_WEEK_COUNT = 4;
+const MAX_BASELINE_WEEK_COUNT = 4;
 /** A load within this fraction of the baseline is steady. */
 const STEADY_CHANGE_FRACTION = 0.2;
 
@@ -23,9 +23,9 @@ export interface TrainingWeek extends DateRange {
 export interface LoadTrend {
   /** Today and the 6 days before. */
   recentLoad: number;
-  /** The weekly average of the 28 days before those. */
-  baselineLoad: number;
-  /** Null without a baseline. */
+  /** The average of up to 4 whole weeks before those. Null until the history covers one such week. */
+  baselineLoad: number | null;
+  /** Null without a baseline above 0. */
   direction: 'lighter' | 'steady' | 'heavier' | null;
 }
 
@@ -71,12 +71,23 @@ function getDirection(recentLoad: number, baselineLoad: number): LoadTrend['dire
   return recentLoad > baselineLoad ? 'heavier' : 'lighter';
 }
 
-export function computeLoadTrend(days: readonly DailyTotals[], today: string): LoadTrend {
-  const computeLoad = (endDate: string, weekCount: number) =>
-    getTotalLoad(
-      sumLoads(filterByDate(days, { startDate: addDays(endDate, 1 - weekCount * DAYS_PER_WEEK), endDate })),
-    );
-  const recentLoad = computeLoad(today, 1);
-  const baselineLoad = computeLoad(addDays(today, -DAYS_PER_WEEK), BASELINE_WEEK_COUNT) / BASELINE_WEEK_COUNT;
+/** The total load of the `weekCount` weeks that end on `endDate`. */
+function sumWeeklyLoads(days: readonly DailyTotals[], endDate: string, weekCount: number): number {
+  const startDate = addDays(endDate, 1 - weekCount * DAYS_PER_WEEK);
+  return getTotalLoad(sumLoads(filterByDate(days, { startDate, endDate })));
+}
+
+/** The time before `firstSessionDate` is unknown rather than rest, so it does not lower the baseline. */
+export function computeLoadTrend(
+  days: readonly DailyTotals[],
+  firstSessionDate: string,
+  today: string,
+): LoadTrend {
+  const recentLoad = sumWeeklyLoads(days, today, 1);
+  const baselineEndDate = addDays(today, -DAYS_PER_WEEK);
+  const knownDayCount = countDaysBetween(firstSessionDate, baselineEndDate) + 1;
+  const weekCount = Math.min(MAX_BASELINE_WEEK_COUNT, Math.floor(knownDayCount / DAYS_PER_WEEK));
+  if (weekCount < 1) return { recentLoad, baselineLoad: null, direction: null };
+  const baselineLoad = sumWeeklyLoads(days, baselineEndDate, weekCount) / weekCount;
   return { recentLoad, baselineLoad, direction: getDirection(recentLoad, baselineLoad) };
 }

@@ -32,6 +32,7 @@ export const careMutationHandlers: MutationHandlers<'careEvent'> = {
 
   async 'careEvent.update'(context, { rowId, changes }) {
     if (!(await lockEditableCareEvent(context, rowId))) throw createNotFoundError(`care event ${rowId}`);
+    // The id keeps an update without changes from being an empty SET clause.
     await context.transaction
       .update(careEvents)
       .set({ ...changes, id: rowId })

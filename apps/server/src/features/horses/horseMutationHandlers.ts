@@ -32,6 +32,7 @@ export const horseMutationHandlers: MutationHandlers<'horse'> = {
   async 'horse.update'(context, { rowId, changes }) {
     if (!(await lockOwnHorse(context, rowId))) throw createNotFoundError(`horse ${rowId}`);
     const isPhotoChanged = changes.photoId !== undefined;
+    // The id keeps an update without changes from being an empty SET clause.
     await context.transaction
       .update(horses)
       .set({ ...changes, id: rowId, ...(isPhotoChanged && { isPhotoStored: false }) })

@@ -3,7 +3,7 @@ import { findHorse } from '@ride/client/horses/horseQueries';
 import { deleteHorse, updateHorse } from '@ride/client/horses/horseWrites';
 import { findSession } from '@ride/client/sessions/findSession';
 import { deleteSession, replaceSessionAnalysis, updateSession } from '@ride/client/sessions/sessionWrites';
-import { listRejectedMutations } from '@ride/client/sync/syncQueries';
+import { dismissRejectedMutations, listRejectedMutations } from '@ride/client/sync/syncQueries';
 import { acceptInvitationRoute, inviteRiderRoute } from '@ride/core/access/sharingRoutes';
 import { downloadTrackRoute, uploadTrackRoute } from '@ride/core/api/trackRoutes';
 import { decodeTrack, encodeTrack } from '@ride/core/sessions/trackChunk';
@@ -61,17 +61,27 @@ async function downloadTrack(viewer: TestRider, sessionId: string) {
   );
 }
 
+/** Dismisses the rejections, because the tests of one case share their viewer. */
+async function takeRejectionCodes({ database }: TestRider) {
+  const rejections = await listRejectedMutations(database);
+  await dismissRejectedMutations(
+    database,
+    rejections.map(({ id }) => id),
+  );
+  return rejections.map(({ code }) => code);
+}
+
 const CASES = [
-  { relation: 'co_rider', phase: 'invited', horseView: 'name', seesHistory: false },
-  { relation: 'co_rider', phase: 'granted', horseView: 'profile', seesHistory: true },
-  { relation: 'co_rider', phase: 'revoked', horseView: 'nothing', seesHistory: false },
-  { relation: 'trainer', phase: 'invited', horseView: 'name', seesHistory: false },
-  { relation: 'trainer', phase: 'granted', horseView: 'profile', seesHistory: true },
-  { relation: 'trainer', phase: 'revoked', horseView: 'nothing', seesHistory: false },
-  { relation: 'calendar_trainer', phase: 'invited', horseView: 'nothing', seesHistory: false },
-  { relation: 'calendar_trainer', phase: 'granted', horseView: 'nothing', seesHistory: false },
-  { relation: 'calendar_trainer', phase: 'revoked', horseView: 'nothing', seesHistory: false },
-  { relation: 'stranger', phase: 'granted', horseView: 'nothing', seesHistory: false },
+  { relation: 'co_rider', phase: 'invited', horseView: 'name', canViewHistory: false },
+  { relation: 'co_rider', phase: 'granted', horseView: 'profile', canViewHistory: true },
+  { relation: 'co_rider', phase: 'revoked', horseView: 'nothing', canViewHistory: false },
+  { relation: 'trainer', phase: 'invited', horseView: 'name', canViewHistory: false },
+  { relation: 'trainer', phase: 'granted', horseView: 'profile', canViewHistory: true },
+  { relation: 'trainer', phase: 'revoked', horseView: 'nothing', canViewHistory: false },
+  { relation: 'calendar_trainer', phase: 'invited', horseView: 'nothing', canViewHistory: false },
+  { relation: 'calendar_trainer', phase: 'granted', horseView: 'nothing', canViewHistory: false },
+  { relation: 'calendar_trainer', phase: 'revoked', horseView: 'nothing', canViewHistory: false },
+  { relation: 'stranger', phase: 'granted', horseView: 'nothing', canViewHistory: false },
 ] as const;
 
 const HORSE_VIEWS = {
@@ -86,31 +96,34 @@ const WITHOUT_PERSONAL_DATA = {
   energyKcal: null,
 };
 
-describe.each(CASES)('$relation, $phase', async ({ relation, phase, horseView, seesHistory }) => {
+describe.each(CASES)('$relation, $phase', async ({ relation, phase, horseView, canViewHistory }) => {
   const { owner, viewer, horseId, sessionId, privateSessionId } = await createScenario(relation, phase);
 
   it(`pulls ${horseView} of the horse`, async () => {
     expect(await findHorse(viewer.database, horseId)).toEqual(HORSE_VIEWS[horseView]);
   });
 
-  it(seesHistory ? 'pulls a ride with its route, without notes or heart rate' : 'pulls no ride', async () => {
-    const expectedSession = seesHistory
-      ? expect.objectContaining({ ...ROUTE, ...WITHOUT_PERSONAL_DATA })
-      : null;
-    expect(await findSession(viewer.database, sessionId)).toEqual(expectedSession);
-  });
+  it(
+    canViewHistory ? 'pulls a ride with its route, without notes or heart rate' : 'pulls no ride',
+    async () => {
+      const expectedSession = canViewHistory
+        ? expect.objectContaining({ ...ROUTE, ...WITHOUT_PERSONAL_DATA })
+        : null;
+      expect(await findSession(viewer.database, sessionId)).toEqual(expectedSession);
+    },
+  );
 
-  it(seesHistory ? 'pulls only the totals of a private ride' : 'pulls no private ride', async () => {
+  it(canViewHistory ? 'pulls only the totals of a private ride' : 'pulls no private ride', async () => {
     const totalsOnly = { distanceM: 4000, routePreview: [], gaitSegments: [], ...WITHOUT_PERSONAL_DATA };
     expect(await findSession(viewer.database, privateSessionId)).toEqual(
-      seesHistory ? expect.objectContaining(totalsOnly) : null,
+      canViewHistory ? expect.objectContaining(totalsOnly) : null,
     );
   });
 
-  it(seesHistory ? 'downloads a track without heart rate' : 'downloads no track', async () => {
+  it(canViewHistory ? 'downloads a track without heart rate' : 'downloads no track', async () => {
     const [result] = await Promise.allSettled([downloadTrack(viewer, sessionId)]);
     expect(result).toMatchObject(
-      seesHistory
+      canViewHistory
         ? { value: buildTrackPoints(3, { heartRateBpm: null }) }
         : { reason: { code: 'not_found' } },
     );
@@ -134,19 +147,22 @@ describe.each(CASES)('$relation, $phase', async ({ relation, phase, horseView, s
     });
   });
 
-  it('cannot edit, archive or delete the horse, nor edit or delete the owner’s session', async () => {
-    await updateHorse(viewer.database, horseId, { name: 'Renamed' });
-    await updateHorse(viewer.database, horseId, { isArchived: true });
-    await deleteHorse(viewer.database, horseId);
-    await updateSession(viewer.database, sessionId, { notes: 'Edited' });
-    await replaceSessionAnalysis(viewer.database, sessionId, buildSessionFields());
-    await deleteSession(viewer.database, sessionId);
+  it.each([
+    ['edit the horse', () => updateHorse(viewer.database, horseId, { name: 'Renamed' })],
+    ['archive the horse', () => updateHorse(viewer.database, horseId, { isArchived: true })],
+    ['delete the horse', () => deleteHorse(viewer.database, horseId)],
+    ['edit the owner’s session', () => updateSession(viewer.database, sessionId, { notes: 'Edited' })],
+    [
+      'correct the owner’s session',
+      () => replaceSessionAnalysis(viewer.database, sessionId, buildSessionFields()),
+    ],
+    ['delete the owner’s session', () => deleteSession(viewer.database, sessionId)],
+  ])('cannot %s', async (_, writeMutation) => {
+    await writeMutation();
 
     await viewer.sync();
 
-    expect((await listRejectedMutations(viewer.database)).map(({ code }) => code)).toEqual(
-      Array(6).fill('forbidden'),
-    );
+    expect(await takeRejectionCodes(viewer)).toEqual(['forbidden']);
   });
 
   const canRecord = relation === 'co_rider' && phase === 'granted';
@@ -160,7 +176,7 @@ describe.each(CASES)('$relation, $phase', async ({ relation, phase, horseView, s
   });
 });
 
-it('keeps a co-rider’s notes and heart rate from the horse’s owner', async () => {
+it('hides a co-rider’s notes and heart rate from the horse’s owner', async () => {
   const { owner, viewer, horseId } = await createScenario('co_rider', 'granted');
   const sessionId = await createSyncedSession(viewer, { horseId, ...PERSONAL_DATA });
 

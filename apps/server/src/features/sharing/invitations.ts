@@ -14,7 +14,8 @@ interface Invitation {
   horse: { horseId: string; role: AccessRole } | null;
 }
 
-async function findGranteeId(transaction: Database, ownerId: string, handle: string): Promise<string> {
+/** Locks the pair, so that no block commits before the invitation. A blocked rider's handle reads as unknown. */
+async function resolveGranteeId(transaction: Database, ownerId: string, handle: string): Promise<string> {
   const [grantee] = await transaction.select({ id: users.id }).from(users).where(eq(users.handle, handle));
   const notFoundError = new ApiError(404, 'rider_not_found', `no rider has handle "${handle}"`);
   if (!grantee) throw notFoundError;
@@ -40,7 +41,7 @@ export function inviteRider(
         .for('key share');
       if (ownHorses.length === 0) throw createNotFoundError(`horse ${horse.horseId}`);
     }
-    const grant = { ownerId, granteeId: await findGranteeId(transaction, ownerId, handle) };
+    const grant = { ownerId, granteeId: await resolveGranteeId(transaction, ownerId, handle) };
     const [share] = horse
       ? await transaction
           .insert(horseAccess)

@@ -148,7 +148,27 @@ describe('after a revocation', () => {
     expect(await findSession(owner.database, sessionId)).toMatchObject({ userId: coRider.userId });
   });
 
-  it('leaves the former co-rider their ride and only the horse’s name', async () => {
+  it('refuses to accept the ended share again', async () => {
+    const { coRider, shareId, revokeShare } = await createSharedHorse();
+
+    await revokeShare();
+
+    await expect(acceptInvitation(coRider, shareId)).rejects.toMatchObject({ code: 'not_found' });
+  });
+
+  it('allows a new invitation of the same rider', async () => {
+    const { owner, coRider, horseId, revokeShare } = await createSharedHorse();
+    await revokeShare();
+
+    await owner.apiClient.request(inviteRiderRoute, {
+      body: { handle: coRider.handle, horse: { horseId, role: 'co_rider' } },
+    });
+    await coRider.sync();
+
+    expect(await listShares(coRider.database)).toMatchObject([{ isAccepted: false }]);
+  });
+
+  it('leaves the former co-rider their ride', async () => {
     const { coRider, horseId, revokeShare } = await createSharedHorse();
     const sessionId = await createLocalSession(coRider, { horseId });
 
@@ -156,6 +176,15 @@ describe('after a revocation', () => {
     await coRider.sync();
 
     expect(await findSession(coRider.database, sessionId)).toMatchObject({ horseId });
+  });
+
+  it('leaves the former co-rider only the name of a horse that they rode', async () => {
+    const { coRider, horseId, revokeShare } = await createSharedHorse();
+    await createLocalSession(coRider, { horseId });
+
+    await revokeShare();
+    await coRider.sync();
+
     expect(await findHorse(coRider.database, horseId)).toMatchObject({
       name: 'Juniper',
       breed: null,
