@@ -4,12 +4,12 @@ import sharp from 'sharp';
 import { choosePhoto } from './support/choosePhoto';
 import { downloadSharedFile } from './support/downloadSharedFile';
 import { expect, test } from './support/fixtures';
+import { openHorse } from './support/horseSteps';
 
 test('a photo added offline survives a restart and reaches a second phone', async ({ rider, openPhone }) => {
   const horseId = await createSyncedHorse(rider);
   const phone = await openPhone(rider);
-  await phone.openTab('Horses');
-  await phone.pressControl(/^Juniper/);
+  await openHorse(phone, 'Juniper');
   await phone.setAirplaneMode(true);
   await phone.pressControl('Edit horse');
   await choosePhoto(phone);
@@ -24,8 +24,7 @@ test('a photo added offline survives a restart and reaches a second phone', asyn
     })
     .toBe(true);
   const secondPhone = await openPhone(rider);
-  await secondPhone.openTab('Horses');
-  await secondPhone.pressControl(/^Juniper/);
+  await openHorse(secondPhone, 'Juniper');
 
   await expect(secondPhone.getControl('Photo of Juniper', 'img')).toBeAttached();
 });
@@ -46,8 +45,7 @@ test('the horse that is not chosen after a lapse becomes read-only', async ({ se
 test('the monthly recap is shared as an image', async ({ rider, openPhone }) => {
   await createSyncedSession(rider, { horseId: await createSyncedHorse(rider) });
   const phone = await openPhone(rider);
-  await phone.openTab('Horses');
-  await phone.pressControl(/^Juniper/);
+  await openHorse(phone, 'Juniper');
   await phone.pressControl('Bests and recaps');
 
   await phone.pressControl('Share recap');

@@ -1,12 +1,12 @@
 import { createRider, createSyncedHorse } from '@ride/server/test/factories';
 import { expect, test } from './support/fixtures';
+import { openHorse } from './support/horseSteps';
 
 test('an invited co-rider accepts and gets the horse', async ({ server, rider, openPhone }) => {
   await createSyncedHorse(rider);
   const coRider = await createRider(server, { displayName: 'Sam Okafor' });
   const ownerPhone = await openPhone(rider);
-  await ownerPhone.openTab('Horses');
-  await ownerPhone.pressControl(/^Juniper/);
+  await openHorse(ownerPhone, 'Juniper');
   await ownerPhone.pressControl('Invite someone to Juniper');
   await ownerPhone.fillField('Their handle', coRider.handle);
   await ownerPhone.pressControl('Send invitation');

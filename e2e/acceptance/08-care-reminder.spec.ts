@@ -1,5 +1,6 @@
 import { createSyncedHorse } from '@ride/server/test/factories';
 import { expect, test } from '../support/fixtures';
+import { openHorse } from '../support/horseSteps';
 
 test('a farrier visit due in 7 days with a 3-day lead time notifies in 4 days at 09:00', async ({
   rider,
@@ -7,8 +8,7 @@ test('a farrier visit due in 7 days with a 3-day lead time notifies in 4 days at
 }) => {
   await createSyncedHorse(rider);
   const phone = await openPhone(rider);
-  await phone.openTab('Horses');
-  await phone.pressControl(/^Juniper/);
+  await openHorse(phone, 'Juniper');
   await phone.pressControl('Add care');
   await phone.fillField('Next due', '2027-05-21');
   await phone.fillField('Remind me', '3');

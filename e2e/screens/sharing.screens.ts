@@ -2,6 +2,7 @@ import { inviteRiderRoute } from '@ride/core/access/sharingRoutes';
 import { createRider, createSyncedHorse, grantAccess } from '@ride/server/test/factories';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
+import { LONG_HORSE_NAME } from '../support/horseSteps';
 import type { Phone } from '../support/Phone';
 
 async function openSharing(phone: Phone) {
@@ -18,10 +19,12 @@ test('sharing with nobody yet, and the invitation form', async ({ rider, openPho
   await captureScreen(phone, 'sharing', 'empty');
 
   await phone.pressControl('Invite someone to Juniper');
+  await phone.fillField('Their handle', 'sam_ridez');
   await phone.pressControl('Send invitation');
-  await phone.getText('Enter their handle.').waitFor();
+  await phone.getText(/Nobody has that handle/).waitFor();
   await captureScreen(phone, 'share-invitation', 'invalid');
 
+  await phone.fillField('Their handle', '');
   await phone.goBack();
   await phone.pressControl('Invite someone to your calendar');
   await phone.setAirplaneMode(true);
@@ -34,6 +37,16 @@ test('sharing with grants and an invitation', async ({ server, rider, openPhone 
   const ingrid = await createRider(server, { displayName: 'Ingrid Holm', handle: 'holm_dressage' });
   await grantAccess(server, rider, sam, { horseId: await createSyncedHorse(rider), role: 'co_rider' });
   await grantAccess(server, rider, ingrid);
+  await grantAccess(server, ingrid, rider, {
+    horseId: await createSyncedHorse(ingrid, { name: 'Fjord' }),
+    role: 'co_rider',
+  });
+  await rider.apiClient.request(inviteRiderRoute, {
+    body: {
+      handle: ingrid.handle,
+      horse: { horseId: await createSyncedHorse(rider, { name: LONG_HORSE_NAME }), role: 'trainer' },
+    },
+  });
   const horse = { horseId: await createSyncedHorse(sam, { name: 'Pepper' }), role: 'co_rider' } as const;
   await sam.apiClient.request(inviteRiderRoute, { body: { handle: rider.handle, horse } });
   const phone = await openPhone(rider);

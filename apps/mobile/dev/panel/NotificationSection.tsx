@@ -1,18 +1,12 @@
 import { DateTime } from 'luxon';
 import { observer } from 'mobx-react-lite';
-import { useEffect, useReducer } from 'react';
 import { PanelButton, PanelSection, PanelToggle, type PanelProps } from './controls';
-
-const CLOCK_POLL_INTERVAL_MS = 1000;
+import { usePolling } from './usePolling';
 
 export const NotificationSection = observer(function NotificationSection({ device }: PanelProps) {
   const { notifications, appLifecycle } = device;
   // Delivery depends on the clock, which is not observable.
-  const [, renderAgain] = useReducer((renderCount: number) => renderCount + 1, 0);
-  useEffect(() => {
-    const interval = setInterval(renderAgain, CLOCK_POLL_INTERVAL_MS);
-    return () => clearInterval(interval);
-  }, []);
+  usePolling();
 
   function setDenied(isDenied: boolean) {
     notifications.setPermissionStatus(isDenied ? 'denied' : 'granted');

@@ -1,6 +1,5 @@
-import { listLatestCareEvents } from '@ride/client/care/careQueries';
 import type { LockableHorse } from '@ride/client/horses/activeHorse';
-import { canRideHorse } from '@ride/client/horses/horseQueries';
+import { isRideableNow } from '@ride/client/horses/horseQueries';
 import { getCareStatus } from '@ride/core/care/careDueDates';
 import { CARE_TYPE_LABELS, type CareEvent } from '@ride/core/care/careEvent';
 import { formatCount } from '@ride/core/formatting/text';
@@ -8,14 +7,12 @@ import { countDaysBetween } from '@ride/core/time/localDates';
 import { StyleSheet } from 'react-native';
 import { useAppNavigation } from '../../navigation/routes';
 import { useDependencies } from '../../platform/AppDependencies';
-import { useDatabaseQuery } from '../../state/queries';
 import { useRider } from '../../state/RiderContext';
 import { IconBadge, Pill } from '../../ui/badges';
 import { LinkButton } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Row } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
-import { QueryView } from '../../ui/QueryView';
 import { Text } from '../../ui/Text';
 import { useIsLargeText } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
@@ -58,69 +55,69 @@ function CareRow({ careEvent, horse }: { careEvent: CareEvent; horse: LockableHo
         },
       ],
     });
+  const pill = dueStatus && <Pill {...dueStatus} />;
   return (
-    <ListRow
-      title={CARE_TYPE_LABELS[type]}
-      subtitle={`${nextDueDate === null ? 'Done' : 'Due'} ${dateText}`}
-      leading={<IconBadge icon={CARE_ICONS[type]} />}
-      value={isLargeText ? dueStatus?.label : undefined}
-      trailing={dueStatus && !isLargeText ? <Pill {...dueStatus} /> : undefined}
-      onPress={canLogCare(horse) ? showMenu : undefined}
-    />
+    <>
+      <ListRow
+        title={CARE_TYPE_LABELS[type]}
+        subtitle={`${nextDueDate === null ? 'Done' : 'Due'} ${dateText}`}
+        leading={<IconBadge icon={CARE_ICONS[type]} />}
+        trailing={isLargeText ? null : pill}
+        onPress={canLogCare(horse) ? showMenu : undefined}
+      />
+      {isLargeText && pill && <Row style={styles.stackedPill}>{pill}</Row>}
+    </>
   );
 }
 
-/** The latest entry of each type, soonest due first. */
-export function CareCard({ horse }: { horse: LockableHorse }) {
+interface CareCardProps {
+  horse: LockableHorse;
+  /** The latest entry of each type, soonest due first. */
+  careEvents: CareEvent[];
+}
+
+export function CareCard({ horse, careEvents }: CareCardProps) {
   const navigation = useAppNavigation();
   const horseId = horse.id;
-  const query = useDatabaseQuery(['latestCareEvents', horseId], (database) =>
-    listLatestCareEvents(database, [horseId]),
-  );
-  const hasReminders =
-    canRideHorse(horse) && !horse.isArchived && query.data?.some(({ nextDueDate }) => nextDueDate !== null);
-  return (
-    <QueryView query={query} loadingHeights={[140]}>
-      {(careEvents) => (
-        <>
-          <Card
-            variant="list"
-            title="Care"
-            accessory={
-              <Row gap="md">
-                {careEvents.length > 0 && (
-                  <LinkButton
-                    label="History"
-                    accessibleLabel="Care history"
-                    onPress={() => navigation.navigate('CareLog', { horseId })}
-                  />
-                )}
-                {canLogCare(horse) && (
-                  <LinkButton
-                    label="Add"
-                    accessibleLabel="Add care"
-                    onPress={() => navigation.navigate('CareForm', { horseId })}
-                  />
-                )}
-              </Row>
-            }
-          >
-            {careEvents.map((careEvent) => (
-              <CareRow key={careEvent.id} careEvent={careEvent} horse={horse} />
-            ))}
-            {careEvents.length === 0 && (
-              <Text variant="detail" color="textSecondary" style={styles.hint}>
-                {canLogCare(horse)
-                  ? 'Log the farrier, the vet or a Coggins test, and get a reminder before the next one is due.'
-                  : 'No care has been logged yet.'}
-              </Text>
-            )}
-          </Card>
-          {hasReminders && <ReminderPermissionBanner />}
-        </>
+  const hasReminders = isRideableNow(horse) && careEvents.some(({ nextDueDate }) => nextDueDate !== null);
+  const links = (
+    <Row gap="lg">
+      {careEvents.length > 0 && (
+        <LinkButton
+          label="History"
+          accessibleLabel="Care history"
+          onPress={() => navigation.navigate('CareLog', { horseId })}
+        />
       )}
-    </QueryView>
+      {canLogCare(horse) && (
+        <LinkButton
+          label="Add"
+          accessibleLabel="Add care"
+          onPress={() => navigation.navigate('CareForm', { horseId })}
+        />
+      )}
+    </Row>
+  );
+  return (
+    <>
+      <Card variant="list" title="Care" accessory={links}>
+        {careEvents.map((careEvent) => (
+          <CareRow key={careEvent.id} careEvent={careEvent} horse={horse} />
+        ))}
+        {careEvents.length === 0 && (
+          <Text variant="detail" color="textSecondary" style={styles.hint}>
+            {canLogCare(horse)
+              ? 'Log the farrier, the vet or a Coggins test, and we’ll remind you when it’s due again.'
+              : 'No care has been logged yet.'}
+          </Text>
+        )}
+      </Card>
+      {hasReminders && <ReminderPermissionBanner />}
+    </>
   );
 }
 
-const styles = StyleSheet.create({ hint: { paddingTop: spacing.xs, paddingBottom: spacing.sm } });
+const styles = StyleSheet.create({
+  hint: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  stackedPill: { paddingBottom: spacing.sm },
+});

@@ -8,6 +8,7 @@ import {
   type CareEvent,
   type CareType,
 } from '@ride/core/care/careEvent';
+import type { Horse } from '@ride/core/horses/horse';
 import { getNowInstant } from '@ride/core/time/Clock';
 import { pickChangedFields } from '@ride/core/validation/pickChangedFields';
 import { useState } from 'react';
@@ -32,18 +33,19 @@ import {
 } from './careFormValues';
 import { NextDueFields } from './NextDueFields';
 import { useNotificationPermission } from './useNotificationPermission';
+import { useReminderHint } from './useReminderHint';
 
 const SET_VALUE_OPTIONS = { shouldDirty: true, shouldValidate: true };
 
 interface CareFormProps {
-  horseId: string;
+  horse: Pick<Horse, 'id' | 'name'>;
   /** Null adds an entry. */
   careEvent: CareEvent | null;
   /** The entry that a new one repeats. */
   previousDetails?: CareDetails;
 }
 
-export function CareForm({ horseId, careEvent, previousDetails }: CareFormProps) {
+export function CareForm({ horse, careEvent, previousDetails }: CareFormProps) {
   const navigation = useAppNavigation();
   const { clock, dialogs } = useDependencies();
   const { database } = useAccountServices();
@@ -57,6 +59,7 @@ export function CareForm({ horseId, careEvent, previousDetails }: CareFormProps)
     defaultValues: toFormValues(openedDetails),
   });
   const values = form.watch();
+  const reminderHint = useReminderHint(horse.id, careEvent?.id, values);
   const allowLeaving = useDiscardConfirmation(form.formState.isDirty);
 
   function closeForm() {
@@ -69,7 +72,8 @@ export function CareForm({ horseId, careEvent, previousDetails }: CareFormProps)
     errorTitle: 'Couldn’t save this entry',
     async run(details: CareDetails) {
       if (careEvent) await updateCareEvent(database, careEvent.id, pickChangedFields(openedDetails, details));
-      else await createCareEvent(database, { ...details, horseId, createdAt: getNowInstant(clock) });
+      else
+        await createCareEvent(database, { ...details, horseId: horse.id, createdAt: getNowInstant(clock) });
     },
     onSuccess(_, { nextDueDate }) {
       if (nextDueDate !== null) enableReminders.mutate();
@@ -125,7 +129,7 @@ export function CareForm({ horseId, careEvent, previousDetails }: CareFormProps)
   );
   return (
     <FormScreen footer={footer}>
-      <Field label="What was done">
+      <Field label={`What was done for ${horse.name}`}>
         <ChipGroup label="What was done">
           {CARE_TYPES.map((type) => (
             <Chip
@@ -144,8 +148,14 @@ export function CareForm({ horseId, careEvent, previousDetails }: CareFormProps)
         onChange={setDoneOn}
         error={form.formState.errors.doneOn?.message}
       />
-      <NextDueFields form={form} />
-      <FormTextField control={form.control} name="note" label="Note" placeholder="Optional" multiline />
+      <NextDueFields form={form} reminderHint={reminderHint} />
+      <FormTextField
+        control={form.control}
+        name="note"
+        label="Note"
+        placeholder="Optional. Everyone who shares this horse can read it."
+        multiline
+      />
     </FormScreen>
   );
 }

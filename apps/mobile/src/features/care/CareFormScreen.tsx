@@ -16,8 +16,8 @@ export function CareFormScreen({ route, navigation }: ScreenProps<'CareForm'>) {
   if (!careEventId || query.data) {
     return (
       <HorseGate horseId={horseId}>
-        {() => (
-          <CareForm horseId={horseId} careEvent={query.data ?? null} previousDetails={previousDetails} />
+        {(horse) => (
+          <CareForm horse={horse} careEvent={query.data ?? null} previousDetails={previousDetails} />
         )}
       </HorseGate>
     );

@@ -1,33 +1,21 @@
-import { getReminderDate, getReminderTimeMs } from '@ride/core/care/careDueDates';
 import { addCareInterval, USUAL_CARE_INTERVALS, type CareDetails } from '@ride/core/care/careEvent';
 import { formatCount } from '@ride/core/formatting/text';
-import { toInstant } from '@ride/core/time/Clock';
 import { addDays } from '@ride/core/time/localDates';
 import type { UseFormReturn } from 'react-hook-form';
-import { useRider } from '../../state/RiderContext';
-import { useNowMs } from '../../state/useNowMs';
 import { Chip, ChipGroup } from '../../ui/Chip';
 import { DateField } from '../../ui/DateField';
 import { Field, FormTextField } from '../../ui/fields';
-import { findUsualInterval, remindDaysTextSchema, type CareFormValues } from './careFormValues';
+import { findUsualInterval, type CareFormValues } from './careFormValues';
 
-function useReminderHint({ nextDueDate, remindDaysBefore }: CareFormValues): string | undefined {
-  const { formatter, timeZone } = useRider();
-  const nowMs = useNowMs();
-  const parsedDays = remindDaysTextSchema.safeParse(remindDaysBefore);
-  if (nextDueDate === null || !parsedDays.success) return undefined;
-  const schedule = { nextDueDate, remindDaysBefore: parsedDays.data };
-  const reminderTimeMs = getReminderTimeMs(schedule, timeZone);
-  if (reminderTimeMs <= nowMs) return 'That time has passed, so this shows as due without a reminder.';
-  const time = formatter.formatTime(toInstant(reminderTimeMs), timeZone);
-  return `You’ll be reminded on ${formatter.formatDate(getReminderDate(schedule), 'long')} at ${time}.`;
+interface NextDueFieldsProps {
+  form: UseFormReturn<CareFormValues, unknown, CareDetails>;
+  reminderHint: string | undefined;
 }
 
 /** The usual intervals, the due date and the reminder's lead time. */
-export function NextDueFields({ form }: { form: UseFormReturn<CareFormValues, unknown, CareDetails> }) {
+export function NextDueFields({ form, reminderHint }: NextDueFieldsProps) {
   const values = form.watch();
   const { type, doneOn, nextDueDate } = values;
-  const reminderHint = useReminderHint(values);
   const selectedInterval = findUsualInterval(values);
 
   function setNextDueDate(date: string | null) {
@@ -64,7 +52,7 @@ export function NextDueFields({ form }: { form: UseFormReturn<CareFormValues, un
             control={form.control}
             name="remindDaysBefore"
             label="Remind me"
-            suffix="days before"
+            suffix={Number(values.remindDaysBefore) === 1 ? 'day before' : 'days before'}
             hint={reminderHint}
             inputMode="numeric"
             maxLength={2}

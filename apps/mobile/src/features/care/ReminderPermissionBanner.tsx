@@ -16,7 +16,7 @@ export function ReminderPermissionBanner() {
   return (
     <Banner
       icon={BellSlashIcon}
-      message="Care reminders are off on this phone."
+      message="Care reminders are off."
       action={{ label: status === 'denied' ? 'Settings' : 'Turn on', onPress: () => enable.mutate() }}
     />
   );

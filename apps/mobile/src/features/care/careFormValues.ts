@@ -7,6 +7,7 @@ import {
   type CareInterval,
   type CareType,
 } from '@ride/core/care/careEvent';
+import { addDays, countDaysBetween } from '@ride/core/time/localDates';
 import { z } from 'zod';
 
 const DEFAULT_REMIND_DAY_COUNT = 7;
@@ -57,14 +58,22 @@ export function toFormValues({
   return { type, doneOn, nextDueDate, remindDaysBefore: String(remindDaysBefore), note };
 }
 
-/** A repeat keeps the type, lead time and usual interval of `previous`. */
+/** The due date that is as far from `doneOn` as that of `previous` was from its own. */
+function repeatDueDate(previous: CareDetails, doneOn: string): string | null {
+  if (previous.nextDueDate === null) return null;
+  const usualInterval = findUsualInterval(previous);
+  return usualInterval
+    ? addCareInterval(doneOn, usualInterval)
+    : addDays(doneOn, countDaysBetween(previous.doneOn, previous.nextDueDate));
+}
+
+/** A repeat keeps the type, lead time and interval of `previous`. */
 export function buildNewCareDetails(today: string, previous?: CareDetails): CareDetails {
   const type = previous?.type ?? 'farrier';
-  const interval = previous && findUsualInterval(previous);
   return {
     type,
     doneOn: today,
-    nextDueDate: interval ? addCareInterval(today, interval) : getSuggestedDueDate(type, today),
+    nextDueDate: previous ? repeatDueDate(previous, today) : getSuggestedDueDate(type, today),
     remindDaysBefore: previous?.remindDaysBefore ?? DEFAULT_REMIND_DAY_COUNT,
     note: '',
   };

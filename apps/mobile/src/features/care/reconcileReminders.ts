@@ -29,7 +29,7 @@ export function buildReminders(
     .map((care) => ({
       id: `${REMINDER_ID_PREFIX}${care.horseId}/${care.type}`,
       title: `${CARE_TYPE_LABELS[care.type]} ${describeDueDate(care.nextDueDate, getReminderDate(care))}`,
-      body: `${care.horse.name} is due on ${formatter.formatDate(care.nextDueDate, 'long')}.`,
+      body: `For ${care.horse.name}, on ${formatter.formatDate(care.nextDueDate, 'long')}.`,
       fireAtMs: getReminderTimeMs(care, timeZone),
     }))
     .filter(({ fireAtMs }) => fireAtMs > clock.getNowMs())

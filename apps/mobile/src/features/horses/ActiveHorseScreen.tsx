@@ -21,7 +21,7 @@ import { useVisibleHorses } from './useVisibleHorses';
 
 export function ActiveHorseScreen({ navigation }: ScreenProps<'ActiveHorse'>) {
   const { database } = useAccountServices();
-  const { today } = useRider();
+  const { account, today } = useRider();
   const horses = (useVisibleHorses().data ?? []).filter(isCountedTowardLimit);
   const [chosenId, setChosenId] = useState<string>();
   const selectedHorse = horses.find(({ id }) => id === chosenId) ?? horses.find(({ isLocked }) => !isLocked);
@@ -53,8 +53,9 @@ export function ActiveHorseScreen({ navigation }: ScreenProps<'ActiveHorse'>) {
         Who are you riding most?
       </Text>
       <Text variant="detail" color="textSecondary">
+        {account.premiumUntil === null ? 'Your trial has ended. ' : 'Your Premium has ended. '}
         The free plan has one active horse. The others become read-only: their history and reminders stay, and
-        co-riders can still record.
+        co-riders can still record. To switch later, archive your active horse.
       </Text>
       <Column role="radiogroup" aria-label="Active horse" gap="md">
         {horses.map((horse) => {

@@ -16,22 +16,25 @@ import { Icon } from '../../ui/Icon';
 import { Column, Row } from '../../ui/layout';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Text } from '../../ui/Text';
+import { useIsLargeText } from '../../ui/theme';
 import { sizes } from '../../ui/tokens';
 import { CARE_ICONS } from '../care/careIcons';
 import { HorseAvatar } from './HorseAvatar';
 import { describeHorse, describeSharedRoles, hasLongName } from './horseText';
 import { useHorseLevel } from './useHorseLevel';
 
+const AVATAR_SIZE = 68;
+
 function LevelSummary({ horseId }: { horseId: string }) {
   const { formatter, today } = useRider();
-  const { data: level } = useHorseLevel(horseId);
+  const { data: horseLevel } = useHorseLevel(horseId);
   const { data: lastRideDate } = useDatabaseQuery(['lastRideDate', horseId], (database) =>
     findSessionDate(database, { type: 'horse', horseId }, 'last'),
   );
   return (
     <Column gap="sm">
       <Row justify="space-between" gap="sm" wrap>
-        <Text variant="label">{`Level ${level?.level ?? ''}`}</Text>
+        <Text variant="label">{`Level ${horseLevel?.level ?? '–'}`}</Text>
         {lastRideDate !== undefined && (
           <Text variant="caption" color="textSecondary">
             {lastRideDate === null
@@ -41,7 +44,7 @@ function LevelSummary({ horseId }: { horseId: string }) {
         )}
       </Row>
       <ProgressBar
-        fraction={(level?.pointsInLevel ?? 0) / POINTS_PER_LEVEL}
+        fraction={(horseLevel?.pointsInLevel ?? 0) / POINTS_PER_LEVEL}
         label="Progress to the next level"
         color="accent"
       />
@@ -52,23 +55,28 @@ function LevelSummary({ horseId }: { horseId: string }) {
 export function HorseCard({ horse, dueCare }: { horse: LockableHorse; dueCare: ScheduledCare[] }) {
   const navigation = useAppNavigation();
   const { today } = useRider();
+  const isLargeText = useIsLargeText();
   const description = describeHorse(horse, today);
   const roleLabel = describeSharedRoles(horse);
   const hasPills = horse.isLocked || roleLabel !== null || dueCare.length > 0;
+  const nameAndDescription = (
+    <Column gap="xxs">
+      <Text variant={hasLongName(horse) ? 'headline' : 'title'}>{horse.name}</Text>
+      {description !== '' && (
+        <Text variant="detail" color="textSecondary">
+          {description}
+        </Text>
+      )}
+    </Column>
+  );
   return (
     <Card onPress={() => navigation.navigate('HorseDetail', { horseId: horse.id })}>
-      <Row gap="lg">
-        <HorseAvatar horse={horse} size={68} />
-        <Column fill gap="xxs">
-          <Text variant={hasLongName(horse) ? 'headline' : 'title'}>{horse.name}</Text>
-          {description !== '' && (
-            <Text variant="detail" color="textSecondary">
-              {description}
-            </Text>
-          )}
-        </Column>
+      <Row gap="lg" justify="space-between">
+        <HorseAvatar horse={horse} size={AVATAR_SIZE} />
+        {!isLargeText && <Column fill>{nameAndDescription}</Column>}
         <Icon source={CaretRightIcon} color="textSecondary" size={sizes.smallIcon} />
       </Row>
+      {isLargeText && nameAndDescription}
       <LevelSummary horseId={horse.id} />
       {hasPills && (
         <Row gap="sm" wrap>

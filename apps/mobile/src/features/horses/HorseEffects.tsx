@@ -1,4 +1,5 @@
 import { isActiveHorseChoicePending } from '@ride/client/horses/activeHorse';
+import { isFreeTierConfirmed } from '@ride/core/entitlements/getEntitlement';
 import { observer } from 'mobx-react-lite';
 import { useEffect } from 'react';
 import { useRootNavigation } from '../../navigation/AppNavigationContainer';
@@ -12,10 +13,12 @@ export const HorseEffects = observer(function HorseEffects() {
   usePhotoCache();
   const navigation = useRootNavigation();
   const { syncStore } = useAccountServices();
-  const { preferences } = useRider();
+  const { account, preferences } = useRider();
   const { data: horses = [] } = useVisibleHorses();
   const shouldAsk =
-    syncStore.firstSyncFraction === null && isActiveHorseChoicePending(horses, preferences.activeHorseId);
+    isFreeTierConfirmed(account) &&
+    syncStore.firstSyncFraction === null &&
+    isActiveHorseChoicePending(horses, preferences.activeHorseId);
 
   useEffect(() => {
     // An open screen, such as a recording, is not interrupted. The horse list's banner offers the choice.

@@ -2,10 +2,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ClientDatabase } from '@ride/client/database/ClientDatabase';
 import { createHorse, updateHorse } from '@ride/client/horses/horseWrites';
 import { setHorsePhoto } from '@ride/client/photos/photoFiles';
-import { horseDetailsSchema, type Horse } from '@ride/core/horses/horse';
+import { FUTURE_YEAR_MESSAGE, horseDetailsSchema, type Horse } from '@ride/core/horses/horse';
 import { getNowInstant } from '@ride/core/time/Clock';
 import { pickChangedFields } from '@ride/core/validation/pickChangedFields';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { useDiscardConfirmation } from '../../navigation/useDiscardConfirmation';
@@ -18,6 +18,7 @@ import { FormTextField } from '../../ui/fields';
 import { FormScreen } from '../../ui/screens';
 import { LevelCard } from './LevelCard';
 import { PhotoField, type PhotoEdit } from './PhotoField';
+import { useHorseLevel } from './useHorseLevel';
 
 type FormValues = Pick<Horse, 'name' | 'breed' | 'birthYear'>;
 
@@ -31,23 +32,30 @@ function createFormSchema(currentYear: number) {
       .trim()
       .regex(/^(\d{4})?$/, 'Enter a four-digit year.')
       .transform((text) => (text ? Number(text) : null))
-      .pipe(birthYear.refine((year) => year === null || year <= currentYear, 'That year hasn’t come yet.')),
+      .pipe(birthYear.refine((year) => year === null || year <= currentYear, FUTURE_YEAR_MESSAGE)),
   });
+}
+
+function ReadOnlyLevel({ horseId }: { horseId: string }) {
+  const { data: horseLevel } = useHorseLevel(horseId);
+  return horseLevel && <LevelCard horseLevel={horseLevel} isExplained />;
 }
 
 interface HorseFormProps {
   /** Null adds a horse. */
   horse: Horse | null;
+  /** Shown above the photo. */
+  heading?: ReactNode;
   onSaved: (horseId: string) => void;
 }
 
-export function HorseForm({ horse, onSaved }: HorseFormProps) {
+export function HorseForm({ horse, heading, onSaved }: HorseFormProps) {
   const { clock, fileStorage } = useDependencies();
   const { database } = useAccountServices();
   const { today } = useRider();
   // Changes are measured against the horse as it was opened, so an edit that syncs in meanwhile survives.
   const [openedHorse] = useState(horse);
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, setFocus, formState } = useForm({
     mode: 'onTouched',
     resolver: zodResolver(createFormSchema(Number.parseInt(today, 10))),
     defaultValues: {
@@ -89,14 +97,27 @@ export function HorseForm({ horse, onSaved }: HorseFormProps) {
     <FormScreen
       footer={<Button label="Save horse" isLoading={save.isPending} onPress={() => void submit()} />}
     >
+      {heading}
       <PhotoField horse={horse} edit={photoEdit} onChange={setPhotoEdit} />
-      <FormTextField control={control} name="name" label="Name" autoCapitalize="words" autoCorrect={false} />
+      <FormTextField
+        control={control}
+        name="name"
+        label="Name"
+        autoCapitalize="words"
+        autoCorrect={false}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('breed')}
+      />
       <FormTextField
         control={control}
         name="breed"
         label="Breed"
         placeholder="Optional"
         autoCapitalize="words"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('birthYear')}
       />
       <FormTextField
         control={control}
@@ -106,7 +127,7 @@ export function HorseForm({ horse, onSaved }: HorseFormProps) {
         inputMode="numeric"
         maxLength={4}
       />
-      {horse && <LevelCard horseId={horse.id} isExplained />}
+      {horse && <ReadOnlyLevel horseId={horse.id} />}
     </FormScreen>
   );
 }

@@ -29,16 +29,18 @@ function Scrim({ variant }: { variant: keyof typeof SCRIM_OPACITIES }) {
   const [topOpacity, middleOpacity, bottomOpacity] = SCRIM_OPACITIES[variant];
   const gradientId = useId();
   return (
-    <Svg style={StyleSheet.absoluteFill} width="100%" height="100%" aria-hidden>
-      <Defs>
-        <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
-          <Stop offset={0} stopColor="black" stopOpacity={topOpacity} />
-          <Stop offset={1 / 3} stopColor="black" stopOpacity={middleOpacity} />
-          <Stop offset={1} stopColor="black" stopOpacity={bottomOpacity} />
-        </LinearGradient>
-      </Defs>
-      <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
-    </Svg>
+    <View aria-hidden style={StyleSheet.absoluteFill}>
+      <Svg width="100%" height="100%">
+        <Defs>
+          <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
+            <Stop offset={0} stopColor="black" stopOpacity={topOpacity} />
+            <Stop offset={1 / 3} stopColor="black" stopOpacity={middleOpacity} />
+            <Stop offset={1} stopColor="black" stopOpacity={bottomOpacity} />
+          </LinearGradient>
+        </Defs>
+        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+      </Svg>
+    </View>
   );
 }
 

@@ -15,7 +15,7 @@ export function HorseStatusBanner({ horse }: { horse: LockableHorse }) {
         tone="neutral"
         icon={ArchiveIcon}
         title="Archived"
-        message="Hidden from pickers, with no reminders. The history is kept."
+        message="No new rides, plans or reminders. The history is kept."
         action={horse.roles.includes('owner') ? { label: 'Restore', onPress: restoreHorse } : undefined}
       />
     );
@@ -25,7 +25,7 @@ export function HorseStatusBanner({ horse }: { horse: LockableHorse }) {
     <Banner
       icon={LockSimpleIcon}
       title="Read-only"
-      message="The free plan has one active horse."
+      message="On the free plan, only your active horse can be edited or get new rides and care."
       action={{ label: 'Unlock', onPress: () => navigation.navigate('Premium') }}
     />
   );

@@ -38,6 +38,11 @@ export function PhotoField({ horse, edit, onChange }: PhotoFieldProps) {
   const photoId = edit.type === 'unchanged' ? (horse?.photoId ?? null) : null;
   const hasPhoto = previewUri !== undefined || photoId !== null;
 
+  function removePhoto() {
+    setIsTooLarge(false);
+    onChange({ type: 'removed' });
+  }
+
   return (
     <Column align="center" gap="xs">
       {horse || hasPhoto ? (
@@ -53,12 +58,7 @@ export function PhotoField({ horse, edit, onChange }: PhotoFieldProps) {
           onPress={() => pick.mutate()}
         />
         {hasPhoto && (
-          <Button
-            label="Remove photo"
-            variant="plainDanger"
-            size="compact"
-            onPress={() => onChange({ type: 'removed' })}
-          />
+          <Button label="Remove photo" variant="plainDanger" size="compact" onPress={removePhoto} />
         )}
       </Row>
       {isTooLarge && (

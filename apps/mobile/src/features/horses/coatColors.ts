@@ -1,15 +1,15 @@
 import { getCoatIndex } from '@ride/core/horses/coatIndex';
 
-/** One for each coat index. */
+/** One for each coat index. White text has a contrast of at least 4.5 on each. */
 const COAT_COLORS = [
-  '#8A5433',
-  '#64778A',
-  '#A8442A',
-  '#73604F',
-  '#96702B',
-  '#7D5A70',
-  '#6B6B45',
-  '#56678F',
+  '#8A5433', // bay
+  '#64778A', // blue roan
+  '#A8482A', // chestnut
+  '#7D6F5C', // grulla
+  '#96702B', // dun
+  '#A0625C', // red roan
+  '#6F4237', // liver chestnut
+  '#5B5D63', // iron grey
 ] as const;
 
 /** A stable color for a horse without a photo, and for its marks on the calendar. */

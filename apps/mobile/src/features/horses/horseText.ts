@@ -2,9 +2,11 @@ import type { HorseWithRoles } from '@ride/client/horses/horseQueries';
 import { formatCount, joinDetails } from '@ride/core/formatting/text';
 import type { Horse } from '@ride/core/horses/horse';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 function describeAge(birthYear: number, today: string): string {
   const yearCount = Number.parseInt(today, 10) - birthYear;
-  return yearCount < 1 ? 'Foal' : formatCount(yearCount, 'year');
+  return yearCount < 1 ? 'Foal' : formatCount(yearCount, 'year').replace(' ', NO_BREAK_SPACE);
 }
 
 /** "Irish Sport Horse · 9 years". Empty when neither is known. */

@@ -1,7 +1,10 @@
+import { horseAccess, riders } from '@ride/client/access/accessSchema';
 import { createCareEvent } from '@ride/client/care/careWrites';
 import { createHorse } from '@ride/client/horses/horseWrites';
+import { createTestSession } from '@ride/client/test/createTestSession';
 import { buildCareFields } from '@ride/core/test/buildCareFields';
 import { buildHorseFields } from '@ride/core/test/factories';
+import { TEST_INSTANT } from '@ride/core/test/FakeClock';
 import { screen, waitFor } from '@testing-library/react-native';
 import { createSignedInDevice } from '../../../test/createTestDevice';
 import { fillField, pressControl, renderApp } from '../../../test/renderApp';
@@ -12,6 +15,32 @@ async function openEmptyForm() {
   await pressControl('Horses', 'tab');
   await pressControl('Add your horse');
   return signedIn;
+}
+
+async function createDeviceWithCare(careOverrides = {}) {
+  const signedIn = await createSignedInDevice();
+  const horseId = await createHorse(signedIn.database, buildHorseFields());
+  await createCareEvent(signedIn.database, buildCareFields(horseId, careOverrides));
+  return { ...signedIn, horseId };
+}
+
+/** The rider's archived horse, with one ride and a co-rider. */
+async function createDeviceWithArchivedHorse() {
+  const { device, database } = await createSignedInDevice();
+  const horseId = await createHorse(database, buildHorseFields({ isArchived: true }));
+  await createTestSession(database, { horseId });
+  await database.orm.insert(riders).values({ id: 'sam', handle: 'sam', displayName: 'Sam Okafor' });
+  await database.orm
+    .insert(horseAccess)
+    .values({
+      id: 'grant',
+      horseId,
+      ownerId: database.accountId,
+      granteeId: 'sam',
+      role: 'co_rider',
+      grantedAt: TEST_INSTANT,
+    });
+  return device;
 }
 
 it('lists a horse after it is saved', async () => {
@@ -29,6 +58,20 @@ it('shows an error beside an empty name', async () => {
   await pressControl('Save horse');
 
   expect(await screen.findByText('Enter your horse’s name.')).toBeOnTheScreen();
+});
+
+it.each([
+  ['18', 'Enter a four-digit year.'],
+  ['1949', 'Enter a year from 1950 on.'],
+  ['2028', 'That year hasn’t come yet.'],
+  ['9999', 'That year hasn’t come yet.'],
+])('shows an error beside the birth year %s', async (birthYear, expectedMessage) => {
+  await openEmptyForm();
+  await fillField('Year of birth', birthYear);
+
+  await pressControl('Save horse');
+
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
 });
 
 it('reports a full disk when the save fails', async () => {
@@ -68,13 +111,31 @@ it('opens Premium when a free rider restores a second horse', async () => {
   expect(await screen.findByRole('button', { name: /Restore purchase/ })).toBeOnTheScreen();
 });
 
-it('keeps the interval and lead time when due care is logged as done', async () => {
-  const { device, database } = await createSignedInDevice();
-  const horseId = await createHorse(database, buildHorseFields());
-  await createCareEvent(
-    database,
-    buildCareFields(horseId, { doneOn: '2027-04-16', nextDueDate: '2027-05-14' }),
-  );
+it('lists the co-rider of an archived horse under Sharing', async () => {
+  renderApp(await createDeviceWithArchivedHorse());
+  await pressControl('Settings');
+
+  await pressControl(/^Sharing/);
+
+  expect(await screen.findByRole('button', { name: /^Remove: Sam Okafor/ })).toBeOnTheScreen();
+});
+
+it('names a horse without a chip in its stats', async () => {
+  renderApp(await createDeviceWithArchivedHorse());
+  await pressControl('Horses', 'tab');
+  await pressControl('Juniper');
+
+  await pressControl('Bests and recaps');
+
+  await screen.findByText('May so far');
+  expect(screen.getByRole('heading', { name: 'Juniper' })).toBeOnTheScreen();
+});
+
+it.each([
+  ['a usual interval of 4 weeks', '2027-04-16', '2027-06-08T09:00:00+01:00'],
+  ['an interval of 30 days', '2027-04-14', '2027-06-10T09:00:00+01:00'],
+])('repeats %s when due care is logged as done', async (_, doneOn, expectedReminderInstant) => {
+  const { device } = await createDeviceWithCare({ doneOn, nextDueDate: '2027-05-14' });
   renderApp(device);
   await pressControl(/Farrier due today/);
   await pressControl(/Due Fri,? 14 May/);
@@ -84,7 +145,38 @@ it('keeps the interval and lead time when due care is logged as done', async () 
 
   await waitFor(() =>
     expect(device.notifications.listScheduled()).toMatchObject([
-      { fireAtMs: Date.parse('2027-06-08T08:00:00Z') },
+      { fireAtMs: Date.parse(expectedReminderInstant) },
     ]),
   );
+});
+
+it('announces no reminder for an entry that a later one supersedes', async () => {
+  const { device } = await createDeviceWithCare({ doneOn: '2027-05-10', nextDueDate: '2027-05-14' });
+  renderApp(device);
+  await pressControl(/Farrier due today/);
+  await pressControl('Add care');
+
+  await fillField('Done on', '2027-05-01');
+
+  expect(await screen.findByText(/A later entry sets the due date/)).toBeOnTheScreen();
+});
+
+it('opens the horse of the reminder that launched the app', async () => {
+  const { device, horseId } = await createDeviceWithCare();
+  device.notifications.tapNotification(`care/${horseId}/farrier`);
+
+  renderApp(device);
+
+  expect(await screen.findByText(/Due Fri,? 21 May/)).toBeOnTheScreen();
+});
+
+it('cancels the account’s reminders when its screens are unmounted, as at sign-out', async () => {
+  const { device } = await createDeviceWithCare();
+  device.notifications.setPermissionStatus('granted');
+  const { unmount } = renderApp(device);
+  await waitFor(() => expect(device.notifications.listScheduled()).toHaveLength(1));
+
+  unmount();
+
+  await waitFor(() => expect(device.notifications.listScheduled()).toEqual([]));
 });

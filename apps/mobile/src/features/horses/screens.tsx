@@ -10,8 +10,8 @@ export const horseScreens = (
     <Stack.Screen
       name="HorseDetail"
       component={HorseDetailScreen}
-      getId={({ params }) => params.horseId}
-      options={{ title: '', headerTransparent: true }}
+      // The swipe-anywhere back gesture would compete with dragging across the load chart.
+      options={{ title: '', headerTransparent: true, fullScreenGestureEnabled: false }}
     />
     <Stack.Screen
       name="HorseForm"

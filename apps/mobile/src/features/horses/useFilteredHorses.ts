@@ -3,7 +3,7 @@ import { keepPreviousData } from '@tanstack/react-query';
 import { useDatabaseQuery } from '../../state/queries';
 import { useRider } from '../../state/RiderContext';
 
-/** The horses that match `predicate`, whose name is `key`, with their free-tier locks. */
+/** The horses that match `predicate`, with their free-tier locks. `key` identifies the predicate in the query cache. */
 export function useFilteredHorses(key: string, predicate: (horse: LockableHorse) => boolean) {
   const { hasPremium, preferences } = useRider();
   const limit = { hasPremium, activeHorseId: preferences.activeHorseId };

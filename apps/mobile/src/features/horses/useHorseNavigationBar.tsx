@@ -34,22 +34,25 @@ function OwnerButtons({ horse, color }: { horse: LockableHorse; color: ColorName
   );
 }
 
-/** The bar is clear with white controls over the hero, and opaque with the horse's name below it. */
-export function useHorseNavigationBar(horse: LockableHorse, isOverHero: boolean): void {
+/**
+ * The bar is clear with white controls over the hero, and opaque with the horse's name below it.
+ * Without `horse` it is an ordinary bar, above the loading, error or not-found state.
+ */
+export function useHorseNavigationBar(horse: LockableHorse | undefined, isOverHero: boolean): void {
   const navigation = useAppNavigation();
   const colors = useColors();
 
   useLayoutEffect(() => {
     const color = isOverHero ? 'onHero' : 'text';
     navigation.setOptions({
-      title: isOverHero ? '' : horse.name,
+      title: horse && !isOverHero ? horse.name : '',
+      headerTransparent: horse !== undefined,
+      statusBarStyle: isOverHero ? 'light' : 'auto',
       headerTintColor: colors[color],
       headerStyle: { backgroundColor: isOverHero ? 'transparent' : colors.background },
-      headerRight: horse.roles.includes('owner')
+      headerRight: horse?.roles.includes('owner')
         ? () => <OwnerButtons horse={horse} color={color} />
         : undefined,
     });
-    // The not-found state replaces the hero when the horse is deleted or revoked.
-    return () => navigation.setOptions({ title: '', headerTintColor: colors.text, headerRight: undefined });
   }, [navigation, colors, horse, isOverHero]);
 }

@@ -9,6 +9,7 @@ import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
+import { useIsLargeText } from '../../ui/theme';
 import { AbilityList } from './AbilityList';
 import { describeInvitation } from './shareText';
 import { useShares } from './useShares';
@@ -16,6 +17,7 @@ import { useShares } from './useShares';
 function InvitationCard({ share }: { share: Share }) {
   const { triggerHaptic } = useDependencies();
   const { database, apiClient, syncStore } = useAccountServices();
+  const isLargeText = useIsLargeText();
   const { displayName, handle } = share.otherRider;
   const accept = useAction({
     errorTitle: 'Couldn’t accept the invitation',
@@ -34,10 +36,10 @@ function InvitationCard({ share }: { share: Share }) {
   return (
     <Card>
       <Row gap="md">
-        <RiderAvatar displayName={displayName} size={44} />
+        {!isLargeText && <RiderAvatar displayName={displayName} size={44} />}
         <Column fill gap="xxs">
           <Text variant="headline">{describeInvitation(share)}</Text>
-          <Text variant="caption" color="textSecondary">{`${displayName} · @${handle}`}</Text>
+          <Text variant="caption" color="textSecondary">{`@${handle}`}</Text>
         </Column>
       </Row>
       <AbilityList role={share.role} horseName={share.horse?.name ?? null} />

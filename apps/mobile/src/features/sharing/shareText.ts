@@ -1,5 +1,6 @@
 import type { Share } from '@ride/client/access/shares';
 import type { AccessRole } from '@ride/core/access/access';
+import { joinDetails } from '@ride/core/formatting/text';
 import type { ConfirmDialog } from '../../platform/DialogPresenter';
 
 export const ROLE_LABELS: Record<AccessRole, string> = { co_rider: 'Co-rider', trainer: 'Trainer' };
@@ -17,17 +18,26 @@ export function listAbilities(role: AccessRole, horseName: string | null): strin
     : [history, `Create and edit ${horseName}’s plans`];
 }
 
-export function describeInvitation({ role, horse }: Share): string {
-  if (!horse) return 'Invites you to plan their training';
-  return role === 'co_rider' ? `Invites you to ride ${horse.name}` : `Invites you to train ${horse.name}`;
+const describeRole = (role: AccessRole) => ROLE_LABELS[role].toLowerCase();
+
+export function describeInvitation({ role, horse, otherRider: { displayName } }: Share): string {
+  if (!horse) return `${displayName} invites you to plan their training`;
+  return `${displayName} invites you to ${role === 'co_rider' ? 'ride' : 'train'} ${horse.name}`;
 }
 
-export function buildEndDialog({
-  direction,
-  isAccepted,
-  horse,
-  otherRider: { displayName },
-}: Share): ConfirmDialog {
+export function describeShare({ direction, isAccepted, role, horse, otherRider }: Share): string {
+  if (direction === 'outgoing') {
+    const status = isAccepted ? ROLE_LABELS[role] : `Invited as ${describeRole(role)}`;
+    return joinDetails([status, `@${otherRider.handle}`]);
+  }
+  if (!horse) return 'You plan their training';
+  return joinDetails([`Owns ${horse.name}`, `You’re a ${describeRole(role)}`]);
+}
+
+/** `remainingRole` is the grantee's other role on the horse, which ending this share does not affect. */
+export function buildEndDialog(share: Share, remainingRole: AccessRole | undefined): ConfirmDialog {
+  const { direction, isAccepted, role, horse } = share;
+  const { displayName } = share.otherRider;
   if (!isAccepted) {
     return {
       title: 'Withdraw the invitation?',
@@ -37,17 +47,25 @@ export function buildEndDialog({
     };
   }
   const subject = horse ? `${horse.name}’s history, care dates and plans` : 'the calendar';
-  return direction === 'outgoing'
-    ? {
-        title: `Remove ${displayName}?`,
-        message: `They will lose access to ${subject}. They keep their own rides, and the plans they wrote stay with you.`,
-        confirmLabel: 'Remove',
-        isDestructive: true,
-      }
-    : {
-        title: horse ? `Leave ${horse.name}?` : `Stop training ${displayName}?`,
-        message: `You will lose access to ${subject}. You keep your own rides.`,
-        confirmLabel: 'Leave',
-        isDestructive: true,
-      };
+  const outcome = remainingRole
+    ? `will no longer be a ${describeRole(role)}, but will still be a ${describeRole(remainingRole)}`
+    : `will lose access to ${subject}`;
+  if (direction === 'outgoing') {
+    const retainedText =
+      role === 'co_rider' ? 'They keep their own rides.' : 'The plans they wrote stay with you.';
+    return {
+      title: `Remove ${displayName}?`,
+      message: `They ${outcome}. ${retainedText}`,
+      confirmLabel: 'Remove',
+      isDestructive: true,
+    };
+  }
+  const retainedText =
+    role === 'co_rider' ? 'You keep your own rides.' : `The plans you wrote stay with ${displayName}.`;
+  return {
+    title: horse ? `Leave ${horse.name}?` : `Stop training ${displayName}?`,
+    message: `You ${outcome}. ${retainedText}`,
+    confirmLabel: 'Leave',
+    isDestructive: true,
+  };
 }

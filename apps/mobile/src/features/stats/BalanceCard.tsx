@@ -7,7 +7,7 @@ import { Text } from '../../ui/Text';
 import { useColors } from '../../ui/theme';
 import { ChartLegend } from './ChartLegend';
 import { useWeekSelection } from './useWeekSelection';
-import { WeekChart } from './WeekChart';
+import { BAR_RADIUS, WeekChart } from './WeekChart';
 
 const CHART_HEIGHT = 96;
 const EVEN_PERCENT = 50;
@@ -15,7 +15,7 @@ const AXIS_STEP_PERCENT = 10;
 const MIN_BAR_HEIGHT = 3;
 
 /** Null without turning. */
-function getLeftPercent(weeks: TrainingWeek[]): number | null {
+function computeLeftPercent(weeks: TrainingWeek[]): number | null {
   const leftTurnSec = weeks.reduce((sum, week) => sum + week.leftTurnSec, 0);
   const rightTurnSec = weeks.reduce((sum, week) => sum + week.rightTurnSec, 0);
   return computeTurningBalance({ leftTurnSec, rightTurnSec })?.leftPercent ?? null;
@@ -30,23 +30,23 @@ export function BalanceCard({ weeks }: { weeks: TrainingWeek[] }) {
   const colors = useColors();
   const selection = useWeekSelection(weeks.slice(0, PAST_WEEK_COUNT));
   const shownWeeks = selection.weeks.slice(selection.lockedCount);
-  const overallPercent = getLeftPercent(shownWeeks);
+  const overallPercent = computeLeftPercent(shownWeeks);
   if (overallPercent === null) return null;
 
   const deviations = shownWeeks.map((week) =>
-    Math.abs((getLeftPercent([week]) ?? EVEN_PERCENT) - EVEN_PERCENT),
+    Math.abs((computeLeftPercent([week]) ?? EVEN_PERCENT) - EVEN_PERCENT),
   );
   const axisRange = Math.max(1, Math.ceil(Math.max(...deviations) / AXIS_STEP_PERCENT)) * AXIS_STEP_PERCENT;
   const selectedValue = describeBalance(
-    getLeftPercent(weeks.slice(selection.selectedIndex, selection.selectedIndex + 1)),
+    computeLeftPercent(weeks.slice(selection.selectedIndex, selection.selectedIndex + 1)),
   );
 
   function renderBar(week: TrainingWeek, width: number) {
-    const leftPercent = getLeftPercent([week]);
+    const leftPercent = computeLeftPercent([week]);
     if (leftPercent === null) return null;
     const middle = CHART_HEIGHT / 2;
     const height = Math.max(MIN_BAR_HEIGHT, (Math.abs(leftPercent - EVEN_PERCENT) / axisRange) * middle);
-    const bar = { x: 0, width, height, r: 3 };
+    const bar = { x: 0, width, height, r: BAR_RADIUS };
     if (leftPercent > EVEN_PERCENT)
       return <RoundedRect {...bar} y={middle - height} color={colors.primary} />;
     if (leftPercent < EVEN_PERCENT) return <RoundedRect {...bar} y={middle} color={colors.accent} />;
@@ -70,7 +70,7 @@ export function BalanceCard({ weeks }: { weeks: TrainingWeek[] }) {
         selectedValue={selectedValue}
         renderBar={renderBar}
       />
-      <Row justify="space-between" wrap>
+      <Row justify="space-between" gap="sm" wrap>
         <Text variant="captionStrong">{selection.selectedLabel}</Text>
         <Text variant="captionStrong">{selectedValue}</Text>
       </Row>

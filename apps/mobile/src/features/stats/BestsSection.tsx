@@ -23,7 +23,7 @@ import { SESSION_KIND_ICONS } from '../../ui/sessionKindIcons';
 import { Text } from '../../ui/Text';
 import { useIsLargeText } from '../../ui/theme';
 import { sizes, spacing } from '../../ui/tokens';
-import { isPeriodLocked } from './useWeekSelection';
+import { isPeriodLocked } from './isPeriodLocked';
 
 const METRIC_ICONS: Record<BestMetric, IconSource> = {
   distanceM: PathIcon,
@@ -38,7 +38,7 @@ function BestCard({ best: { kind, metric, value, sessionId, date } }: { best: Pe
   const navigation = useAppNavigation();
   const { formatter, today, historyStartDate } = useRider();
   const isLargeText = useIsLargeText();
-  const isLocked = isPeriodLocked({ endDate: date }, historyStartDate);
+  const isLocked = isPeriodLocked(date, historyStartDate);
   const label = getBestLabel(kind, metric);
   const quantity = formatBestValue(formatter, metric, value);
   const dateText = formatter.formatRelativeDate(date, today, 'short');

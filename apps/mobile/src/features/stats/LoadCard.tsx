@@ -13,10 +13,11 @@ import { useColors } from '../../ui/theme';
 import { ChartLegend } from './ChartLegend';
 import { getAxisMaximum, LOAD_SERIES } from './loadSeries';
 import { useWeekSelection } from './useWeekSelection';
-import { WeekChart } from './WeekChart';
+import { BAR_RADIUS, WeekChart } from './WeekChart';
 
 const CHART_HEIGHT = 124;
 const SEGMENT_GAP = 1.5;
+const OUTLINE_WIDTH = 1.2;
 const DASH_INTERVALS = [3, 2];
 const DIRECTION_LABELS = { lighter: 'Lighter', steady: 'Steady', heavier: 'Heavier' };
 
@@ -33,10 +34,10 @@ function renderLoadBar(week: TrainingWeek, width: number, axisMaximum: number, c
           y={top}
           width={width}
           height={Math.max(1, height - SEGMENT_GAP)}
-          r={3}
+          r={BAR_RADIUS}
           color={colors[color]}
           style={isOutlined ? 'stroke' : 'fill'}
-          strokeWidth={1.2}
+          strokeWidth={OUTLINE_WIDTH}
         >
           {isOutlined && <DashPathEffect intervals={DASH_INTERVALS} />}
         </RoundedRect>
@@ -45,7 +46,7 @@ function renderLoadBar(week: TrainingWeek, width: number, axisMaximum: number, c
   );
 }
 
-/** Weekly load by gait, what plans will add, and the last 7 days against the 4 weeks before. */
+/** Weekly load by gait, what plans will add, and the last 7 days against the usual week. */
 export function LoadCard({
   summary: { weeks, trend },
   isExplained = false,
@@ -72,10 +73,10 @@ export function LoadCard({
     );
   }
 
-  const legendItems = shownSeries.map((series) => ({
-    ...series,
-    label: `${series.label} ${formatLoad(series.getLoad(selectedWeek))}`,
-  }));
+  const legendItems = shownSeries.map((series) => {
+    const load = series.getLoad(selectedWeek);
+    return { ...series, label: load > 0 ? `${series.label} ${formatLoad(load)}` : series.label };
+  });
   const selectedTotal = `Load ${formatLoad(getTotalLoad(selectedWeek.load))}`;
   return (
     <Card
@@ -84,7 +85,11 @@ export function LoadCard({
     >
       <FigureRow>
         <Figure variant="figureSmall" label="Last 7 days" value={formatLoad(trend.recentLoad)} />
-        <Figure variant="figureSmall" label="Prior 4-week average" value={formatLoad(trend.baselineLoad)} />
+        <Figure
+          variant="figureSmall"
+          label="Usual week"
+          value={trend.baselineLoad === null ? null : formatLoad(trend.baselineLoad)}
+        />
       </FigureRow>
       <WeekChart
         selection={selection}
@@ -106,7 +111,7 @@ export function LoadCard({
       {isExplained && (
         <Text variant="caption" color="textSecondary">
           Load is minutes times effort: 1 for a walk, 2 for trot, cycling or strength, and 3 for canter or
-          running.
+          running. The usual week is the average of up to four weeks before the last 7 days.
         </Text>
       )}
     </Card>

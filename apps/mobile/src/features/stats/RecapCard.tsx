@@ -21,8 +21,8 @@ import { useColors, useIsLargeText } from '../../ui/theme';
 import { radius, spacing } from '../../ui/tokens';
 import { ChartLegend } from './ChartLegend';
 import { describeRecap, type RecapDescription } from './describeRecap';
+import { isPeriodLocked } from './isPeriodLocked';
 import { useShareRecap } from './useShareRecap';
-import { isPeriodLocked } from './useWeekSelection';
 
 function RecapFigures({ description: { figures, gaits, notes } }: { description: RecapDescription }) {
   const colors = useColors();
@@ -44,9 +44,13 @@ function RecapFigures({ description: { figures, gaits, notes } }: { description:
         </Column>
       )}
       {notes.length > 0 && (
-        <Text variant="caption" color="onHero">
-          {notes.join('\n')}
-        </Text>
+        <Column gap="xs">
+          {notes.map((note) => (
+            <Text key={note} variant="caption" color="onHero">
+              {note}
+            </Text>
+          ))}
+        </Column>
       )}
     </>
   );
@@ -91,8 +95,8 @@ export function RecapCard({ scope, firstDate }: { scope: SessionScope; firstDate
   return (
     <QueryView query={query} loadingHeights={[210]}>
       {(recap) => {
-        const description = describeRecap(recap, scope.type === 'fitness' ? 'fitness' : 'rides', formatter);
-        const isLocked = isPeriodLocked({ endDate: getMonthEnd(recap.monthStart) }, historyStartDate);
+        const description = describeRecap(recap, scope, formatter);
+        const isLocked = isPeriodLocked(getMonthEnd(recap.monthStart), historyStartDate);
         const buttonProps = { variant: 'plain', color: 'onHero' } as const;
         return (
           <Card variant="hero">

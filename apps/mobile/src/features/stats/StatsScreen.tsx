@@ -1,14 +1,18 @@
+import { isRideableNow } from '@ride/client/horses/horseQueries';
 import type { SessionScope } from '@ride/client/sessions/sessionScope';
-import { findSessionDate } from '@ride/client/stats/statsQueries';
+import { findSessionDate, getTrainingSummary } from '@ride/client/stats/statsQueries';
 import { keepPreviousData } from '@tanstack/react-query';
 import { ChartBarIcon } from 'phosphor-react-native/src/icons/ChartBar';
 import type { ScreenProps } from '../../navigation/routes';
 import { useDatabaseQuery } from '../../state/queries';
+import { useRider } from '../../state/RiderContext';
 import { Button } from '../../ui/Button';
 import { QueryView } from '../../ui/QueryView';
 import { ScrollScreen } from '../../ui/screens';
 import { EmptyState } from '../../ui/states';
+import { HorseHeading } from '../horses/HorseHeading';
 import { ScopeChips } from '../horses/ScopeChips';
+import { useVisibleHorses } from '../horses/useVisibleHorses';
 import { useOpenRecording } from '../recording/useOpenRecording';
 import { HiddenSessionsCard } from '../sessions/HiddenSessionsCard';
 import { useHiddenSessionCount } from '../sessions/useSessionPages';
@@ -16,10 +20,14 @@ import { BalanceCard } from './BalanceCard';
 import { BestsSection } from './BestsSection';
 import { LoadCard } from './LoadCard';
 import { RecapCard } from './RecapCard';
-import { useTrainingSummary } from './useTrainingSummary';
 
 function StatsCards({ scope, firstDate }: { scope: SessionScope; firstDate: string }) {
-  const summaryQuery = useTrainingSummary(scope);
+  const { today } = useRider();
+  const summaryQuery = useDatabaseQuery(
+    ['trainingSummary', scope, today],
+    (database) => getTrainingSummary(database, scope, today),
+    { placeholderData: keepPreviousData },
+  );
   const { data: hiddenSessionCount = 0 } = useHiddenSessionCount(scope);
   return (
     <>
@@ -34,32 +42,47 @@ function StatsCards({ scope, firstDate }: { scope: SessionScope; firstDate: stri
   );
 }
 
-export function StatsScreen({ route, navigation }: ScreenProps<'Stats'>) {
-  const { scope } = route.params;
+function EmptyStats({ canRecord }: { canRecord: boolean }) {
   const openRecording = useOpenRecording();
+  return (
+    <EmptyState
+      subject={ChartBarIcon}
+      title="Progress starts here"
+      message="One session is enough for a first recap, training load and personal bests."
+    >
+      {canRecord && <Button label="Record a session" onPress={openRecording} />}
+    </EmptyState>
+  );
+}
+
+export function StatsScreen({ route, navigation }: ScreenProps<'Stats'>) {
+  const requestedScope = route.params.scope;
+  const { data: horses } = useVisibleHorses();
+  const horseId = requestedScope.type === 'horse' ? requestedScope.horseId : null;
+  const horse = horses?.find(({ id }) => id === horseId);
+  const isHorseGone = horseId !== null && horses !== undefined && horse === undefined;
+  const scope: SessionScope = isHorseGone ? { type: 'all' } : requestedScope;
+  // An archived horse, and one that the rider only trains, have no chip.
+  const hasChip = horse === undefined || isRideableNow(horse);
   const query = useDatabaseQuery(
     ['firstSessionDate', scope],
     (database) => findSessionDate(database, scope, 'first'),
-    {
-      placeholderData: keepPreviousData,
-    },
+    { placeholderData: keepPreviousData },
   );
   return (
     <ScrollScreen>
-      <ScopeChips
-        scope={scope}
-        onChange={(selectedScope) => navigation.setParams({ scope: selectedScope })}
-      />
+      {hasChip ? (
+        <ScopeChips
+          scope={scope}
+          onChange={(selectedScope) => navigation.setParams({ scope: selectedScope })}
+        />
+      ) : (
+        <HorseHeading horse={horse} />
+      )}
       <QueryView query={query} loadingHeights={[210, 340]}>
         {(firstDate) =>
           firstDate === null ? (
-            <EmptyState
-              subject={ChartBarIcon}
-              title="Your progress will show here"
-              message="One session is enough to start your recap, training load and personal bests."
-            >
-              <Button label="Record a session" onPress={openRecording} />
-            </EmptyState>
+            <EmptyStats canRecord={hasChip && !horse?.isLocked} />
           ) : (
             <StatsCards scope={scope} firstDate={firstDate} />
           )

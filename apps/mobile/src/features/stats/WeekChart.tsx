@@ -13,7 +13,7 @@ import { DragArea } from '../sessions/charts/DragArea';
 import { useLayoutWidth } from '../sessions/charts/useLayoutWidth';
 import type { WeekSelection } from './useWeekSelection';
 
-const VALUE_AXIS_WIDTH = 48;
+export const BAR_RADIUS = 3;
 const DATE_LABEL_WIDTH = 56;
 const LABEL_HEIGHT = 17;
 const BAR_WIDTH_FRACTION = 0.64;
@@ -75,7 +75,7 @@ export function WeekChart({
               y={0}
               width={columnWidth}
               height={height}
-              r={6}
+              r={2 * BAR_RADIUS}
               color={colors.primaryContainer}
             />
             {[0, height / 2, height - 1].map((y) => (
@@ -150,5 +150,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.sm,
   },
   dateLabel: { position: 'absolute', bottom: 0, width: DATE_LABEL_WIDTH },
-  valueAxis: { width: VALUE_AXIS_WIDTH, marginTop: -LABEL_HEIGHT / 2 },
+  valueAxis: { paddingLeft: spacing.sm, marginTop: -LABEL_HEIGHT / 2 },
 });

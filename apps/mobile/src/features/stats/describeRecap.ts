@@ -1,3 +1,4 @@
+import type { SessionScope } from '@ride/client/sessions/sessionScope';
 import type { Formatter } from '@ride/core/formatting/Formatter';
 import { formatCount, formatRoundedDuration } from '@ride/core/formatting/text';
 import { GAIT_LABELS } from '@ride/core/sessions/gait';
@@ -9,10 +10,10 @@ import { computeChangePercent, type MonthlyRecap } from '@ride/core/training/mon
 const WHOLE_NUMBER_THRESHOLD = 100;
 
 const WORDING = {
-  rides: { singular: 'Ride', plural: 'Rides', timeLabel: 'In the saddle', timePhrase: 'saddle time' },
-  fitness: { singular: 'Session', plural: 'Sessions', timeLabel: 'Moving', timePhrase: 'training time' },
+  rides: { singular: 'Ride', plural: 'Rides', timeLabel: 'In the saddle', timePhrase: 'riding' },
+  fitness: { singular: 'Session', plural: 'Sessions', timeLabel: 'Moving', timePhrase: 'training' },
 };
-export type RecapActivity = keyof typeof WORDING;
+type RecapActivity = keyof typeof WORDING;
 
 function describeComparison(
   recap: MonthlyRecap,
@@ -23,8 +24,8 @@ function describeComparison(
   if (percent === null || recap[activity].sessionCount === 0) return null;
   const { timePhrase } = WORDING[activity];
   const previousMonth = formatter.formatDate(addMonths(recap.monthStart, -1), 'month');
-  const period = `${recap.isInProgress ? 'by this point in' : 'in'} ${previousMonth}`;
-  if (percent === 0) return `The same ${timePhrase} as ${period}`;
+  const period = `${recap.isInProgress ? 'at this point in' : 'in'} ${previousMonth}`;
+  if (percent === 0) return `As much ${timePhrase} as ${period}`;
   return `${formatter.formatNumber(Math.abs(percent))}% ${percent > 0 ? 'more' : 'less'} ${timePhrase} than ${period}`;
 }
 
@@ -36,7 +37,9 @@ function formatTimeFigure(movingSec: number, formatter: Formatter) {
 }
 
 /** The text and figures that the recap's card and its share image both show. */
-export function describeRecap(recap: MonthlyRecap, activity: RecapActivity, formatter: Formatter) {
+export function describeRecap(recap: MonthlyRecap, scope: SessionScope, formatter: Formatter) {
+  const hasOnlyFitness = recap.rides.sessionCount === 0 && recap.fitness.sessionCount > 0;
+  const activity = scope.type === 'fitness' || hasOnlyFitness ? 'fitness' : 'rides';
   const totals = recap[activity];
   const { singular, plural, timeLabel } = WORDING[activity];
   const isLongDistance = totals.distanceM / formatter.units.metersPerDistanceUnit >= WHOLE_NUMBER_THRESHOLD;

@@ -1,17 +1,9 @@
-import type { DateRange } from '@ride/core/training/dailyTotals';
 import { getIsoWeekNumber, PAST_WEEK_COUNT, type TrainingWeek } from '@ride/core/training/trainingWeeks';
 import { useState } from 'react';
 import { useRider } from '../../state/RiderContext';
+import { isPeriodLocked } from './isPeriodLocked';
 
 const CURRENT_WEEK_INDEX = PAST_WEEK_COUNT - 1;
-
-/** A period that overlaps the free tier's history is shown whole, so that it is never miscounted. */
-export function isPeriodLocked(
-  { endDate }: Pick<DateRange, 'endDate'>,
-  historyStartDate: string | null,
-): boolean {
-  return historyStartDate !== null && endDate < historyStartDate;
-}
 
 export interface WeekSelection {
   weeks: TrainingWeek[];
@@ -27,7 +19,7 @@ export interface WeekSelection {
 export function useWeekSelection(weeks: TrainingWeek[]): WeekSelection {
   const { formatter, historyStartDate } = useRider();
   const [requestedIndex, selectWeek] = useState(CURRENT_WEEK_INDEX);
-  const lockedCount = weeks.filter((week) => isPeriodLocked(week, historyStartDate)).length;
+  const lockedCount = weeks.filter((week) => isPeriodLocked(week.endDate, historyStartDate)).length;
   const selectedIndex = Math.min(Math.max(requestedIndex, lockedCount), weeks.length - 1);
   const week = weeks[selectedIndex];
   const selectedLabel =

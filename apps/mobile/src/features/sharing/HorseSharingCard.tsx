@@ -1,0 +1,17 @@
+import type { Share } from '@ride/client/access/shares';
+import type { LockableHorse } from '@ride/client/horses/activeHorse';
+import { Card } from '../../ui/Card';
+import { InviteLink } from './InviteLink';
+import { ShareRows } from './ShareRows';
+
+/** Who shares one horse. The owner invites and removes people; anyone else can leave. */
+export function HorseSharingCard({ horse, shares }: { horse: LockableHorse; shares: Share[] }) {
+  return (
+    <Card variant="list" title="Sharing" accessory={<InviteLink horse={horse} />}>
+      <ShareRows
+        shares={shares.filter(({ direction, isAccepted }) => direction === 'outgoing' || isAccepted)}
+        emptyText={`Only you can see ${horse.name}’s profile, care and history.`}
+      />
+    </Card>
+  );
+}
