@@ -34,7 +34,7 @@ test('the care log and its form', async ({ rider, openPhone }) => {
 
   await phone.fillField('Remind me', '1');
   await phone.panel.getByLabel('Deny notifications').check();
-  await phone.getText(/allow notifications/).waitFor();
+  await phone.getText('Care reminders are off.').last().waitFor();
   await captureScreen(phone, 'care-form', 'notifications-denied');
 });
 

@@ -32,6 +32,7 @@ import {
   toFormValues,
 } from './careFormValues';
 import { NextDueFields } from './NextDueFields';
+import { ReminderPermissionBanner } from './ReminderPermissionBanner';
 import { useNotificationPermission } from './useNotificationPermission';
 import { useReminderHint } from './useReminderHint';
 
@@ -50,7 +51,7 @@ export function CareForm({ horse, careEvent, previousDetails }: CareFormProps) {
   const { clock, dialogs } = useDependencies();
   const { database } = useAccountServices();
   const { today } = useRider();
-  const { requestPermission } = useNotificationPermission();
+  const { status: permissionStatus, requestPermission } = useNotificationPermission();
   // Changes are measured against the entry as it was opened, so an edit that syncs in meanwhile survives.
   const [openedDetails] = useState(careEvent ?? buildNewCareDetails(today, previousDetails));
   const form = useForm({
@@ -149,6 +150,7 @@ export function CareForm({ horse, careEvent, previousDetails }: CareFormProps) {
         error={form.formState.errors.doneOn?.message}
       />
       <NextDueFields form={form} reminderHint={reminderHint} />
+      {values.nextDueDate !== null && permissionStatus === 'denied' && <ReminderPermissionBanner />}
       <FormTextField
         control={form.control}
         name="note"

@@ -65,12 +65,12 @@ function CareLog({ horse }: { horse: LockableHorse }) {
       }
       ListHeaderComponentStyle={styles.item}
       ListEmptyComponent={
-        <QueryView query={query}>
+        <QueryView query={query} loadingHeights={[76, 76, 76]}>
           {() => (
             <EmptyState
               subject={HorseshoeGlyph}
               title="Nothing logged yet"
-              message={`${horse.name}’s farrier, vet and other visits will appear here.`}
+              message="Farrier, vet and other visits will appear here."
             >
               {isEditable && <Button label="Log care" onPress={openNewEntry} />}
             </EmptyState>

@@ -4,7 +4,6 @@ import { useRider } from '../../state/RiderContext';
 import { useNowMs } from '../../state/useNowMs';
 import { remindDaysTextSchema, type CareFormValues } from './careFormValues';
 import { useCareEvents } from './useCareEvents';
-import { useNotificationPermission } from './useNotificationPermission';
 
 /** When the form's reminder will arrive, or why it will not. `careEventId` is the entry that is being edited. */
 export function useReminderHint(
@@ -14,7 +13,6 @@ export function useReminderHint(
 ): string | undefined {
   const { formatter, timeZone, today } = useRider();
   const nowMs = useNowMs();
-  const { status: permissionStatus } = useNotificationPermission();
   const { data: careEvents = [] } = useCareEvents(horseId);
   const parsedDayCount = remindDaysTextSchema.safeParse(remindDaysBefore);
   if (nextDueDate === null || !parsedDayCount.success) return undefined;
@@ -27,8 +25,6 @@ export function useReminderHint(
   const schedule = { nextDueDate, remindDaysBefore: parsedDayCount.data };
   const reminderTimeMs = getReminderTimeMs(schedule, timeZone);
   if (reminderTimeMs <= nowMs) return 'That time has passed, so this shows as due without a reminder.';
-  if (permissionStatus === 'denied')
-    return 'To get this reminder, allow notifications in your phone’s Settings.';
 
   const dateText = formatter.formatRelativeDate(getReminderDate(schedule), today, 'long');
   return `${dateText} at ${formatter.formatTime(toInstant(reminderTimeMs), timeZone)}`;

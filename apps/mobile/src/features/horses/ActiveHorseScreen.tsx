@@ -54,8 +54,7 @@ export function ActiveHorseScreen({ navigation }: ScreenProps<'ActiveHorse'>) {
       </Text>
       <Text variant="detail" color="textSecondary">
         {account.premiumUntil === null ? 'Your trial has ended. ' : 'Your Premium has ended. '}
-        The free plan has one active horse. The others become read-only: their history and reminders stay, and
-        co-riders can still record. To switch later, archive your active horse.
+        The free plan has one active horse.
       </Text>
       <Column role="radiogroup" aria-label="Active horse" gap="md">
         {horses.map((horse) => {
@@ -86,6 +85,9 @@ export function ActiveHorseScreen({ navigation }: ScreenProps<'ActiveHorse'>) {
           );
         })}
       </Column>
+      <Text variant="caption" color="textSecondary">
+        The others become read-only: their history and reminders stay, and co-riders can still record. To switch later, archive your active horse.
+      </Text>
     </FormScreen>
   );
 }

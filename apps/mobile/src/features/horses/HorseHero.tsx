@@ -10,7 +10,7 @@ import { Text } from '../../ui/Text';
 import { createThemedStyles } from '../../ui/theme';
 import { radius, spacing } from '../../ui/tokens';
 import { getCoatColor } from './coatColors';
-import { describeHorse, describeSharedRoles, hasLongName } from './horseText';
+import { describeHorse, hasLongName } from './horseText';
 import { useHorsePhotoUri } from './useHorsePhotoUri';
 
 const HEIGHT_WITHOUT_PHOTO = 230;
@@ -51,7 +51,7 @@ export function HorseHero({ horse }: { horse: HorseWithRoles }) {
   const { top } = useSafeAreaInsets();
   const photoUri = useHorsePhotoUri(horse);
   const backgroundColor = getCoatColor(horse.id);
-  const description = joinDetails([describeHorse(horse, today), describeSharedRoles(horse)]);
+  const description = joinDetails([describeHorse(horse, today), !horse.roles.includes('owner') && 'Shared with you']);
   const minHeight = top + (horse.photoId === null ? HEIGHT_WITHOUT_PHOTO : HEIGHT_WITH_PHOTO);
   return (
     <View style={[styles.hero, { backgroundColor, minHeight, paddingTop: top }]}>

@@ -37,7 +37,8 @@ function HorseSections({ horses }: { horses: LockableHorse[] }) {
       {isActiveHorseChoicePending(horses, preferences.activeHorseId) && (
         <Banner
           icon={LockSimpleIcon}
-          message="The free plan has one active horse."
+          title="Choose your active horse"
+ message="The free plan has one."
           action={{ label: 'Choose', onPress: () => navigation.navigate('ActiveHorse') }}
         />
       )}

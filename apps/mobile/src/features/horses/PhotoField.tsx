@@ -8,6 +8,7 @@ import { IconBadge } from '../../ui/badges';
 import { Button } from '../../ui/Button';
 import { FieldNote } from '../../ui/FieldNote';
 import { Column, Row } from '../../ui/layout';
+import { Touchable } from '../../ui/Touchable';
 import { HorseAvatar } from './HorseAvatar';
 
 const AVATAR_SIZE = 112;
@@ -45,11 +46,13 @@ export function PhotoField({ horse, edit, onChange }: PhotoFieldProps) {
 
   return (
     <Column align="center" gap="xs">
+      <Touchable aria-label="Choose a photo" onPress={() => pick.mutate()}>
       {horse || hasPhoto ? (
         <HorseAvatar horse={horse && { id: horse.id, photoId }} previewUri={previewUri} size={AVATAR_SIZE} />
       ) : (
         <IconBadge icon={CameraIcon} size={AVATAR_SIZE} />
       )}
+      </Touchable>
       <Row wrap justify="center">
         <Button
           label={hasPhoto ? 'Change photo' : 'Add photo'}

@@ -6,8 +6,8 @@ const COAT_COLORS = [
   '#64778A', // blue roan
   '#A8482A', // chestnut
   '#7D6F5C', // grulla
-  '#96702B', // dun
-  '#A0625C', // red roan
+  '#A0692F', // dun
+  '#996454', // red roan
   '#6F4237', // liver chestnut
   '#5B5D63', // iron grey
 ] as const;

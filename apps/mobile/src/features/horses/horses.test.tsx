@@ -30,16 +30,14 @@ async function createDeviceWithArchivedHorse() {
   const horseId = await createHorse(database, buildHorseFields({ isArchived: true }));
   await createTestSession(database, { horseId });
   await database.orm.insert(riders).values({ id: 'sam', handle: 'sam', displayName: 'Sam Okafor' });
-  await database.orm
-    .insert(horseAccess)
-    .values({
-      id: 'grant',
-      horseId,
-      ownerId: database.accountId,
-      granteeId: 'sam',
-      role: 'co_rider',
-      grantedAt: TEST_INSTANT,
-    });
+  await database.orm.insert(horseAccess).values({
+    id: 'grant',
+    horseId,
+    ownerId: database.accountId,
+    granteeId: 'sam',
+    role: 'co_rider',
+    grantedAt: TEST_INSTANT,
+  });
   return device;
 }
 

@@ -4,6 +4,7 @@ import { DotsThreeCircleIcon } from 'phosphor-react-native/src/icons/DotsThreeCi
 import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import { useLayoutEffect } from 'react';
 import { useAppNavigation } from '../../navigation/routes';
+import { useStackScreenOptions } from '../../navigation/useStackScreenOptions';
 import { IconButton } from '../../ui/IconButton';
 import { Row } from '../../ui/layout';
 import { useColors } from '../../ui/theme';
@@ -41,18 +42,19 @@ function OwnerButtons({ horse, color }: { horse: LockableHorse; color: ColorName
 export function useHorseNavigationBar(horse: LockableHorse | undefined, isOverHero: boolean): void {
   const navigation = useAppNavigation();
   const colors = useColors();
+  const { statusBarStyle } = useStackScreenOptions();
 
   useLayoutEffect(() => {
     const color = isOverHero ? 'onHero' : 'text';
     navigation.setOptions({
       title: horse && !isOverHero ? horse.name : '',
       headerTransparent: horse !== undefined,
-      statusBarStyle: isOverHero ? 'light' : 'auto',
+      statusBarStyle: isOverHero ? 'light' : statusBarStyle,
       headerTintColor: colors[color],
       headerStyle: { backgroundColor: isOverHero ? 'transparent' : colors.background },
       headerRight: horse?.roles.includes('owner')
         ? () => <OwnerButtons horse={horse} color={color} />
         : undefined,
     });
-  }, [navigation, colors, horse, isOverHero]);
+  }, [navigation, colors, statusBarStyle, horse, isOverHero]);
 }

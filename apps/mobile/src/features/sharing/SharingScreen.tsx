@@ -2,7 +2,6 @@ import type { Share } from '@ride/client/access/shares';
 import type { LockableHorse } from '@ride/client/horses/activeHorse';
 import { CalendarCheckIcon } from 'phosphor-react-native/src/icons/CalendarCheck';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { useRider } from '../../state/RiderContext';
 import { IconBadge } from '../../ui/badges';
 import { Card } from '../../ui/Card';
@@ -11,7 +10,7 @@ import { QueryView } from '../../ui/QueryView';
 import { ScrollScreen } from '../../ui/screens';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
-import { useIsLargeText } from '../../ui/theme';
+import { createThemedStyles, useIsLargeText } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
 import { HorseHeading } from '../horses/HorseHeading';
 import { useVisibleHorses } from '../horses/useVisibleHorses';
@@ -22,6 +21,7 @@ import { ShareRows } from './ShareRows';
 import { useShares } from './useShares';
 
 function OutgoingSharesCard({ heading, shares }: { heading: ReactNode; shares: Share[] }) {
+  const styles = useStyles();
   return (
     <Card variant="list">
       <Column style={styles.heading}>{heading}</Column>
@@ -111,4 +111,4 @@ export function SharingScreen() {
   );
 }
 
-const styles = StyleSheet.create({ heading: { paddingVertical: spacing.sm } });
+const useStyles = createThemedStyles((colors) => ({ heading: { paddingTop: spacing.sm, paddingBottom: spacing.md, marginBottom: spacing.xs, borderBottomWidth: 1, borderBottomColor: colors.border } }));
