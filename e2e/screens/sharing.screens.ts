@@ -58,3 +58,17 @@ test('sharing with grants and an invitation', async ({ server, rider, openPhone 
   await phone.pressControl(/^Remove: Sam Okafor/);
   await captureScreen(phone, 'sharing', 'confirm-removal');
 });
+
+test('many invitations', async ({ server, rider, openPhone }) => {
+  for (const displayName of ['Ada Lindqvist', 'Ben Carter', 'Chloe Martin']) {
+    const student = await createRider(server, { displayName });
+    await student.apiClient.request(inviteRiderRoute, { body: { handle: rider.handle, horse: null } });
+  }
+  const phone = await openPhone(rider);
+  await phone.getControl(/^3 invitations/).waitFor();
+  await captureScreen(phone, 'timeline', 'many-invitations');
+
+  await phone.pressControl(/^3 invitations/);
+  await phone.getText(/^Ada Lindqvist invites/).waitFor();
+  await captureScreen(phone, 'sharing', 'invitations');
+});

@@ -41,7 +41,11 @@ export async function listShares({ orm, accountId }: ClientDatabase): Promise<Sh
         ? [{ id, direction, isAccepted: grantedAt !== null, role, horse, otherRider }]
         : [];
     })
-    .sort((first, second) => first.otherRider.handle.localeCompare(second.otherRider.handle));
+    .sort((first, second) => first.otherRider.displayName.localeCompare(second.otherRider.displayName));
+}
+
+export function isIncomingInvitation({ direction, isAccepted }: Share): boolean {
+  return direction === 'incoming' && !isAccepted;
 }
 
 export function endShare(database: ClientDatabase, shareId: string): Promise<void> {

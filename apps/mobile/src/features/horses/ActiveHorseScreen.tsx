@@ -86,7 +86,8 @@ export function ActiveHorseScreen({ navigation }: ScreenProps<'ActiveHorse'>) {
         })}
       </Column>
       <Text variant="caption" color="textSecondary">
-        The others become read-only: their history and reminders stay, and co-riders can still record. To switch later, archive your active horse.
+        The others become read-only: their history and reminders stay, and co-riders can still record. To
+        switch later, archive your active horse.
       </Text>
     </FormScreen>
   );

@@ -3,6 +3,7 @@ import type { LockableHorse } from '@ride/client/horses/activeHorse';
 import { findSessionDate } from '@ride/client/stats/statsQueries';
 import { describeDueDate } from '@ride/core/care/careDueDates';
 import { CARE_TYPE_LABELS } from '@ride/core/care/careEvent';
+import { joinDetails } from '@ride/core/formatting/text';
 import { POINTS_PER_LEVEL } from '@ride/core/training/level';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import { LockSimpleIcon } from 'phosphor-react-native/src/icons/LockSimple';
@@ -22,6 +23,7 @@ import { CARE_ICONS } from '../care/careIcons';
 import { HorseAvatar } from './HorseAvatar';
 import { describeHorse, describeSharedRoles, hasLongName } from './horseText';
 import { useHorseLevel } from './useHorseLevel';
+import { useOwnerLabel } from './useOwnerLabel';
 
 const AVATAR_SIZE = 68;
 
@@ -56,7 +58,8 @@ export function HorseCard({ horse, dueCare }: { horse: LockableHorse; dueCare: S
   const navigation = useAppNavigation();
   const { today } = useRider();
   const isLargeText = useIsLargeText();
-  const description = describeHorse(horse, today);
+  const ownerLabel = useOwnerLabel(horse.id);
+  const description = joinDetails([describeHorse(horse, today), ownerLabel]);
   const roleLabel = describeSharedRoles(horse);
   const hasPills = horse.isLocked || roleLabel !== null || dueCare.length > 0;
   const nameAndDescription = (

@@ -12,6 +12,7 @@ import { radius, spacing } from '../../ui/tokens';
 import { getCoatColor } from './coatColors';
 import { describeHorse, hasLongName } from './horseText';
 import { useHorsePhotoUri } from './useHorsePhotoUri';
+import { useOwnerLabel } from './useOwnerLabel';
 
 const HEIGHT_WITHOUT_PHOTO = 230;
 const HEIGHT_WITH_PHOTO = 300;
@@ -50,8 +51,9 @@ export function HorseHero({ horse }: { horse: HorseWithRoles }) {
   const { today } = useRider();
   const { top } = useSafeAreaInsets();
   const photoUri = useHorsePhotoUri(horse);
+  const ownerLabel = useOwnerLabel(horse.id);
   const backgroundColor = getCoatColor(horse.id);
-  const description = joinDetails([describeHorse(horse, today), !horse.roles.includes('owner') && 'Shared with you']);
+  const description = joinDetails([describeHorse(horse, today), ownerLabel]);
   const minHeight = top + (horse.photoId === null ? HEIGHT_WITHOUT_PHOTO : HEIGHT_WITH_PHOTO);
   return (
     <View style={[styles.hero, { backgroundColor, minHeight, paddingTop: top }]}>

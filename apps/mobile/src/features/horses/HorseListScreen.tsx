@@ -38,7 +38,7 @@ function HorseSections({ horses }: { horses: LockableHorse[] }) {
         <Banner
           icon={LockSimpleIcon}
           title="Choose your active horse"
- message="The free plan has one."
+          message="The free plan has one."
           action={{ label: 'Choose', onPress: () => navigation.navigate('ActiveHorse') }}
         />
       )}
@@ -80,7 +80,7 @@ export function HorseListScreen() {
       header={<SyncBanner />}
     >
       <TabScrollView>
-        <InvitationCards />
+        <InvitationCards isHorsesOnly />
         <QueryView query={useVisibleHorses()} loadingHeights={[150, 150]}>
           {(horses) => <HorseSections horses={horses} />}
         </QueryView>

@@ -3,6 +3,7 @@ import { listLatestCareEvents } from '@ride/client/care/careQueries';
 import type { ClientDatabase } from '@ride/client/database/ClientDatabase';
 import type { LockableHorse } from '@ride/client/horses/activeHorse';
 import { getHorseLevel, getTrainingSummary } from '@ride/client/stats/statsQueries';
+import { CalendarDotsIcon } from 'phosphor-react-native/src/icons/CalendarDots';
 import { ChartBarIcon } from 'phosphor-react-native/src/icons/ChartBar';
 import { useAppNavigation } from '../../navigation/routes';
 import { useDatabaseQuery } from '../../state/queries';
@@ -40,6 +41,7 @@ interface HorseOverviewProps {
 /** The cards above a horse's history. */
 export function HorseOverview({ horse, overview }: HorseOverviewProps) {
   const navigation = useAppNavigation();
+  const { today } = useRider();
   return (
     <>
       <LevelCard horseLevel={overview.horseLevel} />
@@ -51,6 +53,13 @@ export function HorseOverview({ horse, overview }: HorseOverviewProps) {
           leading={<IconBadge icon={ChartBarIcon} />}
           onPress={() => navigation.navigate('Stats', { scope: { type: 'horse', horseId: horse.id } })}
         />
+        {horse.roles.includes('trainer') && !horse.isArchived && (
+          <ListRow
+            title="Plans"
+            leading={<IconBadge icon={CalendarDotsIcon} />}
+            onPress={() => navigation.navigate('RiderCalendar', { riderId: horse.ownerId, date: today })}
+          />
+        )}
       </Card>
       <HorseSharingCard horse={horse} shares={overview.shares} />
     </>

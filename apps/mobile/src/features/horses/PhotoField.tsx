@@ -47,11 +47,15 @@ export function PhotoField({ horse, edit, onChange }: PhotoFieldProps) {
   return (
     <Column align="center" gap="xs">
       <Touchable aria-label="Choose a photo" onPress={() => pick.mutate()}>
-      {horse || hasPhoto ? (
-        <HorseAvatar horse={horse && { id: horse.id, photoId }} previewUri={previewUri} size={AVATAR_SIZE} />
-      ) : (
-        <IconBadge icon={CameraIcon} size={AVATAR_SIZE} />
-      )}
+        {horse || hasPhoto ? (
+          <HorseAvatar
+            horse={horse && { id: horse.id, photoId }}
+            previewUri={previewUri}
+            size={AVATAR_SIZE}
+          />
+        ) : (
+          <IconBadge icon={CameraIcon} size={AVATAR_SIZE} />
+        )}
       </Touchable>
       <Row wrap justify="center">
         <Button

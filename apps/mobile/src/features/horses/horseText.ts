@@ -20,8 +20,8 @@ export function describeHorse(
 /** Null for the owner. */
 export function describeSharedRoles({ roles }: HorseWithRoles): string | null {
   if (roles.includes('owner')) return null;
-  if (roles.length > 1) return 'Co-rider and trainer';
-  return roles.includes('co_rider') ? 'Co-rider' : 'Trainer';
+  if (roles.length > 1) return 'You’re a co-rider and trainer';
+  return roles.includes('co_rider') ? 'You’re a co-rider' : 'You’re a trainer';
 }
 
 const MAX_SHORT_NAME_LENGTH = 16;

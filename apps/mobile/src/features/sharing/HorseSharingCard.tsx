@@ -1,4 +1,4 @@
-import type { Share } from '@ride/client/access/shares';
+import { isIncomingInvitation, type Share } from '@ride/client/access/shares';
 import type { LockableHorse } from '@ride/client/horses/activeHorse';
 import { Card } from '../../ui/Card';
 import { InviteLink } from './InviteLink';
@@ -9,7 +9,7 @@ export function HorseSharingCard({ horse, shares }: { horse: LockableHorse; shar
   return (
     <Card variant="list" title="Sharing" accessory={<InviteLink horse={horse} />}>
       <ShareRows
-        shares={shares.filter(({ direction, isAccepted }) => direction === 'outgoing' || isAccepted)}
+        shares={shares.filter((share) => !isIncomingInvitation(share))}
         emptyText={`Only you can see ${horse.name}’s profile, care and history.`}
       />
     </Card>

@@ -1,80 +1,32 @@
-import { endShare, type Share } from '@ride/client/access/shares';
-import { acceptInvitationRoute } from '@ride/core/access/sharingRoutes';
-import { StyleSheet } from 'react-native';
-import { useDependencies } from '../../platform/AppDependencies';
-import { useAccountServices } from '../../state/AccountServices';
-import { useAction } from '../../state/queries';
-import { RiderAvatar } from '../../ui/badges';
-import { Button } from '../../ui/Button';
+import { isIncomingInvitation } from '@ride/client/access/shares';
+import { EnvelopeSimpleIcon } from 'phosphor-react-native/src/icons/EnvelopeSimple';
+import { useAppNavigation } from '../../navigation/routes';
+import { IconBadge } from '../../ui/badges';
 import { Card } from '../../ui/Card';
-import { Column, Row } from '../../ui/layout';
-import { Text } from '../../ui/Text';
-import { useIsLargeText } from '../../ui/theme';
-import { AbilityList } from './AbilityList';
-import { describeInvitation } from './shareText';
+import { ListRow } from '../../ui/ListRow';
+import { InvitationCard } from './InvitationCard';
 import { useShares } from './useShares';
 
-function InvitationCard({ share }: { share: Share }) {
-  const { triggerHaptic } = useDependencies();
-  const { database, apiClient, syncStore } = useAccountServices();
-  const isLargeText = useIsLargeText();
-  const { displayName, handle } = share.otherRider;
-  const accept = useAction({
-    errorTitle: 'Couldn’t accept the invitation',
-    errorMessages: { not_found: `${displayName} has withdrawn it.` },
-    run: () =>
-      apiClient
-        .request(acceptInvitationRoute, { params: { shareId: share.id } })
-        .finally(() => syncStore.syncNow()),
-    onSuccess: () => triggerHaptic('success'),
-  });
-  const decline = useAction({
-    errorTitle: 'Couldn’t decline the invitation',
-    run: () => endShare(database, share.id),
-  });
+const MAX_CARD_COUNT = 2;
 
+/** The unanswered invitations at the top of a tab: as cards, or as one row when there are many. */
+export function InvitationCards({ isHorsesOnly = false }: { isHorsesOnly?: boolean }) {
+  const navigation = useAppNavigation();
+  const { data: shares = [] } = useShares();
+  const invitations = shares
+    .filter(isIncomingInvitation)
+    .filter(({ horse }) => !isHorsesOnly || horse !== null);
+  if (invitations.length <= MAX_CARD_COUNT) {
+    return invitations.map((share) => <InvitationCard key={share.id} share={share} />);
+  }
   return (
-    <Card>
-      <Row gap="md">
-        {!isLargeText && <RiderAvatar displayName={displayName} size={44} />}
-        <Column fill gap="xxs">
-          <Text variant="headline">{describeInvitation(share)}</Text>
-          <Text variant="caption" color="textSecondary">{`@${handle}`}</Text>
-        </Column>
-      </Row>
-      <AbilityList role={share.role} horseName={share.horse?.name ?? null} />
-      {share.role === 'co_rider' && (
-        <Text variant="caption" color="textSecondary">
-          Everyone who shares this horse will see your rides on it, but never your notes or heart rate.
-        </Text>
-      )}
-      <Row gap="sm" wrap>
-        <Button
-          label="Accept"
-          size="compact"
-          isLoading={accept.isPending}
-          onPress={accept.mutate}
-          style={styles.button}
-        />
-        <Button
-          label="Decline"
-          size="compact"
-          variant="secondary"
-          isDisabled={accept.isPending}
-          onPress={decline.mutate}
-          style={styles.button}
-        />
-      </Row>
+    <Card variant="list">
+      <ListRow
+        title={`${invitations.length} invitations`}
+        subtitle="Waiting for your answer"
+        leading={<IconBadge icon={EnvelopeSimpleIcon} />}
+        onPress={() => navigation.navigate('Sharing', {})}
+      />
     </Card>
   );
 }
-
-/** The invitations that wait for the rider's answer. Renders nothing when there are none. */
-export function InvitationCards() {
-  const { data: shares = [] } = useShares();
-  return shares
-    .filter(({ direction, isAccepted }) => direction === 'incoming' && !isAccepted)
-    .map((share) => <InvitationCard key={share.id} share={share} />);
-}
-
-const styles = StyleSheet.create({ button: { flexGrow: 1 } });

@@ -1,4 +1,4 @@
-import type { Share } from '@ride/client/access/shares';
+import { isIncomingInvitation, type Share } from '@ride/client/access/shares';
 import type { LockableHorse } from '@ride/client/horses/activeHorse';
 import { CalendarCheckIcon } from 'phosphor-react-native/src/icons/CalendarCheck';
 import type { ReactNode } from 'react';
@@ -15,7 +15,7 @@ import { spacing } from '../../ui/tokens';
 import { HorseHeading } from '../horses/HorseHeading';
 import { useVisibleHorses } from '../horses/useVisibleHorses';
 import { SyncBanner } from '../sync/SyncBanner';
-import { InvitationCards } from './InvitationCards';
+import { InvitationCard } from './InvitationCard';
 import { InviteLink } from './InviteLink';
 import { ShareRows } from './ShareRows';
 import { useShares } from './useShares';
@@ -57,6 +57,9 @@ function SharingSections({ shares, horses }: { shares: Share[]; horses: Lockable
   );
   return (
     <>
+      {shares.filter(isIncomingInvitation).map((share) => (
+        <InvitationCard key={share.id} share={share} />
+      ))}
       {shares.length === 0 && (
         <Card variant="hero">
           <Text variant="heading" color="onHero" role="heading">
@@ -99,7 +102,6 @@ export function SharingScreen() {
   return (
     <ScrollScreen>
       <SyncBanner />
-      <InvitationCards />
       <QueryView query={sharesQuery}>
         {(shares) => (
           <QueryView query={horsesQuery}>
@@ -111,4 +113,12 @@ export function SharingScreen() {
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({ heading: { paddingTop: spacing.sm, paddingBottom: spacing.md, marginBottom: spacing.xs, borderBottomWidth: 1, borderBottomColor: colors.border } }));
+const useStyles = createThemedStyles((colors) => ({
+  heading: {
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+    marginBottom: spacing.xs,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
+}));

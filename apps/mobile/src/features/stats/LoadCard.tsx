@@ -111,7 +111,7 @@ export function LoadCard({
       {isExplained && (
         <Text variant="caption" color="textSecondary">
           Load is minutes times effort: 1 for a walk, 2 for trot, cycling or strength, and 3 for canter or
-          running. The usual week is the average of up to four weeks before the last 7 days.
+          running.
         </Text>
       )}
     </Card>
