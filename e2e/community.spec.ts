@@ -1,11 +1,12 @@
 import { createTestEvent } from '@ride/server/test/challengeFactories';
 import { createRider, createSyncedHorse, createSyncedSession } from '@ride/server/test/factories';
+import { listFeedItems } from '@ride/server/test/feedRequests';
 import { acceptFriendRequest, createFriendship } from '@ride/server/test/friendFactories';
 import { signInWithCode } from './support/accountSteps';
 import { openLink } from './support/community';
 import { expect, test } from './support/fixtures';
 
-test('shows a new friend’s ride and counts a reaction to it', async ({ server, rider, openPhone }) => {
+test('shows a new friend’s ride', async ({ server, rider, openPhone }) => {
   const friend = await createRider(server, { displayName: 'Jo Taylor' });
   await createSyncedSession(friend, { horseId: await createSyncedHorse(friend, { name: 'Pepper' }) });
   const phone = await openPhone(rider);
@@ -15,12 +16,23 @@ test('shows a new friend’s ride and counts a reaction to it', async ({ server,
   await phone.pressControl('Add Jo Taylor');
   await phone.getText(/Request sent/).waitFor();
   await acceptFriendRequest(friend, rider);
+
   await phone.goBack();
+
+  await expect(phone.getText(/^Rode Pepper/)).toBeVisible();
+});
+
+test('counts a reaction to a friend’s ride', async ({ server, rider, openPhone }) => {
+  const friend = await createRider(server);
+  await createFriendship(rider, friend);
+  await createSyncedSession(friend);
+  const phone = await openPhone(rider);
+  await phone.openTab('Community');
 
   await phone.pressControl('Well ridden, 0 riders', 'checkbox');
 
-  await expect(phone.getText(/^Rode Pepper/)).toBeVisible();
   await expect(phone.getControl('Well ridden, 1 rider', 'checkbox')).toBeChecked();
+  await expect.poll(() => listFeedItems(rider)).toMatchObject([{ hasReacted: true }]);
 });
 
 test('shows the stored feed with the offline banner after a restart', async ({

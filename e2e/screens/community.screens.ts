@@ -10,6 +10,7 @@ import { createRider, createSyncedHorse, createSyncedSession } from '@ride/serve
 import { reactToNewestItem } from '@ride/server/test/feedRequests';
 import { createFriendship, sendFriendRequest } from '@ride/server/test/friendFactories';
 import { captureScreen } from '../support/captureScreen';
+import { setServerFault } from '../support/community';
 import { test } from '../support/fixtures';
 
 test.beforeEach(({ server }) => deleteAllChallenges(server));
@@ -27,14 +28,69 @@ test('community and friends of a new rider', async ({ rider, openPhone }) => {
   await phone.fillField('Search by handle', 'nobody');
   await phone.getText('No rider found').waitFor();
   await captureScreen(phone, 'friends', 'no-result');
+
+  await phone.setAirplaneMode(true);
+  await phone.fillField('Search by handle', 'somebody');
+  await phone.getText('No connection').waitFor();
+  await captureScreen(phone, 'friends', 'search-offline');
 });
 
-test('community without a stored feed', async ({ rider, openPhone }) => {
-  const phone = await openPhone(rider);
-  await phone.setAirplaneMode(true);
+for (const [stateName, fault, expectedRole, expectedName] of [
+  ['loading', 'stalled', 'progressbar', 'Loading'],
+  ['error', 'unreachable', 'button', 'Try again'],
+] as const) {
+  test(`requests without a stored response: ${stateName}`, async ({ rider, openPhone }) => {
+    const phone = await openPhone(rider);
+    async function captureState(screenName: string) {
+      await phone.getControl(expectedName, expectedRole).last().waitFor();
+      await captureScreen(phone, screenName, stateName);
+    }
+    await phone.getText('Record your first ride').waitFor();
+    await setServerFault(phone, fault);
+    await phone.pressControl('Settings');
+    await phone.pressControl(/^Blocked riders/);
+    await captureState('blocked-riders');
+
+    await phone.goBack();
+    await phone.goBack();
+    await phone.openTab('Community');
+    await phone.getText('Set a goal').waitFor();
+    await captureState('community');
+
+    await phone.pressControl('Friends');
+    await phone.getText('Search by handle').waitFor();
+    await captureState('friends');
+
+    await phone.goBack();
+    await phone.pressControl('See all challenges');
+    await phone.pressControl('Challenge a friend');
+    await phone.getText('New head-to-head').waitFor();
+    await captureState('challenge-form');
+  });
+}
+
+test('feed in imperial units, with long names, while the server is unreachable', async ({
+  server,
+  rider,
+  openPhone,
+}) => {
+  const friend = await createRider(server, { displayName: 'Alexandra Featherstonehaugh-Montgomeries' });
+  await createFriendship(rider, friend);
+  const horseId = await createSyncedHorse(friend, { name: 'Ballinasloe Midnight Serenade the Second' });
+  await createSyncedSession(friend, {
+    source: 'manual',
+    distanceM: 98_000,
+    startedAt: '2027-04-01T07:00:00.000Z',
+  });
+  await createSyncedSession(friend, { horseId });
+  await server.runJobs();
+  const phone = await openPhone({ ...rider, locale: 'en-US' });
   await phone.openTab('Community');
-  await phone.getText('That didn’t load').waitFor();
-  await captureScreen(phone, 'community', 'error');
+  await phone.getText('Passed 100 km (62.1 mi) in the saddle').waitFor();
+  await setServerFault(phone, 'unreachable');
+  await phone.returnToForeground();
+  await phone.getText(/^Can’t reach the server/).waitFor();
+  await captureScreen(phone, 'community', 'imperial-unreachable');
 });
 
 test('feed', async ({ server, rider, openPhone }) => {
@@ -64,6 +120,8 @@ test('feed', async ({ server, rider, openPhone }) => {
   const phone = await openPhone(rider);
   await phone.openTab('Community');
   await phone.getText(/^Rode Pepper/).waitFor();
+  await captureScreen(phone, 'community', 'populated');
+
   await phone.setAirplaneMode(true);
   await captureScreen(phone, 'community', 'offline');
 

@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 import { buildSessionFields } from '../../test/factories';
 import { getChallengePhase, getLastClosableDate } from './challengeDates';
-import { computeChallengeProgress, getHeadToHeadOutcome } from './challengeProgress';
+import { computeChallengeProgress, getHeadToHeadOutcome, isAheadOfPace } from './challengeProgress';
 
 const EVENT = {
   kind: 'event',
@@ -68,6 +68,14 @@ it('completes at the end of the ride that reaches the target', () => {
 
 it('does not complete one meter short of the target', () => {
   expect(computeChallengeProgress(EVENT, [buildSessionFields({ distanceM: 9999 })]).completedAt).toBeNull();
+});
+
+it.each([
+  ['2027-05-13', 5, false],
+  ['2027-05-15', 6.6, false],
+  ['2027-05-15', 6.7, true],
+])('on %s with %d of 10 km from 14 to 16 May, isAheadOfPace is %s', (today, progress, isAhead) => {
+  expect(isAheadOfPace({ ...EVENT, progress }, today)).toBe(isAhead);
 });
 
 it.each([

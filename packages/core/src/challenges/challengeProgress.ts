@@ -3,7 +3,9 @@ import { isRecordedSession } from '../sessions/isRecordedSession';
 import type { Session } from '../sessions/session';
 import { toInstant } from '../time/Clock';
 import { MS_PER_SECOND, SECONDS_PER_HOUR } from '../time/durations';
+import { countDaysBetween } from '../time/localDates';
 import type { Challenge, ChallengeMetric, HeadToHeadOutcome } from './challenge';
+import { getChallengePhase } from './challengeDates';
 
 export type ChallengeRules = Pick<
   Challenge,
@@ -35,7 +37,8 @@ const METRIC_RULES: Record<
 export function isCountedSession(rules: ChallengeRules, session: ProgressSession): boolean {
   if (session.localStartDate < rules.startsOn || session.localStartDate > rules.endsOn) return false;
   if (rules.kind !== 'personal' && !isRecordedSession(session)) return false;
-  return rules.countedSessions === 'all' || (rules.countedSessions === 'rides') === (session.kind === 'ride');
+  const category = session.kind === 'ride' ? 'rides' : 'fitness';
+  return rules.countedSessions === 'all' || rules.countedSessions === category;
 }
 
 /** `sessions` are one rider's, oldest first. Those that do not count are ignored. */
@@ -54,6 +57,17 @@ export function computeChallengeProgress(
       completedAt ??= toInstant(Date.parse(session.startedAt) + session.durationSec * MS_PER_SECOND);
   }
   return { progress: totalAmount / amountPerUnit, completedAt };
+}
+
+/** True while a running challenge's progress exceeds an even share of the target for each day up to today. */
+export function isAheadOfPace(
+  goal: Pick<Challenge, 'startsOn' | 'endsOn'> & { targetValue: number; progress: number },
+  today: string,
+): boolean {
+  if (getChallengePhase(goal, today) !== 'active') return false;
+  const dayCount = countDaysBetween(goal.startsOn, goal.endsOn) + 1;
+  const elapsedDayCount = countDaysBetween(goal.startsOn, today) + 1;
+  return goal.progress > (goal.targetValue * elapsedDayCount) / dayCount;
 }
 
 export function getHeadToHeadOutcome(ownProgress: number, opponentProgress: number): HeadToHeadOutcome {

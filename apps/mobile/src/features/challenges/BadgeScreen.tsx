@@ -1,11 +1,11 @@
 import { listCountedSessions, type ChallengeWithProgress } from '@ride/client/challenges/challengeQueries';
 import type { ClientDatabase } from '@ride/client/database/ClientDatabase';
 import { findHorse } from '@ride/client/horses/horseQueries';
-import { describeAmount } from '@ride/core/challenges/challengeText';
+import { describeProgress } from '@ride/core/challenges/challengeAmounts';
 import { DARK_COLORS } from '@ride/core/design/colors';
 import { ExportIcon } from 'phosphor-react-native/src/icons/Export';
 import { useEffect } from 'react';
-import { ScrollView, StatusBar, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
@@ -25,6 +25,8 @@ import { useShareEvent } from './useShareEvent';
 
 const ROSETTE_WIDTH_PER_SCREEN_HEIGHT = 0.25;
 const GLOW_OPACITY = 0.3;
+const ENTRANCE_SPRING = { duration: 900, dampingRatio: 0.55 };
+const ENTRANCE_ROTATION_DEG = 50;
 
 /** The horse's name when every counted session was on the same horse. */
 async function findOnlyHorseName(
@@ -39,18 +41,18 @@ async function findOnlyHorseName(
 function Celebration({ challenge }: { challenge: ChallengeWithProgress }) {
   const { formatter } = useRider();
   const { height } = useSafeAreaFrame();
-  const { data: horseName } = useDatabaseQuery(['badgeHorseName', challenge.id], (database) =>
+  const { data: horseName, isPending } = useDatabaseQuery(['badgeHorseName', challenge.id], (database) =>
     findOnlyHorseName(database, challenge),
   );
   const entrance = useSharedValue(0);
-  useEffect(() => entrance.set(withSpring(1, { duration: 900, dampingRatio: 0.55 })), [entrance]);
+  useEffect(() => entrance.set(withSpring(1, ENTRANCE_SPRING)), [entrance]);
   const rosetteStyle = useAnimatedStyle(() => ({
-    transform: [{ scale: entrance.value }, { rotate: `${(entrance.value - 1) * 50}deg` }],
+    transform: [{ scale: entrance.value }, { rotate: `${(entrance.value - 1) * ENTRANCE_ROTATION_DEG}deg` }],
   }));
   const verb =
     challenge.countedSessions === 'rides' && challenge.metric !== 'ride_count' ? 'rode' : 'completed';
   const subject = horseName ? `You and ${horseName}` : 'You';
-  const summary = `${subject} ${verb} ${describeAmount(formatter, challenge, challenge.progress)}.`;
+  const summary = `${subject} ${verb} ${describeProgress(formatter, challenge)}.`;
   return (
     <>
       <View>
@@ -67,7 +69,7 @@ function Celebration({ challenge }: { challenge: ChallengeWithProgress }) {
           {challenge.title}
         </Text>
         <Text color="onHeroSecondary" align="center">
-          {horseName === undefined ? ' ' : summary}
+          {isPending ? ' ' : summary}
         </Text>
       </Column>
     </>
@@ -83,7 +85,6 @@ export function BadgeScreen({ route, navigation }: ScreenProps<'Badge'>) {
   const slug = challenge?.slug;
   return (
     <View style={[styles.screen, { backgroundColor: colors.night, paddingTop: top, paddingBottom }]}>
-      <StatusBar barStyle="light-content" />
       <View aria-hidden style={StyleSheet.absoluteFill}>
         <Svg width="100%" height="100%">
           <Defs>

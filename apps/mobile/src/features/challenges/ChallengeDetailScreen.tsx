@@ -58,7 +58,7 @@ export function ChallengeDetailScreen({ route: { params }, navigation }: ScreenP
   useLayoutEffect(() => {
     navigation.setOptions({
       title: slug !== null || 'slug' in params ? 'Event' : 'Challenge',
-      headerRight: () => slug !== null && <ShareEventButton slug={slug} title={title} />,
+      headerRight: slug === null ? undefined : () => <ShareEventButton slug={slug} title={title} />,
     });
   }, [navigation, params, slug, title]);
 

@@ -1,6 +1,7 @@
 import type { ChallengeWithProgress } from '@ride/client/challenges/challengeQueries';
+import { describeSharedTarget, formatTarget } from '@ride/core/challenges/challengeAmounts';
 import { countParticipantsRoute } from '@ride/core/challenges/challengeRoutes';
-import { formatDateRange, formatTarget, HEAD_TO_HEAD_GOAL_LABELS } from '@ride/core/challenges/challengeText';
+import { formatDateRange, HEAD_TO_HEAD_GOAL_LABELS } from '@ride/core/challenges/challengeText';
 import { formatQuantity } from '@ride/core/formatting/Formatter';
 import { CalendarBlankIcon } from 'phosphor-react-native/src/icons/CalendarBlank';
 import { TargetIcon } from 'phosphor-react-native/src/icons/Target';
@@ -18,11 +19,13 @@ function ParticipantRow({ challenge: { id, hasJoined } }: { challenge: Challenge
   const { data } = useCachedRequest(`participants ${id}`, countParticipantsRoute.schema.response[200], () =>
     apiClient.request(countParticipantsRoute, { params: { challengeId: id } }),
   );
+  const riderCount = data && data.otherRiderCount + Number(hasJoined);
+  const countText = riderCount === undefined ? '–' : formatter.formatNumber(riderCount);
   return (
     <ListRow
       leading={<Icon source={UsersIcon} color="primary" />}
       title="Riders"
-      value={data ? formatter.formatNumber(data.otherRiderCount + Number(hasJoined)) : '–'}
+      value={riderCount === 0 ? 'None yet' : countText}
     />
   );
 }
@@ -30,23 +33,24 @@ function ParticipantRow({ challenge: { id, hasJoined } }: { challenge: Challenge
 export function ChallengeFacts({ challenge }: { challenge: ChallengeWithProgress }) {
   const { formatter, today } = useRider();
   const { metric, targetValue, creatorId } = challenge;
+  const isPublic = creatorId === null;
+
+  function describeGoal(): string {
+    if (targetValue === null) return HEAD_TO_HEAD_GOAL_LABELS[metric];
+    return isPublic
+      ? describeSharedTarget(formatter, challenge, targetValue)
+      : formatQuantity(formatTarget(formatter, challenge, targetValue));
+  }
+
   return (
     <Card variant="list">
-      <ListRow
-        leading={<Icon source={TargetIcon} color="primary" />}
-        title="Goal"
-        value={
-          targetValue === null
-            ? HEAD_TO_HEAD_GOAL_LABELS[metric]
-            : formatQuantity(formatTarget(formatter, challenge, targetValue))
-        }
-      />
+      <ListRow leading={<Icon source={TargetIcon} color="primary" />} title="Goal" value={describeGoal()} />
       <ListRow
         leading={<Icon source={CalendarBlankIcon} color="primary" />}
         title="Dates"
         value={formatDateRange(formatter, challenge, today)}
       />
-      {creatorId === null && <ParticipantRow challenge={challenge} />}
+      {isPublic && <ParticipantRow challenge={challenge} />}
     </Card>
   );
 }

@@ -1,25 +1,30 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { createChallenge } from '@ride/client/challenges/challengeWrites';
-import { COUNTED_SESSIONS, type ChallengeFields } from '@ride/core/challenges/challenge';
+import type { ChallengeFields } from '@ride/core/challenges/challenge';
 import type { RiderProfile } from '@ride/core/friends/riderProfile';
 import { addDays, addMonths } from '@ride/core/time/localDates';
-import { useForm } from 'react-hook-form';
+import { useForm, type FieldPathValue } from 'react-hook-form';
 import { useDiscardConfirmation } from '../../navigation/useDiscardConfirmation';
 import { useAccountServices } from '../../state/AccountServices';
 import { useAction } from '../../state/queries';
 import { useRider } from '../../state/RiderContext';
-import { RiderAvatar } from '../../ui/badges';
 import { Button } from '../../ui/Button';
-import { Chip, ChipGroup } from '../../ui/Chip';
 import { DateField } from '../../ui/DateField';
 import { Field, FormTextField } from '../../ui/fields';
 import { Column } from '../../ui/layout';
 import { FormScreen } from '../../ui/screens';
-import { SegmentedControl } from '../../ui/SegmentedControl';
+import { ChoiceField } from '../community/ChoiceField';
 import { useRefreshCommunity } from '../community/useCommunityRefresh';
 import { createChallengeFormSchema, suggestTitle, type ChallengeFormValues } from './challengeFormSchema';
+import { ChallengePreview } from './ChallengePreview';
+import { OpponentField } from './OpponentField';
 
-const COUNTED_SESSION_LABELS = { rides: 'Rides', fitness: 'My fitness', all: 'Both' };
+const COUNTED_SESSION_OPTIONS = [
+  { value: 'rides', label: 'Rides' },
+  { value: 'fitness', label: 'My fitness' },
+  { value: 'all', label: 'Both' },
+] as const;
+const MAX_TARGET_TEXT_LENGTH = 8;
 const DEFAULT_HEAD_TO_HEAD_DAY_COUNT = 7;
 
 interface ChallengeFormProps {
@@ -44,13 +49,12 @@ export function ChallengeForm({ kind, friends, initialOpponentId = '', onCreated
     startsOn: today,
     endsOn: addDays(isPersonal ? addMonths(today, 1) : addDays(today, DEFAULT_HEAD_TO_HEAD_DAY_COUNT), -1),
   };
-  const { control, handleSubmit, formState, watch, setValue } = useForm({
+  const { control, handleSubmit, formState, watch, setValue, trigger } = useForm({
     resolver: zodResolver(createChallengeFormSchema(formatter, today)),
     defaultValues,
   });
   const { errors, isDirty, isSubmitted } = formState;
   const values = watch();
-  const changeOptions = { shouldDirty: true, shouldValidate: isSubmitted };
   const allowLeaving = useDiscardConfirmation(isDirty);
   const create = useAction({
     errorTitle: 'Couldn’t save your challenge',
@@ -62,10 +66,20 @@ export function ChallengeForm({ kind, friends, initialOpponentId = '', onCreated
     },
   });
   const submit = handleSubmit((fields) => create.mutate(fields));
-  const countLabel = values.countedSessions === 'rides' ? 'Rides' : 'Sessions';
+
+  /** Validates the whole form, because one field's error can depend on another field. */
+  function changeValue<Name extends keyof ChallengeFormValues>(
+    name: Name,
+    value: FieldPathValue<ChallengeFormValues, Name>,
+  ) {
+    setValue(name, value, { shouldDirty: true });
+    if (isSubmitted) void trigger();
+  }
+
+  const countUnit = values.countedSessions === 'rides' ? 'rides' : 'sessions';
   const units = {
     distance_km: formatter.units.distanceUnit,
-    ride_count: countLabel.toLowerCase(),
+    ride_count: countUnit,
     hours: 'hours',
   };
 
@@ -79,46 +93,33 @@ export function ChallengeForm({ kind, friends, initialOpponentId = '', onCreated
         />
       }
     >
+      <ChallengePreview values={values} />
       {isPersonal ? (
-        <Field label="What counts">
-          <ChipGroup label="What counts">
-            {COUNTED_SESSIONS.map((value) => (
-              <Chip
-                key={value}
-                label={COUNTED_SESSION_LABELS[value]}
-                isSelected={values.countedSessions === value}
-                onPress={() => setValue('countedSessions', value, changeOptions)}
-              />
-            ))}
-          </ChipGroup>
-        </Field>
-      ) : (
-        <Field label="Friend" error={errors.opponentId?.message}>
-          <ChipGroup label="Friend">
-            {friends.map(({ id, displayName }) => (
-              <Chip
-                key={id}
-                label={displayName}
-                leading={<RiderAvatar displayName={displayName} size={26} />}
-                isSelected={values.opponentId === id}
-                onPress={() => setValue('opponentId', id, changeOptions)}
-              />
-            ))}
-          </ChipGroup>
-        </Field>
-      )}
-      <Field label="Measure" hint={isPersonal ? undefined : 'The higher total of recorded rides wins.'}>
-        <SegmentedControl
-          label="Measure"
-          options={[
-            { value: 'distance_km', label: 'Distance' },
-            { value: 'ride_count', label: countLabel },
-            { value: 'hours', label: 'Time' },
-          ]}
-          value={values.metric}
-          onChange={(metric) => setValue('metric', metric, changeOptions)}
+        <ChoiceField
+          label="What counts"
+          options={COUNTED_SESSION_OPTIONS}
+          value={values.countedSessions}
+          onChange={(countedSessions) => changeValue('countedSessions', countedSessions)}
         />
-      </Field>
+      ) : (
+        <OpponentField
+          friends={friends}
+          opponentId={values.opponentId}
+          error={errors.opponentId?.message}
+          onChange={(opponentId) => changeValue('opponentId', opponentId)}
+        />
+      )}
+      <ChoiceField
+        label="Measure"
+        hint={isPersonal ? undefined : 'The higher total of recorded rides wins.'}
+        options={[
+          { value: 'distance_km', label: 'Distance' },
+          { value: 'hours', label: 'Time' },
+          { value: 'ride_count', label: `Number of ${countUnit}` },
+        ]}
+        value={values.metric}
+        onChange={(metric) => changeValue('metric', metric)}
+      />
       {isPersonal && (
         <FormTextField
           control={control}
@@ -126,7 +127,7 @@ export function ChallengeForm({ kind, friends, initialOpponentId = '', onCreated
           label="Goal"
           suffix={units[values.metric]}
           inputMode={values.metric === 'ride_count' ? 'numeric' : 'decimal'}
-          maxLength={8}
+          maxLength={MAX_TARGET_TEXT_LENGTH}
         />
       )}
       <Field label="Dates">
@@ -135,14 +136,14 @@ export function ChallengeForm({ kind, friends, initialOpponentId = '', onCreated
             label="First day"
             value={values.startsOn}
             error={errors.startsOn?.message}
-            onChange={(startsOn) => setValue('startsOn', startsOn, changeOptions)}
+            onChange={(startsOn) => changeValue('startsOn', startsOn)}
           />
           <DateField
             label="Last day"
             value={values.endsOn}
             minimumDate={today}
             error={errors.endsOn?.message}
-            onChange={(endsOn) => setValue('endsOn', endsOn, changeOptions)}
+            onChange={(endsOn) => changeValue('endsOn', endsOn)}
           />
         </Column>
       </Field>
@@ -151,6 +152,7 @@ export function ChallengeForm({ kind, friends, initialOpponentId = '', onCreated
         name="title"
         label="Name"
         placeholder={suggestTitle(formatter, values)}
+        enterKeyHint="done"
       />
     </FormScreen>
   );

@@ -1,9 +1,9 @@
 import { UsersIcon } from 'phosphor-react-native/src/icons/Users';
 import type { ScreenProps } from '../../navigation/routes';
 import { Button } from '../../ui/Button';
-import { QueryView } from '../../ui/QueryView';
 import { ScrollScreen } from '../../ui/screens';
 import { EmptyState } from '../../ui/states';
+import { RequestView } from '../community/RequestView';
 import { useRelationships } from '../friends/useRelationships';
 import { ChallengeForm } from './ChallengeForm';
 
@@ -24,7 +24,7 @@ export function ChallengeFormScreen({ route, navigation }: ScreenProps<'Challeng
   }
   return (
     <ScrollScreen>
-      <QueryView query={request}>
+      <RequestView request={request} loadingHeights={[104, 64, 64, 136]}>
         {() => (
           <EmptyState
             subject={UsersIcon}
@@ -34,7 +34,7 @@ export function ChallengeFormScreen({ route, navigation }: ScreenProps<'Challeng
             <Button label="Find friends" onPress={() => navigation.navigate('Friends')} />
           </EmptyState>
         )}
-      </QueryView>
+      </RequestView>
     </ScrollScreen>
   );
 }

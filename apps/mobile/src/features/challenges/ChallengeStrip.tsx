@@ -1,6 +1,6 @@
 import type { ChallengeWithProgress } from '@ride/client/challenges/challengeQueries';
 import type { ChallengeGroups } from '@ride/client/challenges/groupChallenges';
-import { describeAmount } from '@ride/core/challenges/challengeText';
+import { describeProgress } from '@ride/core/challenges/challengeAmounts';
 import { TargetIcon } from 'phosphor-react-native/src/icons/Target';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useAppNavigation } from '../../navigation/routes';
@@ -34,7 +34,7 @@ function ChallengeTile({ challenge }: { challenge: ChallengeWithProgress }) {
     >
       <Rosette challenge={challenge} width={38} />
       <Column fill gap="xs">
-        <Text variant="label" numberOfLines={1}>
+        <Text variant="label" numberOfLines={isLargeText ? 2 : 1}>
           {title}
         </Text>
         {hasJoined && targetValue !== null ? (
@@ -45,7 +45,7 @@ function ChallengeTile({ challenge }: { challenge: ChallengeWithProgress }) {
           />
         ) : (
           <Text variant="caption" color={hasJoined ? 'textSecondary' : 'primary'} numberOfLines={1}>
-            {hasJoined ? `You: ${describeAmount(formatter, challenge, progress)}` : offerText}
+            {hasJoined ? `You: ${describeProgress(formatter, challenge)}` : offerText}
           </Text>
         )}
       </Column>

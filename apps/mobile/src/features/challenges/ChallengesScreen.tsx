@@ -13,6 +13,7 @@ import { Section } from '../../ui/Section';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { EmptyState } from '../../ui/states';
 import { CacheBanner } from '../community/CacheBanner';
+import { PagedList } from '../community/PagedList';
 import { useCommunityRefresh } from '../community/useCommunityRefresh';
 import { ChallengeCard } from './ChallengeCard';
 import { useChallengeGroups } from './useChallenges';
@@ -24,23 +25,15 @@ const TABS = [
   { value: 'past', label: 'Past' },
 ] as const;
 
-const PAST_PAGE_ITEM_COUNT = 20;
-
 export function ChallengesScreen({ navigation }: ScreenProps<'Challenges'>) {
   const [tab, setTab] = useState<(typeof TABS)[number]['value']>('active');
-  const [pastItemLimit, setPastItemLimit] = useState(PAST_PAGE_ITEM_COUNT);
   const query = useChallengeGroups();
   const standings = useStandings();
   const { refreshControl } = useCommunityRefresh();
 
-  const renderCards = (challenges: ChallengeWithProgress[]) =>
-    challenges.map((challenge) => (
-      <ChallengeCard
-        key={challenge.id}
-        challenge={challenge}
-        standing={standings.findStanding(challenge.id)}
-      />
-    ));
+  const renderCard = (challenge: ChallengeWithProgress) => (
+    <ChallengeCard key={challenge.id} challenge={challenge} standing={standings.findStanding(challenge.id)} />
+  );
 
   function renderActive({ invitations, joined, monthly }: ChallengeGroups) {
     if (invitations.length + joined.length + monthly.length === 0) {
@@ -64,10 +57,10 @@ export function ChallengesScreen({ navigation }: ScreenProps<'Challenges'>) {
     }
     return (
       <>
-        {renderCards([...invitations, ...joined])}
+        {[...invitations, ...joined].map(renderCard)}
         {monthly.length > 0 && (
           <Section title="Open to everyone this month">
-            <Column gap="md">{renderCards(monthly)}</Column>
+            <Column gap="md">{monthly.map(renderCard)}</Column>
           </Section>
         )}
       </>
@@ -75,37 +68,24 @@ export function ChallengesScreen({ navigation }: ScreenProps<'Challenges'>) {
   }
 
   function renderEvents({ events }: ChallengeGroups) {
-    if (events.length > 0) return renderCards(events);
+    if (events.length > 0) return events.map(renderCard);
     return (
       <EmptyState
         subject={CalendarStarIcon}
         title="No events coming up"
-        message="An event is a distance to ride between two dates, wherever you are. New ones appear here."
+        message="An event is a distance to ride by a set date, wherever you are. New ones appear here."
       />
     );
   }
 
   function renderPast({ past }: ChallengeGroups) {
-    if (past.length === 0) {
-      return (
-        <EmptyState
-          subject={MedalIcon}
-          title="Room for rosettes"
-          message="When a challenge ends, it stays here with your result."
-        />
-      );
-    }
+    if (past.length > 0) return <PagedList items={past} renderItem={renderCard} />;
     return (
-      <>
-        {renderCards(past.slice(0, pastItemLimit))}
-        {past.length > pastItemLimit && (
-          <Button
-            label="Show earlier"
-            variant="plain"
-            onPress={() => setPastItemLimit(pastItemLimit + PAST_PAGE_ITEM_COUNT)}
-          />
-        )}
-      </>
+      <EmptyState
+        subject={MedalIcon}
+        title="Room for rosettes"
+        message="When a challenge ends, it stays here with your result."
+      />
     );
   }
 

@@ -9,16 +9,18 @@ import { Card } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
+import { HiddenSessionsCard } from '../sessions/HiddenSessionsCard';
 
 const MAX_LISTED_SESSION_COUNT = 10;
 
 const PERSONAL_RULES = {
-  rides: 'Every ride in these dates counts, also one that you add by hand or import. Only you see this goal.',
+  rides:
+    'Every ride in these dates counts, including those you add by hand or import. Only you see this goal.',
   fitness: 'Your walks, runs, bike rides and strength sessions in these dates count. Only you see this goal.',
   all: 'Your rides and fitness sessions in these dates count. Only you see this goal.',
 };
 const SHARED_RULES =
-  'Rides that you record in these dates count, also private ones and those from before you joined. Rides added by hand or imported don’t.';
+  'Every ride you record in these dates counts, even if it’s private or from before you joined. Rides added by hand or imported don’t.';
 
 /** The latest sessions that count, and the rule that selects them. */
 export function CountedSessions({ challenge }: { challenge: ChallengeWithProgress }) {
@@ -28,13 +30,14 @@ export function CountedSessions({ challenge }: { challenge: ChallengeWithProgres
   const { data = [] } = useDatabaseQuery(['countedSessions', id, startsOn, endsOn], (database) =>
     listCountedSessions(database, challenge),
   );
-  const sessions = data
-    .filter(({ localStartDate }) => historyStartDate === null || localStartDate >= historyStartDate)
-    .slice(-MAX_LISTED_SESSION_COUNT)
-    .reverse();
+  const unlockedSessions = data.filter(
+    ({ localStartDate }) => historyStartDate === null || localStartDate >= historyStartDate,
+  );
+  const lockedSessionCount = data.length - unlockedSessions.length;
+  const sessions = unlockedSessions.slice(-MAX_LISTED_SESSION_COUNT).reverse();
   const rulesText = challenge.kind === 'personal' ? PERSONAL_RULES[challenge.countedSessions] : SHARED_RULES;
 
-  if (sessions.length === 0) {
+  if (data.length === 0) {
     return (
       <Text variant="caption" color="textSecondary">
         {rulesText}
@@ -43,24 +46,31 @@ export function CountedSessions({ challenge }: { challenge: ChallengeWithProgres
   }
   return (
     <Section
-      title={sessions.length < data.length ? `Latest ${sessions.length} of ${data.length}` : 'What counts'}
+      title={
+        unlockedSessions.length > sessions.length
+          ? `Latest ${sessions.length} of ${data.length} that count`
+          : 'What counts'
+      }
       footnote={rulesText}
     >
-      <Card variant="list">
-        {sessions.map((session) => (
-          <ListRow
-            key={session.id}
-            title={getSessionTitle(session)}
-            subtitle={formatter.formatRelativeDate(session.localStartDate, today)}
-            value={
-              challenge.metric === 'distance_km'
-                ? formatQuantity(formatter.formatDistance(session.distanceM))
-                : formatRoundedDuration(session.movingSec)
-            }
-            onPress={() => navigation.navigate('SessionDetail', { sessionId: session.id })}
-          />
-        ))}
-      </Card>
+      {sessions.length > 0 && (
+        <Card variant="list">
+          {sessions.map((session) => (
+            <ListRow
+              key={session.id}
+              title={getSessionTitle(session)}
+              subtitle={formatter.formatRelativeDate(session.localStartDate, today)}
+              value={
+                challenge.metric === 'distance_km'
+                  ? formatQuantity(formatter.formatDistance(session.distanceM))
+                  : formatRoundedDuration(session.movingSec)
+              }
+              onPress={() => navigation.navigate('SessionDetail', { sessionId: session.id })}
+            />
+          ))}
+        </Card>
+      )}
+      {lockedSessionCount > 0 && <HiddenSessionsCard sessionCount={lockedSessionCount} />}
     </Section>
   );
 }

@@ -1,10 +1,7 @@
 import type { ChallengeWithProgress } from '@ride/client/challenges/challengeQueries';
-import {
-  describePace,
-  describeRemainder,
-  formatAmount,
-  formatTarget,
-} from '@ride/core/challenges/challengeText';
+import { describeRemainder, formatProgress, formatTarget } from '@ride/core/challenges/challengeAmounts';
+import { getChallengePhase } from '@ride/core/challenges/challengeDates';
+import { isAheadOfPace } from '@ride/core/challenges/challengeProgress';
 import { formatQuantity } from '@ride/core/formatting/Formatter';
 import { useRider } from '../../state/RiderContext';
 import { Column, Row } from '../../ui/layout';
@@ -21,8 +18,15 @@ export function GoalProgress({ challenge, targetValue }: GoalProgressProps) {
   const { formatter, today } = useRider();
   const { progress, hasBadge } = challenge;
   const goal = { ...challenge, targetValue };
-  const remainderText = describeRemainder(formatter, goal, today);
-  const isAhead = !hasBadge && challenge.kind !== 'event' && describePace(goal, today) === 'Ahead of pace';
+
+  function describeStatus(): string {
+    if (hasBadge) return 'Completed';
+    // An event lasts a few days, too few for a pace.
+    if (challenge.kind !== 'event' && isAheadOfPace(goal, today)) return 'Ahead of pace';
+    const isPast = getChallengePhase(challenge, today) === 'past';
+    return `${describeRemainder(formatter, goal)} ${isPast ? 'short' : 'to go'}`;
+  }
+
   return (
     <Column gap="sm">
       <ProgressBar
@@ -30,15 +34,15 @@ export function GoalProgress({ challenge, targetValue }: GoalProgressProps) {
         label="Progress"
         color={hasBadge ? 'accent' : 'primary'}
       />
-      <Row justify="space-between" gap="sm" wrap>
+      <Row justify="space-between" gap="xs" wrap>
         <Text variant="headline" isTabular>
-          {formatAmount(formatter, challenge, progress).value}
+          {formatProgress(formatter, challenge).value}
           <Text variant="detail" color="textSecondary">
             {` of ${formatQuantity(formatTarget(formatter, challenge, targetValue))}`}
           </Text>
         </Text>
         <Text variant={hasBadge ? 'captionStrong' : 'caption'} color={hasBadge ? 'primary' : 'textSecondary'}>
-          {isAhead ? 'Ahead of pace' : remainderText}
+          {describeStatus()}
         </Text>
       </Row>
     </Column>

@@ -1,91 +1,121 @@
 import type { ChallengeWithProgress } from '@ride/client/challenges/challengeQueries';
 import type { ChallengeMetric } from '@ride/core/challenges/challenge';
+import { describeProgress } from '@ride/core/challenges/challengeAmounts';
 import { getChallengePhase } from '@ride/core/challenges/challengeDates';
 import type { Standing } from '@ride/core/challenges/challengeRoutes';
-import { describeAmount } from '@ride/core/challenges/challengeText';
 import { StyleSheet } from 'react-native';
 import { useRider } from '../../state/RiderContext';
 import { RiderAvatar } from '../../ui/badges';
 import { Column, Row } from '../../ui/layout';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Text } from '../../ui/Text';
+import { useIsLargeText } from '../../ui/theme';
 
-const METRIC_GOALS: Record<ChallengeMetric, string> = {
-  distance_km: 'the longest distance',
-  ride_count: 'the most rides',
-  hours: 'the most time in the saddle',
+const INVITATION_ENDINGS: Record<ChallengeMetric, string> = {
+  distance_km: 'rides furthest',
+  ride_count: 'rides most often',
+  hours: 'spends longest in the saddle',
 };
 
-/** The leader's bar stops short of the end, because a head-to-head has no finish line. */
+/** The leader's bar stops short of the end, because a head-to-head has no target. */
 const LEADER_FRACTION = 0.85;
+
+interface TotalRowProps {
+  challenge: ChallengeWithProgress;
+  label: string;
+  displayName: string;
+  /** Null when it is not known. */
+  progress: number | null;
+  leadingProgress: number;
+  color: 'primary' | 'accent';
+}
+
+function TotalRow({ challenge, label, displayName, progress, leadingProgress, color }: TotalRowProps) {
+  const { formatter } = useRider();
+  const isLargeText = useIsLargeText();
+  return (
+    <Row gap="md">
+      {!isLargeText && <RiderAvatar displayName={displayName} size={36} />}
+      <Column fill gap="xs">
+        <Row justify="space-between" gap="sm">
+          <Text variant="detail" numberOfLines={1} style={styles.name}>
+            {label}
+          </Text>
+          <Text variant="label" isTabular style={styles.total}>
+            {progress === null ? '–' : describeProgress(formatter, { ...challenge, progress })}
+          </Text>
+        </Row>
+        <ProgressBar
+          fraction={progress ? (LEADER_FRACTION * progress) / leadingProgress : 0}
+          label={label}
+          color={color}
+        />
+      </Column>
+    </Row>
+  );
+}
 
 interface HeadToHeadStandingsProps {
   challenge: ChallengeWithProgress;
-  /** Undefined until the server has answered once. */
+  /** Undefined until the server has answered once, and when the other rider is blocked or deleted. */
   standing: Standing | undefined;
 }
 
-export function HeadToHeadStandings({ challenge, standing }: HeadToHeadStandingsProps) {
-  const { account, formatter, today } = useRider();
-  const opponentName = standing?.opponent.displayName ?? 'Your friend';
-  const opponentProgress = standing?.opponentProgress ?? null;
+function describeStatus({ challenge, standing }: HeadToHeadStandingsProps, today: string): string | null {
+  const opponentName = standing?.opponent.displayName ?? 'The other rider';
   const isPast = getChallengePhase(challenge, today) === 'past';
+  if (challenge.outcome)
+    return { won: 'You won', lost: `${opponentName} won`, tied: 'It’s a tie' }[challenge.outcome];
+  if (standing?.opponentProgress === null && standing.opponent.id === challenge.opponentId)
+    return isPast ? `${opponentName} didn’t accept in time` : `Waiting for ${opponentName} to accept`;
+  if (isPast) return 'The result is final in a few days, once late rides are in';
+  return standing ? null : 'Your friend’s total appears once you’re connected';
+}
+
+export function HeadToHeadStandings({ challenge, standing }: HeadToHeadStandingsProps) {
+  const { account, today } = useRider();
 
   if (!challenge.hasJoined) {
+    const opponentName = standing?.opponent.displayName ?? 'A friend';
     return (
       <Text variant="detail" color="textSecondary">
-        {`${opponentName} has challenged you to ${METRIC_GOALS[challenge.metric]}. If you accept, you’ll see each other’s total.`}
+        {`${opponentName} wants to see who ${INVITATION_ENDINGS[challenge.metric]}. Accept, and you’ll see each other’s total.`}
       </Text>
     );
   }
 
-  function describeResult(): string | null {
-    if (challenge.outcome)
-      return { won: 'You won', lost: `${opponentName} won`, tied: 'It’s a tie' }[challenge.outcome];
-    if (!standing) return 'Your friend’s total appears once you’re connected';
-    if (opponentProgress === null && challenge.creatorId === account.id)
-      return isPast ? `${opponentName} didn’t accept in time` : `Waiting for ${opponentName} to accept`;
-    return isPast ? 'The result is final once late rides are in' : null;
-  }
-
-  const leadingProgress = Math.max(challenge.progress, opponentProgress ?? 0);
-  const rows = [
-    { label: 'You', displayName: account.displayName ?? '', progress: challenge.progress, color: 'primary' },
-    { label: opponentName, displayName: opponentName, progress: opponentProgress, color: 'accent' },
-  ] as const;
-  const resultText = describeResult();
+  const leadingProgress = Math.max(challenge.progress, standing?.opponentProgress ?? 0);
+  const statusText = describeStatus({ challenge, standing }, today);
   return (
     <Column gap="md">
-      {rows.map(({ label, displayName, progress, color }) => (
-        <Row key={color} gap="md">
-          <RiderAvatar displayName={displayName} size={36} />
-          <Column fill gap="xs">
-            <Row justify="space-between" gap="sm">
-              <Text variant="detail" numberOfLines={1} style={styles.name}>
-                {label}
-              </Text>
-              <Text variant="label" isTabular>
-                {progress === null ? '–' : describeAmount(formatter, challenge, progress)}
-              </Text>
-            </Row>
-            <ProgressBar
-              fraction={(LEADER_FRACTION * (progress ?? 0)) / leadingProgress}
-              label={label}
-              color={color}
-            />
-          </Column>
-        </Row>
-      ))}
-      {resultText !== null && (
+      <TotalRow
+        challenge={challenge}
+        label="You"
+        displayName={account.displayName ?? ''}
+        progress={challenge.progress}
+        leadingProgress={leadingProgress}
+        color="primary"
+      />
+      {standing && (
+        <TotalRow
+          challenge={challenge}
+          label={standing.opponent.displayName}
+          displayName={standing.opponent.displayName}
+          progress={standing.opponentProgress}
+          leadingProgress={leadingProgress}
+          color="accent"
+        />
+      )}
+      {statusText !== null && (
         <Text
           variant={challenge.outcome ? 'label' : 'caption'}
           color={challenge.hasBadge ? 'primary' : 'textSecondary'}
         >
-          {resultText}
+          {statusText}
         </Text>
       )}
     </Column>
   );
 }
 
-const styles = StyleSheet.create({ name: { flexShrink: 1 } });
+const styles = StyleSheet.create({ name: { flexShrink: 1 }, total: { flexShrink: 0 } });

@@ -1,33 +1,40 @@
 import type { Challenge } from '@ride/core/challenges/challenge';
-import { formatTarget } from '@ride/core/challenges/challengeText';
+import { formatTarget } from '@ride/core/challenges/challengeAmounts';
 import { getRosetteFontSize, ROSETTE, ROSETTE_COLORS } from '@ride/core/challenges/rosette';
-import { Formatter } from '@ride/core/formatting/Formatter';
+import type { Formatter, Quantity } from '@ride/core/formatting/Formatter';
 import { View } from 'react-native';
 import Svg, { Circle, Path, Text as SvgText } from 'react-native-svg';
 import { useRider } from '../../state/RiderContext';
 import { useColors } from '../../ui/theme';
 import { fonts } from '../../ui/tokens';
 
-/** A monthly challenge or an event has one rosette for everyone, so it shows kilometers in any unit system. */
-const SHARED_ROSETTE_FORMATTER = new Formatter('en-GB', 'metric');
-
 interface RosetteProps {
+  /** A personal goal's `targetValue` is null until the rider has typed it. */
   challenge: Pick<Challenge, 'kind' | 'metric' | 'targetValue'> & Partial<Pick<Challenge, 'countedSessions'>>;
   width: number;
   /** Gray, for a challenge that ended without its badge. */
   isMuted?: boolean;
 }
 
+/** A monthly challenge or an event has one rosette for all riders, in metric units. */
+function formatFace(formatter: Formatter, challenge: RosetteProps['challenge']): Quantity {
+  const { kind, targetValue } = challenge;
+  if (kind === 'head_to_head') return { value: '1st', unit: 'place' };
+  if (targetValue === null) return { value: '?', unit: 'goal' };
+  return formatTarget(
+    formatter,
+    challenge,
+    targetValue,
+    kind === 'personal' ? formatter.unitSystem : 'metric',
+  );
+}
+
 /** Decorative: the text beside it names the challenge. */
 export function Rosette({ challenge, width, isMuted = false }: RosetteProps) {
   const { formatter } = useRider();
   const colors = useColors();
-  const { kind, targetValue } = challenge;
-  const { value, unit } =
-    targetValue === null
-      ? { value: '1st', unit: 'place' }
-      : formatTarget(kind === 'personal' ? formatter : SHARED_ROSETTE_FORMATTER, challenge, targetValue);
-  const ribbon = isMuted ? { pleats: colors.halt, tails: colors.halt } : ROSETTE_COLORS[kind];
+  const { value, unit } = formatFace(formatter, challenge);
+  const ribbon = isMuted ? { pleats: colors.halt, tails: colors.halt } : ROSETTE_COLORS[challenge.kind];
   const textProps = {
     x: ROSETTE.face.cx,
     textAnchor: 'middle',

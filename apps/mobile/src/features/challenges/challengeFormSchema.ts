@@ -2,9 +2,11 @@ import {
   CHALLENGE_METRICS,
   challengeFieldsSchema,
   COUNTED_SESSIONS,
+  targetValueSchema,
   type ChallengeFields,
 } from '@ride/core/challenges/challenge';
-import { formatTarget, HEAD_TO_HEAD_GOAL_LABELS } from '@ride/core/challenges/challengeText';
+import { formatTarget } from '@ride/core/challenges/challengeAmounts';
+import { HEAD_TO_HEAD_GOAL_LABELS } from '@ride/core/challenges/challengeText';
 import { formatQuantity, type Formatter } from '@ride/core/formatting/Formatter';
 import { parseDecimal } from '@ride/core/formatting/text';
 import { METERS_PER_KILOMETER } from '@ride/core/formatting/units';
@@ -32,11 +34,20 @@ function parseTargetValue(formatter: Formatter, { metric, targetValue }: Challen
     : value;
 }
 
+/** Null while the text is not a valid target. */
+export function parseValidTarget(formatter: Formatter, values: ChallengeFormValues): number | null {
+  return targetValueSchema.safeParse(parseTargetValue(formatter, values)).data ?? null;
+}
+
 export function suggestTitle(formatter: Formatter, values: ChallengeFormValues): string {
   if (values.kind === 'head_to_head') return HEAD_TO_HEAD_GOAL_LABELS[values.metric];
-  const targetValue = parseTargetValue(formatter, values);
-  if (Number.isNaN(targetValue)) return 'My goal';
+  const targetValue = parseValidTarget(formatter, values);
+  if (targetValue === null) return 'My goal';
   return `My ${formatQuantity(formatTarget(formatter, values, targetValue))}`;
+}
+
+export function getTitle(formatter: Formatter, values: ChallengeFormValues): string {
+  return values.title.trim() || suggestTitle(formatter, values);
 }
 
 /** Converts the form's text, then applies the rules that the server applies. */
@@ -57,7 +68,7 @@ export function createChallengeFormSchema(formatter: Formatter, today: string) {
     .refine(({ endsOn }) => endsOn >= today, { path: ['endsOn'], error: 'Choose today or a later day.' })
     .transform((values): ChallengeFields => ({
       ...values,
-      title: values.title.trim() || suggestTitle(formatter, values),
+      title: getTitle(formatter, values),
       targetValue: parseTargetValue(formatter, values),
     }))
     .pipe(challengeFieldsSchema);

@@ -1,8 +1,10 @@
 import { listChallenges } from '@ride/client/challenges/challengeQueries';
+import { challenges } from '@ride/client/challenges/challengeSchema';
 import { createChallenge } from '@ride/client/challenges/challengeWrites';
 import { createSession } from '@ride/client/sessions/sessionWrites';
+import { CHALLENGE_DEFAULTS } from '@ride/core/challenges/challenge';
 import { buildSessionFields } from '@ride/core/test/factories';
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { v4 as createUuid } from 'uuid';
 import { createSignedInDevice } from '../../../test/createTestDevice';
 import { fillField, pressControl, renderApp } from '../../../test/renderApp';
@@ -40,6 +42,52 @@ it.each([
   await pressControl('Set goal');
 
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+});
+
+it('clears the error of the last day when the first day is corrected', async () => {
+  await openGoalForm(await createSignedInDevice());
+  await fillField('Goal', '50');
+  await fillField('First day', '2027-07-01');
+  await pressControl('Set goal');
+  await screen.findByText('The last day can’t be before the first.');
+
+  await fillField('First day', '2027-06-01');
+
+  await waitFor(() => expect(screen.queryByText('The last day can’t be before the first.')).toBeNull());
+});
+
+describe('a launch from an event link', () => {
+  async function createLinkedDevice() {
+    const { device, database } = await createSignedInDevice();
+    await database.orm.insert(challenges).values({
+      ...CHALLENGE_DEFAULTS,
+      id: createUuid(),
+      kind: 'event',
+      slug: 'moorland',
+      title: 'Moorland Miles',
+      metric: 'distance_km',
+      targetValue: 25,
+      startsOn: '2027-05-14',
+      endsOn: '2027-05-16',
+    });
+    device.links.initialUrl = 'https://rides.example/events/moorland';
+    return device;
+  }
+
+  it('opens the event', async () => {
+    renderApp(await createLinkedDevice());
+
+    expect(await screen.findByRole('heading', { name: 'Moorland Miles' })).toBeOnTheScreen();
+  });
+
+  it('asks for a connection when the event is not on the phone', async () => {
+    const device = await createLinkedDevice();
+    device.links.initialUrl = 'https://rides.example/events/coast';
+
+    renderApp(device);
+
+    expect(await screen.findByText('Connect to the internet to open this event.')).toBeOnTheScreen();
+  });
 });
 
 it('defers a badge until the app is in the foreground', async () => {

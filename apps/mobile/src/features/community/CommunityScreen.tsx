@@ -1,13 +1,15 @@
+import { useScrollToTop } from '@react-navigation/native';
+import type { FeedItem } from '@ride/core/feed/feedItem';
 import { formatCount } from '@ride/core/formatting/text';
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { UserPlusIcon } from 'phosphor-react-native/src/icons/UserPlus';
+import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../navigation/routes';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
 import { Column } from '../../ui/layout';
-import { QueryView } from '../../ui/QueryView';
 import { TAB_CONTENT_STYLE, TabScreen } from '../../ui/screens';
 import { Section } from '../../ui/Section';
 import { EmptyState, Skeleton } from '../../ui/states';
@@ -17,6 +19,7 @@ import { FeedCard } from '../feed/FeedCard';
 import { useFeed } from '../feed/useFeed';
 import { useRelationships } from '../friends/useRelationships';
 import { CacheBanner } from './CacheBanner';
+import { RequestView } from './RequestView';
 import { useCommunityRefresh } from './useCommunityRefresh';
 
 export function CommunityScreen() {
@@ -24,6 +27,8 @@ export function CommunityScreen() {
   const feed = useFeed();
   const { data: relationships } = useRelationships();
   const { refreshControl } = useCommunityRefresh();
+  const listRef = useRef<FlashListRef<FeedItem>>(null);
+  useScrollToTop(listRef);
   const openFriends = () => navigation.navigate('Friends');
   const requestCount = relationships?.incomingRequests.length ?? 0;
 
@@ -63,6 +68,7 @@ export function CommunityScreen() {
       header={<CacheBanner request={feed} />}
     >
       <FlashList
+        ref={listRef}
         data={feed.data}
         keyExtractor={(item) => item.id}
         getItemType={(item) => item.type}
@@ -73,13 +79,15 @@ export function CommunityScreen() {
         )}
         onEndReached={feed.loadNextPage}
         onEndReachedThreshold={2}
+        // At the top of the list, new items must come into view instead of being inserted above it.
+        maintainVisibleContentPosition={{ autoscrollToTopThreshold: spacing.screen }}
         refreshControl={refreshControl}
         contentContainerStyle={TAB_CONTENT_STYLE}
         ListHeaderComponent={header}
         ListEmptyComponent={
-          <QueryView query={feed} loadingHeights={[300, 120]}>
+          <RequestView request={feed} loadingHeights={[300, 120]}>
             {() => emptyFeed}
-          </QueryView>
+          </RequestView>
         }
         ListFooterComponent={feed.isLoadingNextPage ? <Skeleton heights={[148]} /> : null}
       />

@@ -21,7 +21,11 @@ export const communityScreens = (
       component={ChallengeFormScreen}
       options={({ route }) => ({ title: route.params.kind === 'personal' ? 'New goal' : 'New head-to-head' })}
     />
-    <Stack.Screen name="Badge" component={BadgeScreen} options={{ headerShown: false, animation: 'fade' }} />
+    <Stack.Screen
+      name="Badge"
+      component={BadgeScreen}
+      options={{ headerShown: false, animation: 'fade', statusBarStyle: 'light' }}
+    />
     <Stack.Screen name="Friends" component={FriendsScreen} />
     <Stack.Screen
       name="BlockedRiders"

@@ -1,14 +1,16 @@
 import type { FeedRide } from '@ride/core/feed/feedItem';
 import { formatDuration } from '@ride/core/formatting/text';
+import { GAITS } from '@ride/core/sessions/gait';
 import type { OffsetRange } from '@ride/core/sessions/offsetRange';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useRider } from '../../state/RiderContext';
 import { Figure, FigureRow } from '../../ui/Figure';
-import { GaitBar } from '../../ui/GaitBar';
+import { GaitBar, GaitLegend } from '../../ui/GaitBar';
+import { Column } from '../../ui/layout';
 import { RouteThumbnail } from '../map/RouteThumbnail';
 
-const ROUTE_HEIGHT = 156;
+const ROUTE_HEIGHT = 176;
 
 function listGaps(routeLines: FeedRide['routeLines']): OffsetRange[] {
   return routeLines.flatMap((line, index) => {
@@ -38,7 +40,8 @@ function SharedRoute({ ride: { routeLines, gaitSegments } }: { ride: FeedRide })
 
 export function FeedRideSummary({ ride }: { ride: FeedRide }) {
   const { formatter } = useRider();
-  const hasGaits = ride.gaitSegments.length > 0;
+  const gaits = GAITS.filter((gait) => ride.gaitSegments.some((segment) => segment.gait === gait));
+  const hasGaits = gaits.length > 0;
   const hasDistance = ride.distanceM > 0 && !ride.hasWeakGps;
   const hasClimb = hasDistance && ride.climbM > 0;
   return (
@@ -59,10 +62,13 @@ export function FeedRideSummary({ ride }: { ride: FeedRide }) {
         )}
       </FigureRow>
       {hasGaits && (
-        <GaitBar
-          segments={ride.gaitSegments}
-          range={{ startOffsetSec: ride.trimStartOffsetSec, endOffsetSec: ride.trimEndOffsetSec }}
-        />
+        <Column gap="sm">
+          <GaitBar
+            segments={ride.gaitSegments}
+            range={{ startOffsetSec: ride.trimStartOffsetSec, endOffsetSec: ride.trimEndOffsetSec }}
+          />
+          <GaitLegend gaits={gaits} />
+        </Column>
       )}
     </>
   );

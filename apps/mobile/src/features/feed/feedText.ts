@@ -1,6 +1,8 @@
+import { describeSharedTarget } from '@ride/core/challenges/challengeAmounts';
 import type { FeedItem, Milestone } from '@ride/core/feed/feedItem';
-import { formatQuantity, type Formatter } from '@ride/core/formatting/Formatter';
+import type { Formatter } from '@ride/core/formatting/Formatter';
 import { formatCount } from '@ride/core/formatting/text';
+import { METERS_PER_KILOMETER } from '@ride/core/formatting/units';
 import { MS_PER_HOUR, MS_PER_MINUTE } from '@ride/core/time/durations';
 import { toLocalDate } from '@ride/core/time/localDates';
 import type { RiderContextValue } from '../../state/RiderContext';
@@ -23,8 +25,10 @@ function describeMilestone(formatter: Formatter, milestone: Milestone, horseName
   switch (milestone.kind) {
     case 'horse_level':
       return `${horseName ?? 'Their horse'} reached level ${milestone.level}`;
-    case 'distance_total':
-      return `Passed ${formatQuantity(formatter.formatDistance(milestone.distanceM, 0))} in the saddle`;
+    case 'distance_total': {
+      const distanceKm = milestone.distanceM / METERS_PER_KILOMETER;
+      return `Passed ${describeSharedTarget(formatter, { metric: 'distance_km' }, distanceKm)} in the saddle`;
+    }
     case 'personal_best':
       return milestone.bests.length === 1
         ? 'A new personal best'

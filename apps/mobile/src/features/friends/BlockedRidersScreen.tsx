@@ -1,10 +1,11 @@
 import { ShieldCheckIcon } from 'phosphor-react-native/src/icons/ShieldCheck';
 import { Card } from '../../ui/Card';
-import { QueryView } from '../../ui/QueryView';
 import { ScrollScreen } from '../../ui/screens';
 import { EmptyState } from '../../ui/states';
 import { Text } from '../../ui/Text';
 import { CacheBanner } from '../community/CacheBanner';
+import { PagedList } from '../community/PagedList';
+import { RequestView } from '../community/RequestView';
 import { RiderRow } from './RiderRow';
 import { useRelationships } from './useRelationships';
 
@@ -13,7 +14,7 @@ export function BlockedRidersScreen() {
   return (
     <ScrollScreen>
       <CacheBanner request={request} />
-      <QueryView query={request} loadingHeights={[136]}>
+      <RequestView request={request} loadingHeights={[136]}>
         {({ blockedRiders }) =>
           blockedRiders.length === 0 ? (
             <EmptyState
@@ -24,9 +25,12 @@ export function BlockedRidersScreen() {
           ) : (
             <>
               <Card variant="list">
-                {blockedRiders.map((rider) => (
-                  <RiderRow key={rider.id} rider={rider} relationship="blockedRiders" />
-                ))}
+                <PagedList
+                  items={blockedRiders}
+                  renderItem={(rider) => (
+                    <RiderRow key={rider.id} rider={rider} relationship="blockedRiders" />
+                  )}
+                />
               </Card>
               <Text variant="caption" color="textSecondary">
                 Unblocking lets you find each other again. It doesn’t restore a friendship or anything you
@@ -35,7 +39,7 @@ export function BlockedRidersScreen() {
             </>
           )
         }
-      </QueryView>
+      </RequestView>
     </ScrollScreen>
   );
 }

@@ -9,11 +9,12 @@ import { useState } from 'react';
 import { useRider } from '../../state/RiderContext';
 import { Card } from '../../ui/Card';
 import { TextField } from '../../ui/fields';
-import { QueryView } from '../../ui/QueryView';
 import { ScrollScreen } from '../../ui/screens';
 import { Section } from '../../ui/Section';
 import { EmptyState } from '../../ui/states';
 import { CacheBanner } from '../community/CacheBanner';
+import { PagedList } from '../community/PagedList';
+import { RequestView } from '../community/RequestView';
 import { useCommunityRefresh } from '../community/useCommunityRefresh';
 import { RiderRow } from './RiderRow';
 import { RiderSearchResults } from './RiderSearchResults';
@@ -39,9 +40,10 @@ function RelationshipSections({ relationships }: { relationships: Relationships 
   return sections.map(({ relationship, title }) => (
     <Section key={relationship} title={title}>
       <Card variant="list">
-        {relationships[relationship].map((rider) => (
-          <RiderRow key={rider.id} rider={rider} relationship={relationship} />
-        ))}
+        <PagedList
+          items={relationships[relationship]}
+          renderItem={(rider) => <RiderRow key={rider.id} rider={rider} relationship={relationship} />}
+        />
       </Card>
     </Section>
   ));
@@ -71,9 +73,9 @@ export function FriendsScreen() {
       {handlePrefix.length >= MIN_HANDLE_PREFIX_LENGTH ? (
         <RiderSearchResults handlePrefix={handlePrefix} relationships={request.data} />
       ) : (
-        <QueryView query={request}>
+        <RequestView request={request} loadingHeights={[136, 200]}>
           {(relationships) => <RelationshipSections relationships={relationships} />}
-        </QueryView>
+        </RequestView>
       )}
     </ScrollScreen>
   );

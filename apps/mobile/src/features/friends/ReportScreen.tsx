@@ -10,10 +10,10 @@ import { useAction } from '../../state/queries';
 import { RiderAvatar } from '../../ui/badges';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
-import { Chip, ChipGroup } from '../../ui/Chip';
-import { Field, FormTextField } from '../../ui/fields';
+import { FormTextField } from '../../ui/fields';
 import { ListRow } from '../../ui/ListRow';
 import { FormScreen } from '../../ui/screens';
+import { ChoiceField } from '../community/ChoiceField';
 
 const REASON_LABELS: Record<ReportReason, string> = {
   welfare: 'Horse welfare',
@@ -62,18 +62,13 @@ export function ReportScreen({ route, navigation }: ScreenProps<'Report'>) {
           leading={<RiderAvatar displayName={rider.displayName} />}
         />
       </Card>
-      <Field label="What’s wrong?" error={reason.fieldState.error?.message}>
-        <ChipGroup label="Reason">
-          {REPORT_REASONS.map((value) => (
-            <Chip
-              key={value}
-              label={REASON_LABELS[value]}
-              isSelected={reason.field.value === value}
-              onPress={() => reason.field.onChange(value)}
-            />
-          ))}
-        </ChipGroup>
-      </Field>
+      <ChoiceField
+        label="What’s wrong?"
+        options={REPORT_REASONS.map((value) => ({ value, label: REASON_LABELS[value] }))}
+        value={reason.field.value}
+        onChange={reason.field.onChange}
+        error={reason.fieldState.error?.message}
+      />
       <FormTextField
         control={control}
         name="details"

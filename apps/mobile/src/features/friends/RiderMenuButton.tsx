@@ -17,27 +17,28 @@ interface RiderMenuButtonProps {
 export function RiderMenuButton({ rider, isFriend, feedItemId }: RiderMenuButtonProps) {
   const { dialogs } = useDependencies();
   const navigation = useAppNavigation();
-  const change = useRelationshipChange(rider.id);
+  const action = useRelationshipChange();
 
   async function confirmRemoval() {
     const isConfirmed = await dialogs.confirm({
       title: `Remove ${rider.displayName}?`,
-      message: 'You’ll stop seeing each other’s rides in the feed, and any head-to-head between you ends.',
+      message:
+        'You’ll stop seeing each other’s rides in the feed, and any running head-to-head between you ends.',
       confirmLabel: 'Remove',
       isDestructive: true,
     });
-    if (isConfirmed) change.mutate('end');
+    if (isConfirmed) action.mutate({ riderId: rider.id, change: 'end' });
   }
 
   async function confirmBlock() {
     const isConfirmed = await dialogs.confirm({
       title: `Block ${rider.displayName}?`,
       message:
-        'You won’t be able to find or see each other. Your friendship, head-to-heads and any shared horse or calendar end. They won’t be told.',
+        'You won’t be able to find or see each other. Your friendship, running head-to-heads and any shared horse or calendar end. They won’t be told.',
       confirmLabel: 'Block',
       isDestructive: true,
     });
-    if (isConfirmed) change.mutate('block');
+    if (isConfirmed) action.mutate({ riderId: rider.id, change: 'block' });
   }
 
   function showMenu() {
@@ -67,7 +68,7 @@ export function RiderMenuButton({ rider, isFriend, feedItemId }: RiderMenuButton
         icon={DotsThreeIcon}
         variant="plain"
         label={`Options for ${rider.displayName}`}
-        isDisabled={change.isPending}
+        isDisabled={action.isPending}
         onPress={showMenu}
       />
     </View>

@@ -24,8 +24,22 @@ const BUTTONS = {
   blockedRiders: [{ label: 'Unblock', change: 'unblock', variant: 'secondary' }],
 } as const;
 
-export function RiderRow({ rider, relationship }: { rider: RiderProfile; relationship: Relationship }) {
-  const action = useRelationshipChange(rider.id);
+const STATUS_TEXTS: Partial<Record<Relationship, string>> = {
+  friends: 'Your friend',
+  incomingRequests: 'Wants to be your friend',
+  outgoingRequests: 'Request sent',
+};
+
+interface RiderRowProps {
+  rider: RiderProfile;
+  relationship: Relationship;
+  /** For a list whose heading does not name the relationship. */
+  hasStatusText?: boolean;
+}
+
+export function RiderRow({ rider, relationship, hasStatusText = false }: RiderRowProps) {
+  const action = useRelationshipChange();
+  const statusText = hasStatusText ? STATUS_TEXTS[relationship] : undefined;
   const isLargeText = useIsLargeText();
   const areButtonsBelow = BUTTONS[relationship].length > (isLargeText ? 0 : 1);
   const buttons = BUTTONS[relationship].map(({ label, change, variant }) => (
@@ -35,18 +49,18 @@ export function RiderRow({ rider, relationship }: { rider: RiderProfile; relatio
       accessibleLabel={`${label} ${rider.displayName}`}
       variant={variant}
       size="compact"
-      isLoading={action.isPending && action.variables === change}
+      isLoading={action.isPending && action.variables.change === change}
       isDisabled={action.isPending}
       style={areButtonsBelow && styles.wideButton}
-      onPress={() => action.mutate(change)}
+      onPress={() => action.mutate({ riderId: rider.id, change })}
     />
   ));
   return (
     <Column>
       <ListRow
         title={rider.displayName}
-        subtitle={relationship === 'outgoingRequests' ? `@${rider.handle}\nRequest sent` : `@${rider.handle}`}
-        leading={<RiderAvatar displayName={rider.displayName} />}
+        subtitle={statusText ? `@${rider.handle}\n${statusText}` : `@${rider.handle}`}
+        leading={!isLargeText && <RiderAvatar displayName={rider.displayName} />}
         trailing={
           <Row gap="sm">
             {!areButtonsBelow && buttons}

@@ -1,10 +1,11 @@
 import { searchRidersRoute, type Relationships } from '@ride/core/friends/friendRoutes';
+import type { RiderProfile } from '@ride/core/friends/riderProfile';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
 import { useAccountServices } from '../../state/AccountServices';
-import { describeError } from '../../state/queries';
 import { Card } from '../../ui/Card';
-import { EmptyState, ErrorState, Skeleton } from '../../ui/states';
+import { EmptyState } from '../../ui/states';
+import { RequestView } from '../community/RequestView';
 import { COMMUNITY_QUERY_KEY } from '../community/useCachedRequest';
 import { RiderRow, type Relationship } from './RiderRow';
 
@@ -26,23 +27,28 @@ export function RiderSearchResults({ handlePrefix, relationships }: RiderSearchR
   const getRelationship = (riderId: string): Relationship =>
     SEARCHABLE_RELATIONSHIPS.find((name) => relationships?.[name].some(({ id }) => id === riderId)) ?? 'none';
 
-  if (query.isError)
-    return <ErrorState message={describeError(query.error)} onRetry={() => void query.refetch()} />;
-  if (!query.data) return <Skeleton heights={[136]} />;
-  if (query.data.riders.length === 0) {
+  function renderRiders({ riders }: { riders: RiderProfile[] }) {
+    if (riders.length === 0) {
+      return (
+        <EmptyState
+          subject={MagnifyingGlassIcon}
+          title="No rider found"
+          message={`No handle starts with @${handlePrefix}. Ask your friend for theirs: it’s in their Settings.`}
+        />
+      );
+    }
     return (
-      <EmptyState
-        subject={MagnifyingGlassIcon}
-        title="No rider found"
-        message={`No handle starts with @${handlePrefix}. Ask your friend for theirs: it’s in their Settings.`}
-      />
+      <Card variant="list">
+        {riders.map((rider) => (
+          <RiderRow key={rider.id} rider={rider} relationship={getRelationship(rider.id)} hasStatusText />
+        ))}
+      </Card>
     );
   }
+
   return (
-    <Card variant="list">
-      {query.data.riders.map((rider) => (
-        <RiderRow key={rider.id} rider={rider} relationship={getRelationship(rider.id)} />
-      ))}
-    </Card>
+    <RequestView request={query} loadingHeights={[136]}>
+      {renderRiders}
+    </RequestView>
   );
 }

@@ -26,14 +26,17 @@ const CHANGE_ROUTES = {
   unblock: unblockRiderRoute,
 };
 
-/** Changes the relationship with one rider. It stays pending until the lists show the change. */
-export function useRelationshipChange(riderId: string) {
+/**
+ * Stays pending until the lists show the change. The rider is an input of the action, because the feed can reuse a
+ * card for another rider while a confirmation is open.
+ */
+export function useRelationshipChange() {
   const { apiClient, syncStore } = useAccountServices();
   const queryClient = useQueryClient();
   return useAction({
     errorTitle: 'That didn’t go through',
     errorMessages: { not_found: 'This rider or their request is no longer available.' },
-    async run(change: keyof typeof CHANGE_ROUTES) {
+    async run({ riderId, change }: { riderId: string; change: keyof typeof CHANGE_ROUTES }) {
       await apiClient.request(CHANGE_ROUTES[change], { params: { riderId } });
       // Ending a friendship and blocking also remove synced rows: head-to-heads and shares.
       void syncStore.syncNow();

@@ -1,27 +1,30 @@
 import type { Challenge } from '@ride/core/challenges/challenge';
+import { describeSharedTarget, formatTarget } from '@ride/core/challenges/challengeAmounts';
 import {
   getEarliestLocalDate,
   getLatestLocalDate,
   hasJoiningOpened,
 } from '@ride/core/challenges/challengeDates';
-import { formatDateRange, formatTarget } from '@ride/core/challenges/challengeText';
+import { formatDateRange } from '@ride/core/challenges/challengeText';
 import { buildEventAppUrl, buildEventPageUrl } from '@ride/core/challenges/eventLinks';
 import { Formatter } from '@ride/core/formatting/Formatter';
 import { LandscapeImage } from '../../pages/sendPage';
 import { EVENT_IMAGE_SIZE, EventRosette } from './eventImage';
 
-const formatter = new Formatter('en-GB', 'metric');
+/** The visitor's units are unknown, and imperial units make describeSharedTarget give both. */
+const formatter = new Formatter('en-GB', 'imperial');
 
 const EVENT_STYLES = `
 .hero { position: relative; display: flex }
 .hero .rosette { position: absolute; left: 6%; top: 14%; height: 72% }
 .description { white-space: pre-line }
-.facts { display: grid; grid-template-columns: 1fr 1fr }
+.facts { display: grid; grid-template-columns: 2fr 1fr }
 .facts :last-child { grid-column: 1 / -1 }
 .facts strong { display: block; font-size: 19px }`;
 
+/** The number of kilometers on the rosette. */
 export function formatEventDistance(event: Challenge): string {
-  return formatTarget(formatter, event, event.targetValue ?? 0).value;
+  return formatTarget(formatter, event, event.targetValue ?? 0, 'metric').value;
 }
 
 function describeStatus(event: Challenge, nowMs: number): { label: string; canJoin: boolean } {
@@ -47,8 +50,9 @@ interface EventPageInput {
 export function buildEventPage({ event, slug, participantCount, publicUrl, nowMs }: EventPageInput) {
   const pageUrl = buildEventPageUrl(publicUrl, slug);
   const distanceText = formatEventDistance(event);
+  const goalText = describeSharedTarget(formatter, event, event.targetValue ?? 0);
   const datesText = formatDateRange(formatter, event);
-  const summary = `Ride ${distanceText} km, ${datesText}, and earn the rosette. Free to join.`;
+  const summary = `Ride ${goalText}, ${datesText}, and earn the rosette. Free to join.`;
   const { label, canJoin } = describeStatus(event, nowMs);
   const head = (
     <>
@@ -77,7 +81,7 @@ export function buildEventPage({ event, slug, participantCount, publicUrl, nowMs
       {event.description && <p className="description">{event.description}</p>}
       <div className="card facts">
         <p>
-          <strong>{`${distanceText} km`}</strong>
+          <strong>{goalText}</strong>
           <span className="secondary">Goal</span>
         </p>
         <p>

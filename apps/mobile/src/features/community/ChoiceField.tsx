@@ -1,0 +1,33 @@
+import { Chip, ChipGroup } from '../../ui/Chip';
+import { Field } from '../../ui/fields';
+
+interface ChoiceFieldProps<Value extends string> {
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value | undefined;
+  onChange: (value: Value) => void;
+  hint?: string;
+  error?: string;
+}
+
+export function ChoiceField<Value extends string>({
+  options,
+  value,
+  onChange,
+  ...fieldProps
+}: ChoiceFieldProps<Value>) {
+  return (
+    <Field {...fieldProps}>
+      <ChipGroup label={fieldProps.label}>
+        {options.map((option) => (
+          <Chip
+            key={option.value}
+            label={option.label}
+            isSelected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        ))}
+      </ChipGroup>
+    </Field>
+  );
+}
