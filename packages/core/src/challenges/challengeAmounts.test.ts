@@ -6,8 +6,7 @@ const FORMATTERS = { metric: new Formatter('en-GB', 'metric'), imperial: new For
 const KILOMETERS_PER_50_MILES = 80.4672;
 
 it.each([
-  ['distance_km', 9.96, '9.9 km'],
-  ['distance_km', 10.2, '10.2 km'],
+  ['distance_km', 8.46, '8.5 km'],
   ['hours', 4.2, '4h 12m'],
   ['ride_count', 1, '1 ride'],
 ] as const)('shows a %s total of %d as %s', (metric, progress, expectedText) => {

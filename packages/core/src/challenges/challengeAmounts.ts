@@ -10,8 +10,6 @@ type Measure = Pick<Challenge, 'metric'> & Partial<Pick<Challenge, 'countedSessi
 type Total = Measure & Pick<Challenge, 'targetValue'> & { progress: number; hasBadge: boolean };
 
 const STEPS_PER_DISTANCE_UNIT = 10;
-/** Absorbs the error of binary fractions, so that 10.2 km is never rounded down to 10.1 km. */
-const ROUNDING_TOLERANCE = 1e-6;
 
 function toDistanceUnits(distanceKm: number, unitSystem: UnitSystem): number {
   return (distanceKm * METERS_PER_KILOMETER) / UNITS[unitSystem].metersPerDistanceUnit;
@@ -58,14 +56,14 @@ export function describeSharedTarget(formatter: Formatter, measure: Measure, tar
 }
 
 /** A step is the smallest amount that is shown: a tenth of the distance unit, a session or a minute. */
-function toSteps(formatter: Formatter, { metric }: Measure, amount: number): number {
+function countSteps(formatter: Formatter, { metric }: Measure, amount: number): number {
   switch (metric) {
     case 'distance_km':
-      return toDistanceUnits(amount, formatter.unitSystem) * STEPS_PER_DISTANCE_UNIT;
+      return Math.round(toDistanceUnits(amount, formatter.unitSystem) * STEPS_PER_DISTANCE_UNIT);
     case 'ride_count':
       return amount;
     case 'hours':
-      return (amount * SECONDS_PER_HOUR) / SECONDS_PER_MINUTE;
+      return Math.round((amount * SECONDS_PER_HOUR) / SECONDS_PER_MINUTE);
   }
 }
 
@@ -83,12 +81,11 @@ function formatSteps(formatter: Formatter, measure: Measure, stepCount: number):
   }
 }
 
-/** Rounds down. The result reaches the rounded target exactly when the badge is earned. */
+/** Rounded as a session's figures are, but kept below the target until the badge is earned. */
 function countProgressSteps(formatter: Formatter, total: Total): number {
-  const stepCount = Math.floor(toSteps(formatter, total, total.progress) + ROUNDING_TOLERANCE);
-  if (total.targetValue === null) return stepCount;
-  const targetStepCount = Math.round(toSteps(formatter, total, total.targetValue));
-  if (total.hasBadge) return Math.max(stepCount, targetStepCount);
+  const stepCount = countSteps(formatter, total, total.progress);
+  if (total.targetValue === null || total.hasBadge) return stepCount;
+  const targetStepCount = countSteps(formatter, total, total.targetValue);
   return Math.max(0, Math.min(stepCount, targetStepCount - 1));
 }
 
@@ -104,6 +101,6 @@ export function describeProgress(formatter: Formatter, total: Total): string {
 /** For a goal without its badge. It adds up with the shown progress to the shown target. */
 export function describeRemainder(formatter: Formatter, goal: Total & { targetValue: number }): string {
   const stepCount =
-    Math.round(toSteps(formatter, goal, goal.targetValue)) - countProgressSteps(formatter, goal);
+    countSteps(formatter, goal, goal.targetValue) - countProgressSteps(formatter, goal);
   return formatQuantity(formatSteps(formatter, goal, stepCount)).trim();
 }

@@ -7,10 +7,11 @@ import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../navigation/routes';
 import { useRider } from '../../state/RiderContext';
 import { Card } from '../../ui/Card';
-import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
+import { useIsLargeText } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
+import { CardHeader } from '../community/CardHeader';
 import { GoalProgress } from './GoalProgress';
 import { HeadToHeadStandings } from './HeadToHeadStandings';
 import { JoinButtons } from './JoinButtons';
@@ -25,6 +26,7 @@ interface ChallengeCardProps {
 export function ChallengeCard({ challenge, standing }: ChallengeCardProps) {
   const navigation = useAppNavigation();
   const { formatter, today } = useRider();
+  const isLargeText = useIsLargeText();
   const { kind, title, slug, targetValue, description, hasJoined, hasBadge } = challenge;
   const isPast = getChallengePhase(challenge, today) === 'past';
   const isShareable = slug !== null && !isPast;
@@ -33,7 +35,7 @@ export function ChallengeCard({ challenge, standing }: ChallengeCardProps) {
     if (targetValue === null) return <HeadToHeadStandings challenge={challenge} standing={standing} />;
     if (hasJoined) return <GoalProgress challenge={challenge} targetValue={targetValue} />;
     return description === '' ? null : (
-      <Text variant="detail" color="textSecondary" numberOfLines={2}>
+      <Text variant="detail" color="textSecondary" numberOfLines={isLargeText ? 4 : 2}>
         {description}
       </Text>
     );
@@ -45,17 +47,19 @@ export function ChallengeCard({ challenge, standing }: ChallengeCardProps) {
         style={styles.content}
         onPress={() => navigation.navigate('ChallengeDetail', { challengeId: challenge.id })}
       >
-        <Row gap="md" style={isShareable && styles.besideShareButton}>
-          {(targetValue !== null || hasBadge) && (
-            <Rosette challenge={challenge} width={56} isMuted={isPast && !hasBadge} />
-          )}
-          <Column fill gap="xxs">
-            <Text variant="caption" color="textSecondary">
-              {joinDetails([CHALLENGE_KIND_LABELS[kind], describeTiming(formatter, challenge, today)])}
-            </Text>
-            <Text variant="title">{title}</Text>
-          </Column>
-        </Row>
+        <CardHeader
+          leading={
+            (targetValue !== null || hasBadge) && (
+              <Rosette challenge={challenge} width={56} isMuted={isPast && !hasBadge} />
+            )
+          }
+          trailing={isShareable && <View style={styles.shareButtonSpacer} />}
+        >
+          <Text variant="caption" color="textSecondary">
+            {joinDetails([CHALLENGE_KIND_LABELS[kind], describeTiming(formatter, challenge, today)])}
+          </Text>
+          <Text variant="title">{title}</Text>
+        </CardHeader>
         {renderProgress()}
       </Touchable>
       {isShareable && (
@@ -70,6 +74,7 @@ export function ChallengeCard({ challenge, standing }: ChallengeCardProps) {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md },
-  besideShareButton: { paddingRight: spacing.xxl },
+  shareButtonSpacer: { width: spacing.lg },
+  // It lies over the card's own button, because VoiceOver cannot reach a control inside another.
   shareButton: { position: 'absolute', top: spacing.xl + spacing.xs, right: spacing.xs },
 });

@@ -30,7 +30,7 @@ export function ChallengeDetail({ challenge, onDeleted }: ChallengeDetailProps) 
   const { formatter, today } = useRider();
   const standings = useStandings();
   const { refreshControl } = useCommunityRefresh();
-  const { kind, title, description, targetValue, hasJoined, hasBadge } = challenge;
+  const { kind, title, description, targetValue, hasJoined, hasBadge, outcome } = challenge;
   const phase = getChallengePhase(challenge, today);
   const isPast = phase === 'past';
   const timingText = {
@@ -48,9 +48,11 @@ export function ChallengeDetail({ challenge, onDeleted }: ChallengeDetailProps) 
       <CacheBanner request={standings} />
       <View>
         <Landscape mood="dusk" style={styles.landscape} />
-        <View style={styles.rosette}>
-          <Rosette challenge={challenge} width={116} isMuted={isPast && !hasBadge} />
-        </View>
+        {outcome !== 'lost' && outcome !== 'tied' && (
+          <View style={styles.rosette}>
+            <Rosette challenge={challenge} width={116} isMuted={isPast && !hasBadge} />
+          </View>
+        )}
       </View>
       <Column gap="xs" style={styles.heading}>
         <Text variant="captionStrong" color="primary">

@@ -4,7 +4,8 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useAccountServices } from '../../state/AccountServices';
 import { QueryView } from '../../ui/QueryView';
 import { ScrollScreen } from '../../ui/screens';
-import { ErrorState, NotFoundState } from '../../ui/states';
+import { NotFoundState } from '../../ui/states';
+import { RequestView } from '../community/RequestView';
 import { ChallengeDetail } from './ChallengeDetail';
 import { ShareEventButton } from './ShareEventButton';
 import { useChallenge } from './useChallenges';
@@ -25,27 +26,21 @@ function MissingEvent({ slug, reread, onBack }: MissingEventProps) {
     gcTime: 0,
     async queryFn() {
       await syncStore.syncNow();
+      if (!syncStore.isOnline || syncStore.hasFailed) throw new Error(`the sync for event ${slug} failed`);
       await reread();
-      return syncStore.isOnline && !syncStore.hasFailed;
+      return null;
     },
   });
   return (
-    <QueryView query={query} loadingHeights={LOADING_HEIGHTS}>
-      {(hasSynced) =>
-        hasSynced ? (
-          <NotFoundState
-            title="Event not found"
-            message="Check the link, or look under Events in Challenges."
-            onBack={onBack}
-          />
-        ) : (
-          <ErrorState
-            message="Connect to the internet to open this event."
-            onRetry={() => void query.refetch()}
-          />
-        )
-      }
-    </QueryView>
+    <RequestView request={query} loadingHeights={LOADING_HEIGHTS}>
+      {() => (
+        <NotFoundState
+          title="Event not found"
+          message="Check the link, or look under Events in Challenges."
+          onBack={onBack}
+        />
+      )}
+    </RequestView>
   );
 }
 

@@ -2,8 +2,9 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { createChallenge } from '@ride/client/challenges/challengeWrites';
 import type { ChallengeFields } from '@ride/core/challenges/challenge';
 import type { RiderProfile } from '@ride/core/friends/riderProfile';
-import { addDays, addMonths } from '@ride/core/time/localDates';
+import { useRef } from 'react';
 import { useForm, type FieldPathValue } from 'react-hook-form';
+import type { ScrollView } from 'react-native';
 import { useDiscardConfirmation } from '../../navigation/useDiscardConfirmation';
 import { useAccountServices } from '../../state/AccountServices';
 import { useAction } from '../../state/queries';
@@ -15,7 +16,12 @@ import { Column } from '../../ui/layout';
 import { FormScreen } from '../../ui/screens';
 import { ChoiceField } from '../community/ChoiceField';
 import { useRefreshCommunity } from '../community/useCommunityRefresh';
-import { createChallengeFormSchema, suggestTitle, type ChallengeFormValues } from './challengeFormSchema';
+import {
+  buildDefaultValues,
+  createChallengeFormSchema,
+  suggestTitle,
+  type ChallengeFormValues,
+} from './challengeFormSchema';
 import { ChallengePreview } from './ChallengePreview';
 import { OpponentField } from './OpponentField';
 
@@ -25,7 +31,6 @@ const COUNTED_SESSION_OPTIONS = [
   { value: 'all', label: 'Both' },
 ] as const;
 const MAX_TARGET_TEXT_LENGTH = 8;
-const DEFAULT_HEAD_TO_HEAD_DAY_COUNT = 7;
 
 interface ChallengeFormProps {
   kind: ChallengeFormValues['kind'];
@@ -38,20 +43,11 @@ export function ChallengeForm({ kind, friends, initialOpponentId = '', onCreated
   const { database } = useAccountServices();
   const { formatter, today } = useRider();
   const refreshCommunity = useRefreshCommunity();
+  const scrollRef = useRef<ScrollView>(null);
   const isPersonal = kind === 'personal';
-  const defaultValues: ChallengeFormValues = {
-    kind,
-    title: '',
-    metric: 'distance_km',
-    targetValue: '',
-    countedSessions: 'rides',
-    opponentId: initialOpponentId,
-    startsOn: today,
-    endsOn: addDays(isPersonal ? addMonths(today, 1) : addDays(today, DEFAULT_HEAD_TO_HEAD_DAY_COUNT), -1),
-  };
   const { control, handleSubmit, formState, watch, setValue, trigger } = useForm({
     resolver: zodResolver(createChallengeFormSchema(formatter, today)),
-    defaultValues,
+    defaultValues: buildDefaultValues(kind, initialOpponentId, today),
   });
   const { errors, isDirty, isSubmitted } = formState;
   const values = watch();
@@ -65,7 +61,11 @@ export function ChallengeForm({ kind, friends, initialOpponentId = '', onCreated
       onCreated(challengeId);
     },
   });
-  const submit = handleSubmit((fields) => create.mutate(fields));
+  const submit = handleSubmit(
+    (fields) => create.mutate(fields),
+    // A text field with an error takes the focus, which the friend's chips cannot.
+    ({ opponentId }) => opponentId && scrollRef.current?.scrollTo({ y: 0 }),
+  );
 
   /** Validates the whole form, because one field's error can depend on another field. */
   function changeValue<Name extends keyof ChallengeFormValues>(
@@ -76,15 +76,16 @@ export function ChallengeForm({ kind, friends, initialOpponentId = '', onCreated
     if (isSubmitted) void trigger();
   }
 
-  const countUnit = values.countedSessions === 'rides' ? 'rides' : 'sessions';
+  const isRidesOnly = values.countedSessions === 'rides';
   const units = {
     distance_km: formatter.units.distanceUnit,
-    ride_count: countUnit,
+    ride_count: isRidesOnly ? 'rides' : 'sessions',
     hours: 'hours',
   };
 
   return (
     <FormScreen
+      scrollRef={scrollRef}
       footer={
         <Button
           label={isPersonal ? 'Set goal' : 'Send challenge'}
@@ -115,7 +116,7 @@ export function ChallengeForm({ kind, friends, initialOpponentId = '', onCreated
         options={[
           { value: 'distance_km', label: 'Distance' },
           { value: 'hours', label: 'Time' },
-          { value: 'ride_count', label: `Number of ${countUnit}` },
+          { value: 'ride_count', label: isRidesOnly ? 'Ride count' : 'Session count' },
         ]}
         value={values.metric}
         onChange={(metric) => changeValue('metric', metric)}

@@ -26,7 +26,8 @@ interface TotalRowProps {
   displayName: string;
   /** Null when it is not known. */
   progress: number | null;
-  leadingProgress: number;
+  /** Null omits the bar: there is no other total to compare with. */
+  leadingProgress: number | null;
   color: 'primary' | 'accent';
 }
 
@@ -45,11 +46,13 @@ function TotalRow({ challenge, label, displayName, progress, leadingProgress, co
             {progress === null ? '–' : describeProgress(formatter, { ...challenge, progress })}
           </Text>
         </Row>
-        <ProgressBar
-          fraction={progress ? (LEADER_FRACTION * progress) / leadingProgress : 0}
-          label={label}
-          color={color}
-        />
+        {leadingProgress !== null && (
+          <ProgressBar
+            fraction={progress ? (LEADER_FRACTION * progress) / leadingProgress : 0}
+            label={label}
+            color={color}
+          />
+        )}
       </Column>
     </Row>
   );
@@ -84,7 +87,7 @@ export function HeadToHeadStandings({ challenge, standing }: HeadToHeadStandings
     );
   }
 
-  const leadingProgress = Math.max(challenge.progress, standing?.opponentProgress ?? 0);
+  const leadingProgress = standing ? Math.max(challenge.progress, standing.opponentProgress ?? 0) : null;
   const statusText = describeStatus({ challenge, standing }, today);
   return (
     <Column gap="md">

@@ -10,7 +10,10 @@ import { HEAD_TO_HEAD_GOAL_LABELS } from '@ride/core/challenges/challengeText';
 import { formatQuantity, type Formatter } from '@ride/core/formatting/Formatter';
 import { parseDecimal } from '@ride/core/formatting/text';
 import { METERS_PER_KILOMETER } from '@ride/core/formatting/units';
+import { addDays, addMonths } from '@ride/core/time/localDates';
 import { z } from 'zod';
+
+const DEFAULT_HEAD_TO_HEAD_DAY_COUNT = 7;
 
 const formValuesSchema = z.object({
   kind: z.enum(['personal', 'head_to_head']),
@@ -25,6 +28,26 @@ const formValuesSchema = z.object({
   endsOn: z.string(),
 });
 export type ChallengeFormValues = z.infer<typeof formValuesSchema>;
+
+/** A goal lasts a month by default, and a head-to-head a week. */
+export function buildDefaultValues(
+  kind: ChallengeFormValues['kind'],
+  opponentId: string,
+  today: string,
+): ChallengeFormValues {
+  const dayAfterEnd =
+    kind === 'personal' ? addMonths(today, 1) : addDays(today, DEFAULT_HEAD_TO_HEAD_DAY_COUNT);
+  return {
+    kind,
+    title: '',
+    metric: 'distance_km',
+    targetValue: '',
+    countedSessions: 'rides',
+    opponentId,
+    startsOn: today,
+    endsOn: addDays(dayAfterEnd, -1),
+  };
+}
 
 /** In the metric's unit. NaN when the text is not a number. */
 function parseTargetValue(formatter: Formatter, { metric, targetValue }: ChallengeFormValues): number {

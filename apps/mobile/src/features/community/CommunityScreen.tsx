@@ -13,6 +13,7 @@ import { Column } from '../../ui/layout';
 import { TAB_CONTENT_STYLE, TabScreen } from '../../ui/screens';
 import { Section } from '../../ui/Section';
 import { EmptyState, Skeleton } from '../../ui/states';
+import { useIsLargeText } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
 import { ChallengeStrip } from '../challenges/ChallengeStrip';
 import { FeedCard } from '../feed/FeedCard';
@@ -31,9 +32,13 @@ export function CommunityScreen() {
   useScrollToTop(listRef);
   const openFriends = () => navigation.navigate('Friends');
   const requestCount = relationships?.incomingRequests.length ?? 0;
+  // With large text the banner scrolls, because it would cover a third of the screen.
+  const isLargeText = useIsLargeText();
+  const cacheBanner = <CacheBanner request={feed} />;
 
   const header = (
     <Column gap="md" style={styles.header}>
+      {isLargeText && cacheBanner}
       {requestCount > 0 && (
         <Banner
           tone="primary"
@@ -65,7 +70,7 @@ export function CommunityScreen() {
     <TabScreen
       title="Community"
       actions={<IconButton icon={UserPlusIcon} label="Friends" onPress={openFriends} />}
-      header={<CacheBanner request={feed} />}
+      header={!isLargeText && cacheBanner}
     >
       <FlashList
         ref={listRef}

@@ -12,7 +12,7 @@ const RequestFailure = observer(function RequestFailure({ onRetry }: { onRetry: 
     <EmptyState
       subject={CloudSlashIcon}
       title={isOnline ? 'Can’t reach the server' : 'No connection'}
-      message={isOnline ? 'Please try again in a moment.' : 'Connect to the internet to see other riders.'}
+      message={isOnline ? 'Please try again in a moment.' : 'Connect to the internet, then try again.'}
     >
       <Button label="Try again" variant="secondary" onPress={onRetry} />
     </EmptyState>

@@ -12,10 +12,11 @@ import { IconBadge, RiderAvatar } from '../../ui/badges';
 import { Card } from '../../ui/Card';
 import { Figure } from '../../ui/Figure';
 import type { IconSource } from '../../ui/Icon';
-import { Column, Row } from '../../ui/layout';
+import { Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
 import { Rosette } from '../challenges/Rosette';
+import { CardHeader } from '../community/CardHeader';
 import { RiderMenuButton } from '../friends/RiderMenuButton';
 import { FeedRideSummary } from './FeedRideSummary';
 import { describeAchievement, describeAge } from './feedText';
@@ -34,16 +35,15 @@ export const FeedCard = memo(function FeedCard({ item }: { item: FeedItem }) {
   const riderName = isOwnItem ? 'You' : item.rider.displayName;
 
   const renderHeader = (leading: ReactNode, title: string, subtitle: string) => (
-    <Row gap="md">
-      {leading}
-      <Column fill gap="xxs">
-        <Text variant="headline">{title}</Text>
-        <Text variant="caption" color="textSecondary">
-          {subtitle}
-        </Text>
-      </Column>
-      {!isOwnItem && <RiderMenuButton rider={item.rider} isFriend feedItemId={item.id} />}
-    </Row>
+    <CardHeader
+      leading={leading}
+      trailing={!isOwnItem && <RiderMenuButton rider={item.rider} isFriend feedItemId={item.id} />}
+    >
+      <Text variant="headline">{title}</Text>
+      <Text variant="caption" color="textSecondary">
+        {subtitle}
+      </Text>
+    </CardHeader>
   );
   // The key resets a pending reaction when the list reuses this card for another item.
   const reactionRow = <ReactionRow key={item.id} item={item} isOwnItem={isOwnItem} />;

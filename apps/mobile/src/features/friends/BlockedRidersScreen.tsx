@@ -14,7 +14,7 @@ export function BlockedRidersScreen() {
   return (
     <ScrollScreen>
       <CacheBanner request={request} />
-      <RequestView request={request} loadingHeights={[136]}>
+      <RequestView request={request} loadingHeights={[80]}>
         {({ blockedRiders }) =>
           blockedRiders.length === 0 ? (
             <EmptyState

@@ -3,8 +3,9 @@ import type { RiderProfile } from '@ride/core/friends/riderProfile';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
 import { useAccountServices } from '../../state/AccountServices';
+import { IconBadge } from '../../ui/badges';
 import { Card } from '../../ui/Card';
-import { EmptyState } from '../../ui/states';
+import { ListRow } from '../../ui/ListRow';
 import { RequestView } from '../community/RequestView';
 import { COMMUNITY_QUERY_KEY } from '../community/useCachedRequest';
 import { RiderRow, type Relationship } from './RiderRow';
@@ -30,11 +31,14 @@ export function RiderSearchResults({ handlePrefix, relationships }: RiderSearchR
   function renderRiders({ riders }: { riders: RiderProfile[] }) {
     if (riders.length === 0) {
       return (
-        <EmptyState
-          subject={MagnifyingGlassIcon}
-          title="No rider found"
-          message={`No handle starts with @${handlePrefix}. Ask your friend for theirs: it’s in their Settings.`}
-        />
+        // An illustration would put the text behind the keyboard.
+        <Card variant="list">
+          <ListRow
+            leading={<IconBadge icon={MagnifyingGlassIcon} />}
+            title="No rider found"
+            subtitle={`No handle starts with @${handlePrefix}. Ask your friend for theirs: it’s in their Settings.`}
+          />
+        </Card>
       );
     }
     return (

@@ -1,7 +1,8 @@
 import { getNowInstant } from '@ride/core/time/Clock';
 import { idSchema } from '@ride/core/validation/commonSchemas';
-import { eq, sql } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { z } from 'zod';
+import { acquireTransactionLock } from '../../database/acquireTransactionLock';
 import type { Database } from '../../database/Database';
 import type { Job } from '../../jobs/Job';
 import { horses } from '../horses/horseSchema';
@@ -19,9 +20,7 @@ function runExclusively(
   run: (transaction: Database) => Promise<void>,
 ) {
   return database.transaction(async (transaction) => {
-    await transaction.execute(
-      sql`select pg_advisory_xact_lock(hashtextextended(${`achievements ${subjectId}`}, 0))`,
-    );
+    await acquireTransactionLock(transaction, `achievements ${subjectId}`);
     await run(transaction);
   });
 }
@@ -44,7 +43,7 @@ export const refreshAchievementsJob: Job = {
         database
           .select({ id: horseAccess.horseId })
           .from(horseAccess)
-          .where(sql`${horseAccess.granteeId} = ${userId} and ${horseAccess.role} = 'co_rider'`),
+          .where(and(eq(horseAccess.granteeId, userId), eq(horseAccess.role, 'co_rider'))),
       );
     for (const { id } of riddenHorses) {
       await runExclusively(database, id, (transaction) => refreshLevelMilestones(transaction, id, now));

@@ -1,4 +1,5 @@
 import { sql, type Column, type SQL } from 'drizzle-orm';
+import { acquireTransactionLock } from '../../database/acquireTransactionLock';
 import type { Database } from '../../database/Database';
 
 export type UserPair = readonly [firstUserId: string, secondUserId: string];
@@ -14,6 +15,5 @@ export function buildPairCondition(
 
 /** Serializes changes between two users until the transaction ends, so that none can overtake a block. */
 export async function lockUserPair(transaction: Database, userPair: UserPair): Promise<void> {
-  const lockName = userPair.toSorted().join();
-  await transaction.execute(sql`select pg_advisory_xact_lock(hashtextextended(${lockName}, 0))`);
+  await acquireTransactionLock(transaction, userPair.toSorted().join());
 }
