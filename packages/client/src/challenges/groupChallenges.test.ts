@@ -28,9 +28,12 @@ it.each([
   ['monthly', false, '2027-05-14', ['monthly']],
   ['head_to_head', false, '2027-05-14', ['invitations']],
   ['head_to_head', false, '2027-05-17', []],
-] as const)('lists a %s from 14 to 16 May with hasJoined %s on %s in %j', (kind, hasJoined, today, expectedGroupNames) => {
-  const groups = groupChallenges([{ ...CHALLENGE, kind, hasJoined }], today);
+] as const)(
+  'lists a %s from 14 to 16 May with hasJoined %s on %s in %j',
+  (kind, hasJoined, today, expectedGroupNames) => {
+    const groups = groupChallenges([{ ...CHALLENGE, kind, hasJoined }], today);
 
-  const groupNames = Object.entries(groups).flatMap(([name, challenges]) => challenges.map(() => name));
-  expect(groupNames).toEqual(expectedGroupNames);
-});
+    const groupNames = Object.entries(groups).flatMap(([name, challenges]) => challenges.map(() => name));
+    expect(groupNames).toEqual(expectedGroupNames);
+  },
+);

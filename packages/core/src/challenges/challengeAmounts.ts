@@ -100,7 +100,6 @@ export function describeProgress(formatter: Formatter, total: Total): string {
 
 /** For a goal without its badge. It adds up with the shown progress to the shown target. */
 export function describeRemainder(formatter: Formatter, goal: Total & { targetValue: number }): string {
-  const stepCount =
-    countSteps(formatter, goal, goal.targetValue) - countProgressSteps(formatter, goal);
+  const stepCount = countSteps(formatter, goal, goal.targetValue) - countProgressSteps(formatter, goal);
   return formatQuantity(formatSteps(formatter, goal, stepCount)).trim();
 }

@@ -53,7 +53,9 @@ it('clears the error of the last day when the first day is corrected', async () 
 
   await fillField('First day', '2027-06-01');
 
-  await waitFor(() => expect(screen.queryByText('The last day can’t be before the first.')).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByText('The last day can’t be before the first.')).not.toBeOnTheScreen(),
+  );
 });
 
 describe('a launch from an event link', () => {

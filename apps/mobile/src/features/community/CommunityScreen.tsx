@@ -84,8 +84,8 @@ export function CommunityScreen() {
         )}
         onEndReached={feed.loadNextPage}
         onEndReachedThreshold={2}
-        // At the top of the list, new items must come into view instead of being inserted above it.
-        maintainVisibleContentPosition={{ autoscrollToTopThreshold: spacing.screen }}
+        // Otherwise a new item is inserted above the viewport and scrolls the header away.
+        maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={refreshControl}
         contentContainerStyle={TAB_CONTENT_STYLE}
         ListHeaderComponent={header}
