@@ -14,7 +14,8 @@ import {
 import { hasRangeBetween, sumDurationSec } from './offsetRanges';
 import { LiveRoute } from './route/LiveRoute';
 import type { MeasuredRoutePoint } from './route/RouteFilter';
-import type { SensorBatch } from './samples';
+import { SampleQueue } from './SampleQueue';
+import type { AltitudeSample, HeartRateSample, LocationFix, MotionSample, SensorBatch } from './samples';
 import { isUsableFix, type UsableFix } from './Track';
 import { TrackPointBuilder } from './TrackPointBuilder';
 
@@ -47,6 +48,12 @@ export interface FinishedSession {
   points: TrackPoint[];
   pauses: OffsetRange[];
   analysis: SessionAnalysis;
+}
+
+interface SampleQueues {
+  motion: SampleQueue<MotionSample>;
+  altitude: SampleQueue<AltitudeSample>;
+  heartRate: SampleQueue<HeartRateSample>;
 }
 
 const MAX_LIVE_VALUE_AGE_SEC = 5;
@@ -122,27 +129,19 @@ export class SessionAnalyzer implements AnalyzerCheckpoint {
   /** Accepts a batch of any length. Samples that are invalid or fall in a pause are ignored. */
   addBatch(batch: SensorBatch): void {
     this.advanceClock(batch.endOffsetSec);
-    const readers = [
-      this.createReader(this.track.kind === 'ride' ? batch.motionSamples : [], (sample) =>
-        this.motionAnalyzer.addSample(sample),
-      ),
-      this.createReader(batch.altitudeSamples, (sample) => this.pointBuilder.addAltitudeSample(sample)),
-      this.createReader(batch.heartRateSamples, (sample) => this.pointBuilder.addHeartRateSample(sample)),
-    ];
-    const readSamplesUntil = (offsetSec: number) => {
-      for (; this.openSecond + 1 <= offsetSec; this.openSecond += 1) {
-        for (const readUntil of readers) readUntil(this.openSecond + 1);
-        this.closeSecond();
-      }
-      for (const readUntil of readers) readUntil(offsetSec);
+    const queues: SampleQueues = {
+      motion: new SampleQueue(this.track.kind === 'ride' ? batch.motionSamples : []),
+      altitude: new SampleQueue(batch.altitudeSamples),
+      heartRate: new SampleQueue(batch.heartRateSamples),
     };
     for (const fix of batch.locationFixes) {
       if (!this.isRecordedAt(fix.offsetSec)) continue;
-      readSamplesUntil(fix.offsetSec);
-      this.notePoint(this.pointBuilder.addFix(fix));
+      this.closeSecondsUntil(queues, fix.offsetSec);
+      this.addSamplesUntil(queues, fix.offsetSec);
+      this.addFix(fix);
     }
-    readSamplesUntil(this.currentOffsetSec);
-    for (const readUntil of readers) readUntil(Infinity);
+    this.closeSecondsUntil(queues, this.currentOffsetSec);
+    this.addSamplesUntil(queues, Infinity);
     this.route.updateRoute(this.currentOffsetSec);
   }
 
@@ -210,28 +209,27 @@ export class SessionAnalyzer implements AnalyzerCheckpoint {
     );
   }
 
-  /** Returns a function that passes the unread samples up to an offset to `addSample`. */
-  private createReader<Sample extends { offsetSec: number }>(
-    samples: readonly Sample[],
-    addSample: (sample: Sample) => void,
-  ): (endOffsetSec: number) => void {
-    let index = 0;
-    return (endOffsetSec) => {
-      for (let sample = samples[index]; sample; sample = samples[index]) {
-        if (sample.offsetSec > endOffsetSec) return;
-        if (this.isRecordedAt(sample.offsetSec)) addSample(sample);
-        index += 1;
-      }
-    };
+  private addSamplesUntil({ motion, altitude, heartRate }: SampleQueues, endOffsetSec: number): void {
+    for (const sample of motion.takeSamplesUntil(endOffsetSec))
+      if (this.isRecordedAt(sample.offsetSec)) this.motionAnalyzer.addSample(sample);
+    for (const sample of altitude.takeSamplesUntil(endOffsetSec))
+      if (this.isRecordedAt(sample.offsetSec)) this.pointBuilder.addAltitudeSample(sample);
+    for (const sample of heartRate.takeSamplesUntil(endOffsetSec))
+      if (this.isRecordedAt(sample.offsetSec)) this.pointBuilder.addHeartRateSample(sample);
   }
 
-  private closeSecond(): void {
-    if (!this.hasFixInOpenSecond && this.isRecordedAt(this.openSecond))
-      this.pointBuilder.addSecondWithoutFix(this.openSecond);
-    this.hasFixInOpenSecond = false;
+  /** Reads each whole second that ends by `endOffsetSec`, and gives it a point if no fix did. */
+  private closeSecondsUntil(queues: SampleQueues, endOffsetSec: number): void {
+    for (; this.openSecond + 1 <= endOffsetSec; this.openSecond += 1) {
+      this.addSamplesUntil(queues, this.openSecond + 1);
+      if (!this.hasFixInOpenSecond && this.isRecordedAt(this.openSecond))
+        this.pointBuilder.addSecondWithoutFix(this.openSecond);
+      this.hasFixInOpenSecond = false;
+    }
   }
 
-  private notePoint(point: TrackPoint | null): void {
+  private addFix(fix: LocationFix): void {
+    const point = this.pointBuilder.addFix(fix);
     if (!point) return;
     this.hasFixInOpenSecond = true;
     if (!isAtWalkSpeed(point)) this.latestFastOffsetSec = point.offsetSec;

@@ -11,8 +11,6 @@ import { isUsableFix } from './Track';
 const MIN_FIX_INTERVAL_SEC = 0.7;
 const MIN_POINT_INTERVAL_SEC = 0.001;
 
-const NO_FIX = { latitude: null, longitude: null, horizontalAccuracyM: null, speedMps: null };
-
 /** Combines each fix, or a second without one, with the latest values of the other sensors. */
 export class TrackPointBuilder {
   private readonly altitudeTracker: AltitudeTracker;
@@ -46,7 +44,7 @@ export class TrackPointBuilder {
   /** Returns the appended point, or null when the fix is invalid or follows another too closely. */
   addFix(fix: LocationFix): TrackPoint | null {
     if (fix.offsetSec - this.latestFixOffsetSec < MIN_FIX_INTERVAL_SEC) return null;
-    const fixValues = createTrackPoint({ ...fix, turnRateDegPerSec: null, heartRateBpm: null });
+    const fixValues = createTrackPoint(fix);
     if (fixValues.latitude === null) return null;
     this.latestFixOffsetSec = fix.offsetSec;
     // A fix can be delivered after the point for its second was appended without it.
@@ -56,8 +54,11 @@ export class TrackPointBuilder {
       isUsable && this.latestUsableFix ? computeCourseTurnRateDegPerSec(this.latestUsableFix, fix) : null;
     if (isUsable) this.latestUsableFix = fix;
     const point = createTrackPoint({
-      ...fixValues,
       offsetSec,
+      latitude: fix.latitude,
+      longitude: fix.longitude,
+      horizontalAccuracyM: fix.horizontalAccuracyM,
+      speedMps: fix.speedMps,
       altitudeM: this.altitudeTracker.measureAltitudeM(offsetSec, isUsable ? fixValues.altitudeM : null),
       turnRateDegPerSec: this.motionAnalyzer.getTurnRateDegPerSec(offsetSec) ?? courseTurnRate,
       heartRateBpm: this.getHeartRateBpm(offsetSec),
@@ -73,7 +74,7 @@ export class TrackPointBuilder {
     const turnRateDegPerSec = this.motionAnalyzer.getTurnRateDegPerSec(offsetSec);
     const heartRateBpm = this.getHeartRateBpm(offsetSec);
     if ((altitudeM ?? turnRateDegPerSec ?? heartRateBpm) === null) return;
-    this.points.push(createTrackPoint({ ...NO_FIX, offsetSec, altitudeM, turnRateDegPerSec, heartRateBpm }));
+    this.points.push(createTrackPoint({ offsetSec, altitudeM, turnRateDegPerSec, heartRateBpm }));
   }
 
   private getMinOffsetSec(): number {

@@ -1,5 +1,5 @@
 import type { OffsetRange } from '../sessions/offsetRange';
-import { intersectRanges, sumDurationSec } from './offsetRanges';
+import { intersectRanges, listOverlappingRanges, sumDurationSec } from './offsetRanges';
 import { listRouteSteps, measureRoute } from './route/measureRoute';
 import { listMovingRanges } from './totals/movingTime';
 import type { Track } from './Track';
@@ -23,7 +23,7 @@ export function computeSplits(track: Track, splitDistanceM: number): Split[] {
 
   function appendSplit(endOffsetSec: number, distanceM: number): void {
     const range = { startOffsetSec: splits.at(-1)?.endOffsetSec ?? track.range.startOffsetSec, endOffsetSec };
-    const movingSec = sumDurationSec(intersectRanges([range], movingRanges));
+    const movingSec = sumDurationSec(intersectRanges([range], listOverlappingRanges(movingRanges, range)));
     splits.push({
       ...range,
       distanceM,

@@ -65,6 +65,25 @@ export function hasRangeBetween(
   startOffsetSec: number,
   endOffsetSec: number,
 ): boolean {
+  // A recording asks this for every sample, nearly always about a time after its last pause.
+  if (startOffsetSec >= (ranges.at(-1)?.endOffsetSec ?? -Infinity)) return false;
   const range = ranges[findNextRangeIndex(ranges, startOffsetSec)];
   return range !== undefined && range.startOffsetSec < endOffsetSec;
+}
+
+/** The ranges that share time with `range`, uncut. Binary search. */
+export function listOverlappingRanges<Range extends OffsetRange>(
+  ranges: readonly Range[],
+  range: OffsetRange,
+): Range[] {
+  return ranges.slice(
+    findNextRangeIndex(ranges, range.startOffsetSec),
+    findFirstIndex(ranges, ({ startOffsetSec }) => startOffsetSec >= range.endOffsetSec),
+  );
+}
+
+/** The time that two ranges share. */
+export function computeOverlapSec(first: OffsetRange, second: OffsetRange): number {
+  const startOffsetSec = Math.max(first.startOffsetSec, second.startOffsetSec);
+  return Math.max(0, Math.min(first.endOffsetSec, second.endOffsetSec) - startOffsetSec);
 }

@@ -14,8 +14,7 @@ export class GaitSegmentBuilder {
 
   addSecond(startOffsetSec: number, gait: Gait): void {
     const endOffsetSec = startOffsetSec + 1;
-    const lastIndex = this.segments.length - 1;
-    const last = this.segments[lastIndex];
+    const last = this.segments.at(-1);
     if (last && startOffsetSec < last.endOffsetSec) return;
     const isAfterGap = last?.endOffsetSec !== startOffsetSec;
     if (isAfterGap || gait !== this.runGait) {
@@ -26,13 +25,17 @@ export class GaitSegmentBuilder {
       this.segments.push({ startOffsetSec, endOffsetSec, gait });
       this.isLastGaitConfirmed = false;
     } else if (endOffsetSec - this.runStartOffsetSec < MIN_GAIT_RUN_SEC) {
-      this.segments[lastIndex] = { ...last, endOffsetSec };
+      this.replaceLastSegment(last.startOffsetSec, endOffsetSec, last.gait);
     } else if (gait === last.gait || !this.isLastGaitConfirmed) {
-      this.segments[lastIndex] = { ...last, endOffsetSec, gait };
+      this.replaceLastSegment(last.startOffsetSec, endOffsetSec, gait);
       this.isLastGaitConfirmed = true;
     } else {
-      this.segments[lastIndex] = { ...last, endOffsetSec: this.runStartOffsetSec };
+      this.replaceLastSegment(last.startOffsetSec, this.runStartOffsetSec, last.gait);
       this.segments.push({ startOffsetSec: this.runStartOffsetSec, endOffsetSec, gait });
     }
+  }
+
+  private replaceLastSegment(startOffsetSec: number, endOffsetSec: number, gait: Gait): void {
+    this.segments[this.segments.length - 1] = { startOffsetSec, endOffsetSec, gait };
   }
 }

@@ -19,6 +19,18 @@ it('lists every gait change except mounting and dismounting', () => {
   ]);
 });
 
+it('lists no mounting or dismounting when a pause splits the initial and the final halt', () => {
+  const segments = [
+    buildSegment('halt', 0, 10),
+    buildSegment('halt', 20, 30),
+    buildSegment('walk', 30, 40),
+    buildSegment('halt', 40, 50),
+    buildSegment('halt', 60, 70),
+  ];
+
+  expect(listTransitions(segments)).toEqual([]);
+});
+
 it('lists no transition across a gap', () => {
   expect(listTransitions([buildSegment('walk', 0, 10), buildSegment('trot', 15, 20)])).toEqual([]);
 });

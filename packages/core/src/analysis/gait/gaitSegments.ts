@@ -33,11 +33,13 @@ export function fillGaitGaps(
 
 /** Every gait change, except out of the initial halt, into the final halt, and across a pause or a gap. */
 export function listTransitions(segments: readonly GaitSegment[]): Transition[] {
+  // A pause or a gap can split the initial and the final halt into several segments.
+  const movingSegments = segments.filter((segment) => segment.gait !== 'halt');
   return segments.flatMap((segment, index) => {
     const previous = segments[index - 1];
     if (previous?.endOffsetSec !== segment.startOffsetSec || previous.gait === segment.gait) return [];
-    const isMounting = index === 1 && previous.gait === 'halt';
-    const isDismounting = index === segments.length - 1 && segment.gait === 'halt';
+    const isMounting = segment === movingSegments[0];
+    const isDismounting = previous === movingSegments.at(-1);
     if (isMounting || isDismounting) return [];
     return [{ offsetSec: segment.startOffsetSec, fromGait: previous.gait, toGait: segment.gait }];
   });

@@ -13,10 +13,15 @@ export function isValidHeartRate(heartRateBpm: number | null): heartRateBpm is n
 export function computeHeartRateTotals(
   points: readonly TrackPoint[],
 ): Pick<SessionTotals, 'averageHeartRateBpm' | 'maxHeartRateBpm'> {
-  const heartRatesBpm = points.map((point) => point.heartRateBpm).filter(isValidHeartRate);
-  if (heartRatesBpm.length === 0) return { averageHeartRateBpm: null, maxHeartRateBpm: null };
-  return {
-    averageHeartRateBpm: Math.round(heartRatesBpm.reduce((sum, value) => sum + value) / heartRatesBpm.length),
-    maxHeartRateBpm: Math.round(heartRatesBpm.reduce((max, value) => Math.max(max, value))),
-  };
+  let sampleCount = 0;
+  let sumBpm = 0;
+  let maxBpm = 0;
+  for (const { heartRateBpm } of points) {
+    if (!isValidHeartRate(heartRateBpm)) continue;
+    sampleCount += 1;
+    sumBpm += heartRateBpm;
+    maxBpm = Math.max(maxBpm, heartRateBpm);
+  }
+  if (sampleCount === 0) return { averageHeartRateBpm: null, maxHeartRateBpm: null };
+  return { averageHeartRateBpm: Math.round(sumBpm / sampleCount), maxHeartRateBpm: Math.round(maxBpm) };
 }
