@@ -37,9 +37,6 @@ export class ActivityFileError extends Error {
   }
 }
 
-/** 48 hours at more than two points a second. It bounds the memory that one file can take. */
-export const MAX_ACTIVITY_POINT_COUNT = 400_000;
-
 export function createActivityPoint(): ActivityPoint {
   return {
     timeMs: null,

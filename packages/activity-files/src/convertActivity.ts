@@ -1,5 +1,5 @@
 import { createTrackPoint } from '@ride/core/analysis/createTrackPoint';
-import { isValidPosition } from '@ride/core/analysis/geodesy';
+import { isValidPosition, type Position } from '@ride/core/analysis/geodesy';
 import type { LocationFix } from '@ride/core/analysis/samples';
 import { computeCourseTurnRateDegPerSec } from '@ride/core/analysis/totals/turning';
 import { MAX_SESSION_DURATION_SEC, type OffsetRange } from '@ride/core/sessions/offsetRange';
@@ -16,13 +16,21 @@ export interface ActivityTrack {
   fixes: LocationFix[];
 }
 
-type TimedPoint = ActivityPoint & { timeMs: number; segmentIndex: number };
+interface TimedPoint {
+  point: ActivityPoint;
+  segmentIndex: number;
+  timeMs: number;
+}
+
+type OffsetPoint = Omit<TimedPoint, 'timeMs'> & { offsetSec: number };
 
 // Route planners and devices without a clock write dates such as 1970 or 1989.
 const MIN_TIME_MS = Date.UTC(2000, 0, 1);
 const MAX_TIME_MS = Date.UTC(2100, 0, 1);
 
-function hasPosition({ latitude, longitude }: ActivityPoint): boolean {
+/** A device without a fix can write (0, 0). */
+function hasPosition(point: ActivityPoint): point is ActivityPoint & Position {
+  const { latitude, longitude } = point;
   if (latitude === null || longitude === null) return false;
   return isValidPosition({ latitude, longitude }) && (latitude !== 0 || longitude !== 0);
 }
@@ -42,7 +50,7 @@ function listTimedPoints({ segments }: Activity): TimedPoint[] {
     for (const point of segment) {
       const timeMs = point.timeMs ?? 0;
       if (timeMs >= MIN_TIME_MS && timeMs < MAX_TIME_MS && (isIndoors || hasPosition(point)))
-        points.push({ ...point, timeMs, segmentIndex });
+        points.push({ point, segmentIndex, timeMs });
     }
   });
   points.sort((first, second) => first.timeMs - second.timeMs);
@@ -54,45 +62,66 @@ function listTimedPoints({ segments }: Activity): TimedPoint[] {
   return points;
 }
 
+/** A change of segment is a pause when it takes at least `minPauseSec`. */
+function listPauses(offsetPoints: readonly OffsetPoint[], minPauseSec: number): OffsetRange[] {
+  const pauses: OffsetRange[] = [];
+  offsetPoints.forEach(({ offsetSec, segmentIndex }, index) => {
+    const previous = offsetPoints[index - 1];
+    if (previous && previous.segmentIndex !== segmentIndex && offsetSec - previous.offsetSec >= minPauseSec)
+      pauses.push({ startOffsetSec: previous.offsetSec, endOffsetSec: offsetSec });
+  });
+  return pauses;
+}
+
+function convertPoints(offsetPoints: readonly OffsetPoint[]): Pick<ActivityTrack, 'points' | 'fixes'> {
+  // Some exporters write a speed of 0 on every point.
+  const hasSpeeds = offsetPoints.some(({ point }) => point.speedMps !== 0);
+  const points: TrackPoint[] = [];
+  const fixes: LocationFix[] = [];
+  for (const { offsetSec, point } of offsetPoints) {
+    const { altitudeM, horizontalAccuracyM, courseDeg, heartRateBpm } = point;
+    const speedMps = hasSpeeds ? point.speedMps : null;
+    if (!hasPosition(point)) {
+      points.push(createTrackPoint({ offsetSec, altitudeM, speedMps, heartRateBpm }));
+      continue;
+    }
+    const { latitude, longitude } = point;
+    const fix = { offsetSec, latitude, longitude, altitudeM, horizontalAccuracyM, speedMps, courseDeg };
+    const previousFix = fixes.at(-1);
+    const turnRateDegPerSec = previousFix ? computeCourseTurnRateDegPerSec(previousFix, fix) : null;
+    fixes.push(fix);
+    points.push(
+      createTrackPoint({
+        offsetSec,
+        latitude,
+        longitude,
+        altitudeM,
+        horizontalAccuracyM,
+        speedMps,
+        turnRateDegPerSec,
+        heartRateBpm,
+      }),
+    );
+  }
+  return { points, fixes };
+}
+
 /** Converts a file's records to the track of a session. Throws ActivityFileError. */
 export function convertActivity(activity: Activity): ActivityTrack {
   const timedPoints = listTimedPoints(activity);
   const startTimeMs = timedPoints[0]?.timeMs ?? 0;
-  const getOffsetSec = (point: TimedPoint) => (point.timeMs - startTimeMs) / MS_PER_SECOND;
-  const durationSec = ((timedPoints.at(-1)?.timeMs ?? 0) - startTimeMs) / MS_PER_SECOND;
+  const offsetPoints = timedPoints.map(({ point, segmentIndex, timeMs }) => ({
+    point,
+    segmentIndex,
+    offsetSec: (timeMs - startTimeMs) / MS_PER_SECOND,
+  }));
+  const durationSec = offsetPoints.at(-1)?.offsetSec ?? 0;
   if (durationSec > MAX_SESSION_DURATION_SEC)
     throw new ActivityFileError('too_long', `The duration of ${durationSec} s exceeds 48 hours`);
-  // Some exporters write a speed of 0 on every point.
-  const hasSpeeds = timedPoints.some((point) => point.speedMps !== 0);
-  const track: ActivityTrack = { startTimeMs, durationSec, points: [], pauses: [], fixes: [] };
-  timedPoints.forEach((point, index) => {
-    const offsetSec = getOffsetSec(point);
-    const previous = timedPoints[index - 1] ?? point;
-    if (
-      previous.segmentIndex !== point.segmentIndex &&
-      offsetSec - getOffsetSec(previous) >= activity.minPauseSec
-    )
-      track.pauses.push({ startOffsetSec: getOffsetSec(previous), endOffsetSec: offsetSec });
-    const { latitude, longitude, altitudeM, horizontalAccuracyM, courseDeg, heartRateBpm } = point;
-    const speedMps = hasSpeeds ? point.speedMps : null;
-    const previousFix = track.fixes.at(-1);
-    const fix =
-      latitude !== null && longitude !== null && hasPosition(point)
-        ? { offsetSec, latitude, longitude, altitudeM, horizontalAccuracyM, speedMps, courseDeg }
-        : null;
-    if (fix) track.fixes.push(fix);
-    track.points.push(
-      createTrackPoint({
-        offsetSec,
-        latitude: fix && latitude,
-        longitude: fix && longitude,
-        altitudeM,
-        horizontalAccuracyM,
-        speedMps,
-        turnRateDegPerSec: fix && previousFix ? computeCourseTurnRateDegPerSec(previousFix, fix) : null,
-        heartRateBpm,
-      }),
-    );
-  });
-  return track;
+  return {
+    startTimeMs,
+    durationSec,
+    pauses: listPauses(offsetPoints, activity.minPauseSec),
+    ...convertPoints(offsetPoints),
+  };
 }

@@ -111,6 +111,14 @@ describe('a file that cannot be imported', () => {
     ['entity expansion', `${entities}<gpx><trk><name>&b;</name></trk></gpx>`, 'xml_entities'],
     ['no track', '<gpx><wpt lat="50" lon="8"/></gpx>', 'no_points'],
     ['decimal commas', GPX.replace(/lat="50(\.\d+)?"/g, 'lat="50,1"'), 'no_points'],
+    [
+      'a TCX course',
+      buildTcx()
+        .replaceAll('Activities', 'Courses')
+        .replace(/Activity\b/g, 'Course'),
+      'planned_route',
+    ],
+    ['a FIT course', buildFit({ isCourse: true }), 'planned_route'],
     ['no timestamps', GPX.replace(/<time>.*?<\/time>/g, ''), 'no_timestamps'],
     ['one timestamp throughout', GPX.replace(/T08:..:../g, 'T08:00:00'), 'no_timestamps'],
     ['over 48 hours', GPX.replace('2027-05-12T08:01:00', '2027-05-15T08:01:00'), 'too_long'],

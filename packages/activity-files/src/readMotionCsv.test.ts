@@ -16,6 +16,7 @@ it.each([
   ['CRLF', CSV.replaceAll('\n', '\r\n')],
   ['mixed line endings', CSV.replace('\n', '\r\n')],
   ['semicolons', CSV.replaceAll(',', ';')],
+  ['decimal commas', CSV.replaceAll(',', ';').replaceAll('.', ',')],
   ['empty rows', `${CSV},,,,,\n\n`],
 ])('reads a file with %s like the clean one', (_, text) => {
   expect(readMotionCsv(text)).toEqual(readMotionCsv(CSV));

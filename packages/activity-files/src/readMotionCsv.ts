@@ -25,11 +25,13 @@ function readRow(
   row: readonly string[],
   columnIndexes: Map<string, number>,
   sampleNumber: number,
+  delimiter: string,
 ): LabelledMotionSample {
   const getCell = (column: string) => row[columnIndexes.get(column) ?? row.length]?.trim() ?? '';
   const readNumber = (column: string) => {
     const cell = getCell(column);
-    const value = cell === '' ? NaN : Number(cell);
+    // Spreadsheets that separate cells with semicolons write decimal commas.
+    const value = cell === '' ? NaN : Number(delimiter === ';' ? cell.replace(',', '.') : cell);
     if (Number.isFinite(value)) return value;
     throw new Error(
       `Sample ${sampleNumber}: ${column} is ${JSON.stringify(cell)}, expected a number such as 0.5`,
@@ -57,13 +59,13 @@ export function readMotionCsv(text: string): LabelledMotionSample[] {
   // Papa Parse assumes one kind of line ending throughout a file.
   Papa.parse<string[]>(text.replace(/\r\n?/g, '\n'), {
     skipEmptyLines: 'greedy',
-    step({ data: row }) {
+    step({ data: row, meta }) {
       if (!columnIndexes) {
         columnIndexes = readHeader(row);
         return;
       }
       const sampleNumber = samples.length + 1;
-      const sample = readRow(row, columnIndexes, sampleNumber);
+      const sample = readRow(row, columnIndexes, sampleNumber, meta.delimiter);
       startTimeSec ??= sample.offsetSec;
       sample.offsetSec -= startTimeSec;
       if (sample.offsetSec < (samples.at(-1)?.offsetSec ?? 0) - MAX_TIME_DECREASE_SEC)

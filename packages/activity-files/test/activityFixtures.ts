@@ -1,7 +1,7 @@
 import { FitBaseType, FitEncoder } from 'fit-file-parser/encoder';
 
 export const FIXTURE_START_TIME = '2027-05-12T08:00:00.000Z';
-export const FIXTURE_POINT_COUNT = 61;
+const FIXTURE_POINT_COUNT = 61;
 
 interface FixtureOptions {
   startTime?: string;
@@ -43,11 +43,13 @@ ${points.join('\n')}
 </TrainingCenterDatabase>`;
 }
 
-const FIT_MESSAGE_NUMBERS = { session: 18, record: 20, event: 21 };
+const FIT_MESSAGE_NUMBERS = { fileId: 0, session: 18, record: 20, event: 21 };
 const SEMICIRCLES_PER_DEGREE = 2 ** 31 / 180;
 
 /** A run. With `pauseIndexes`, the timer stops at the first point and the next record is the second. */
-export function buildFit(options: FixtureOptions & { pauseIndexes?: [number, number] } = {}): Buffer {
+export function buildFit(
+  options: FixtureOptions & { pauseIndexes?: [number, number]; isCourse?: boolean } = {},
+): Buffer {
   const encoder = new FitEncoder();
   const [stopIndex, restartIndex] = options.pauseIndexes ?? [-1, -1];
   const buildEnum = (number: number, value: number) => ({
@@ -62,6 +64,8 @@ export function buildFit(options: FixtureOptions & { pauseIndexes?: [number, num
     baseType: FitBaseType.Sint32,
     value: Math.round(degrees * SEMICIRCLES_PER_DEGREE),
   });
+  // Field 0 is the file type: 4 is an activity, and 6 a course.
+  encoder.writeMessage(FIT_MESSAGE_NUMBERS.fileId, [buildEnum(0, options.isCourse ? 6 : 4)]);
   listPoints(options).forEach(({ latitude, time }, index) => {
     if (index > stopIndex && index < restartIndex) return;
     const timestamp = {
@@ -84,4 +88,14 @@ export function buildFit(options: FixtureOptions & { pauseIndexes?: [number, num
   // Field 5 is the sport, and sport 1 is running.
   encoder.writeMessage(FIT_MESSAGE_NUMBERS.session, [buildEnum(5, 1)]);
   return Buffer.from(encoder.close());
+}
+
+/** The export.xml of an Apple Health export, with one workout for each route file. */
+export function buildHealthExportXml(sportsByFileName: Record<string, string>): string {
+  const workouts = Object.entries(sportsByFileName).map(
+    ([fileName, sport]) => ` <Workout workoutActivityType="HKWorkoutActivityType${sport}" duration="1">
+  <WorkoutRoute sourceName="Watch"><FileReference path="/workout-routes/${fileName}"/></WorkoutRoute>
+ </Workout>`,
+  );
+  return `<HealthData>\n${workouts.join('\n')}\n</HealthData>`;
 }

@@ -2,7 +2,7 @@ import type { ParsedFit } from 'fit-file-parser';
 import { Worker } from 'node:worker_threads';
 import { ActivityFileError } from '../Activity';
 
-export type FitMessages = Required<Pick<ParsedFit, 'records' | 'events' | 'sessions'>>;
+export type FitMessages = Required<Pick<ParsedFit, 'file_ids' | 'records' | 'events' | 'sessions'>>;
 
 const MAX_HEAP_MEGABYTES = 256;
 

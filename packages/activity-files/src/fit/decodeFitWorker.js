@@ -4,6 +4,7 @@ import { parentPort, workerData } from 'node:worker_threads';
 
 const files = await new FitParser({ force: true }).parseFilesAsync(workerData);
 parentPort.postMessage({
+  file_ids: files.flatMap((file) => file.file_ids ?? []),
   records: files.flatMap((file) => file.records ?? []),
   events: files.flatMap((file) => file.events ?? []),
   sessions: files.flatMap((file) => file.sessions ?? []),

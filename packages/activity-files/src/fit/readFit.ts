@@ -1,10 +1,5 @@
-import {
-  ActivityFileError,
-  MAX_ACTIVITY_POINT_COUNT,
-  parseSport,
-  type Activity,
-  type ActivityPoint,
-} from '../Activity';
+import { MAX_ACTIVITY_POINT_COUNT } from '@ride/core/imports/importLimits';
+import { ActivityFileError, parseSport, type Activity, type ActivityPoint } from '../Activity';
 import { decodeFit, type FitMessages } from './decodeFit';
 
 const MIN_PAUSE_SEC = 3;
@@ -39,11 +34,14 @@ function listSegments({ records, events }: FitMessages): ActivityPoint[][] {
     while ((stopTimesMs[stopIndex] ?? Infinity) < (point.timeMs ?? -Infinity)) stopIndex += 1;
     (segments[stopIndex] ??= []).push(point);
   }
+  // Two stops without a record between them leave a hole in the array, which Object.values skips.
   return Object.values(segments);
 }
 
 export async function readFit(bytes: Uint8Array): Promise<Activity> {
   const messages = await decodeFit(bytes);
+  if (messages.file_ids.some(({ type }) => type === 'course'))
+    throw new ActivityFileError('planned_route', 'The FIT file type is course');
   if (messages.records.length > MAX_ACTIVITY_POINT_COUNT)
     throw new ActivityFileError('too_many_points', `The record count exceeds ${MAX_ACTIVITY_POINT_COUNT}`);
   const [session] = messages.sessions;

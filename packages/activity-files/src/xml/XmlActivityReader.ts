@@ -1,11 +1,6 @@
+import { MAX_ACTIVITY_POINT_COUNT } from '@ride/core/imports/importLimits';
 import { SaxesParser } from 'saxes';
-import {
-  ActivityFileError,
-  createActivityPoint,
-  MAX_ACTIVITY_POINT_COUNT,
-  type Activity,
-  type ActivityPoint,
-} from '../Activity';
+import { ActivityFileError, createActivityPoint, type Activity, type ActivityPoint } from '../Activity';
 import { gpxFormat } from './gpxFormat';
 import { tcxFormat } from './tcxFormat';
 import type { XmlFormat } from './XmlFormat';

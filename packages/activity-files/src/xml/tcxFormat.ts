@@ -1,4 +1,4 @@
-import { parseSport, type ActivityPoint } from '../Activity';
+import { ActivityFileError, parseSport, type ActivityPoint } from '../Activity';
 import { parseNumber, parseTimeMs, type XmlFormat } from './XmlFormat';
 
 const POINT_FIELDS = new Map<string, keyof ActivityPoint>([
@@ -14,6 +14,8 @@ export const tcxFormat: XmlFormat = {
   // Every lap has its own Track, and a device can record as rarely as every 15 seconds.
   minPauseSec: 20,
   readAttributes(name, attributes, _point, activity) {
+    // A course has times too, which its planner derived from an assumed speed.
+    if (name === 'Course') throw new ActivityFileError('planned_route', 'The TCX file holds a Course');
     if (name === 'Activity') activity.kind ??= parseSport(attributes.Sport ?? '');
   },
   readPointText({ name, parentName }, text, point) {

@@ -1,27 +1,29 @@
 import { isUtf8 } from 'node:buffer';
 import { randomUUID } from 'node:crypto';
 import { createWriteStream, existsSync } from 'node:fs';
-import { rename } from 'node:fs/promises';
+import { readFile, rename } from 'node:fs/promises';
 import { posix } from 'node:path';
-import type { Readable } from 'node:stream';
+import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { ActivityFileError } from '@ride/activity-files/Activity';
+import { readHealthRouteSports } from '@ride/activity-files/readHealthRouteSports';
 import {
+  BYTES_PER_MEGABYTE,
   MAX_ACTIVITY_FILE_BYTES,
   MAX_ARCHIVE_BYTES,
   MAX_ARCHIVE_FILE_COUNT,
 } from '@ride/core/imports/importLimits';
 import { MAX_IMPORT_FILE_NAME_LENGTH } from '@ride/core/imports/importRoutes';
 import yauzl, { type Entry, type ZipFile } from 'yauzl';
-
-export interface ImportFile {
-  name: string;
-  openStream(): Promise<Readable>;
-}
+import { z } from 'zod';
+import { createUnreadableFile, isSystemError, type UploadedFile } from './UploadedFile';
 
 // A name that starts with a dot is metadata, such as the ._ride.gpx that macOS adds.
 const ACTIVITY_NAME_PATTERN = /^[^.].*\.(gpx|tcx|fit)(\.gz)?$/i;
 const ARCHIVE_NAME_PATTERN = /^[^.].*\.zip$/i;
+/** The name of export.xml is localized. export_cda.xml beside it holds no workouts. */
+const HEALTH_EXPORT_PATH_PATTERN = /(^|\/)apple_health_export\/(?!export_cda)[^./][^/]*\.xml$/;
+const MAX_HEALTH_EXPORT_BYTES = 8192 * BYTES_PER_MEGABYTE;
 /** Directory entries are not files, but reading them takes time too. */
 const MAX_ENTRY_COUNT = 2 * MAX_ARCHIVE_FILE_COUNT;
 
@@ -35,16 +37,27 @@ function getEntryPath({ generalPurposeBitFlag, fileNameRaw, extraFields }: Entry
 
 async function openEntry(zipFile: ZipFile, entry: Entry, maxByteCount: number): Promise<Readable> {
   if (entry.isEncrypted()) throw new ActivityFileError('encrypted', 'The entry is encrypted');
-  if (entry.uncompressedSize > maxByteCount)
-    throw new ActivityFileError('file_too_large', `uncompressedSize exceeds ${maxByteCount} bytes`);
+  if (entry.uncompressedSize > maxByteCount) {
+    const reason = maxByteCount === MAX_ACTIVITY_FILE_BYTES ? 'file_too_large' : 'archive_too_large';
+    throw new ActivityFileError(reason, `uncompressedSize exceeds ${maxByteCount} bytes`);
+  }
   return zipFile.openReadStreamPromise(entry);
+}
+
+/** Several jobs open one archive, some at the same time, so the file appears only when it is complete. */
+async function writeFileOnce(path: string, openContent: () => Promise<Readable>): Promise<void> {
+  if (existsSync(path)) return;
+  const partialPath = `${path}.${randomUUID()}`;
+  await pipeline(await openContent(), createWriteStream(partialPath));
+  await rename(partialPath, path);
 }
 
 /** The activity files of a ZIP, and of the ZIPs directly inside it, as in Garmin's export. */
 export class ActivityArchive {
   /** The order is the same every time that the archive is opened. */
-  readonly files: ImportFile[] = [];
+  readonly files: UploadedFile[] = [];
   private readonly zipFiles: ZipFile[] = [];
+  private openHealthExport: (() => Promise<Readable>) | undefined;
   private fileCount = 0;
   private byteCount = 0;
 
@@ -55,6 +68,7 @@ export class ActivityArchive {
     await this.listZipFile(this.path);
     if (this.files.length === 0)
       throw new ActivityFileError('no_activity_files', 'The archive has no GPX, TCX or FIT entry');
+    if (this.openHealthExport) await this.addHealthSports(this.openHealthExport);
   }
 
   close(): void {
@@ -79,6 +93,8 @@ export class ActivityArchive {
       } else if (ARCHIVE_NAME_PATTERN.test(name) && path === this.path) {
         this.addBytes(entry.uncompressedSize);
         await this.listInnerArchive(name, zipFile, entry);
+      } else if (HEALTH_EXPORT_PATH_PATTERN.test(entryPath)) {
+        this.openHealthExport = () => openEntry(zipFile, entry, MAX_HEALTH_EXPORT_BYTES);
       }
     }
   }
@@ -87,11 +103,7 @@ export class ActivityArchive {
   private async listInnerArchive(name: string, zipFile: ZipFile, entry: Entry): Promise<void> {
     const innerPath = `${this.path}.${entry.relativeOffsetOfLocalHeader}`;
     try {
-      if (!existsSync(innerPath)) {
-        const partialPath = `${innerPath}.${randomUUID()}`;
-        await pipeline(await openEntry(zipFile, entry, MAX_ARCHIVE_BYTES), createWriteStream(partialPath));
-        await rename(partialPath, innerPath);
-      }
+      await writeFileOnce(innerPath, () => openEntry(zipFile, entry, MAX_ARCHIVE_BYTES));
       await this.listZipFile(innerPath);
     } catch (error) {
       const isPastLimit = this.fileCount > MAX_ARCHIVE_FILE_COUNT || this.byteCount > MAX_ARCHIVE_BYTES;
@@ -100,22 +112,20 @@ export class ActivityArchive {
     }
   }
 
+  private async addHealthSports(openHealthExport: () => Promise<Readable>): Promise<void> {
+    const sportsPath = `${this.path}.sports`;
+    await writeFileOnce(sportsPath, async () => {
+      const fileNames = new Set(this.files.map((file) => file.name));
+      const sports = await readHealthRouteSports(await openHealthExport(), fileNames);
+      return Readable.from(JSON.stringify(Object.fromEntries(sports)));
+    });
+    const sports = z.record(z.string(), z.string()).parse(JSON.parse(await readFile(sportsPath, 'utf8')));
+    for (const file of this.files) file.sport = sports[file.name];
+  }
+
   private addBytes(byteCount: number): void {
     this.byteCount += byteCount;
     if (this.byteCount > MAX_ARCHIVE_BYTES)
       throw new ActivityFileError('archive_too_large', `The entries exceed ${MAX_ARCHIVE_BYTES} bytes`);
   }
-}
-
-/** True for a failure of the server's disk, as opposed to a fault in the file. */
-export function isSystemError(error: unknown): boolean {
-  return error instanceof Error && 'syscall' in error;
-}
-
-/** Stands for an archive that could not be listed, so that it gets a result like any other file. */
-export function createUnreadableFile(name: string, error: unknown): ImportFile {
-  return {
-    name,
-    openStream: () => Promise.reject(error instanceof Error ? error : new Error(String(error))),
-  };
 }

@@ -1,10 +1,16 @@
+import { rm } from 'node:fs/promises';
 import { request } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { gzipSync } from 'node:zlib';
-import { buildFit, buildGpx, buildTcx } from '@ride/activity-files/test/activityFixtures';
+import {
+  buildFit,
+  buildGpx,
+  buildHealthExportXml,
+  buildTcx,
+} from '@ride/activity-files/test/activityFixtures';
 import { eq, sql } from 'drizzle-orm';
-import { describe, expect, it } from 'vitest';
-import { createRider } from '../../../test/factories';
+import { assert, describe, expect, it } from 'vitest';
+import { createRider, type TestRider } from '../../../test/factories';
 import {
   buildRideArchive,
   getStartTime,
@@ -40,6 +46,26 @@ describe('an archive', () => {
       { fileName: 'CHÂTEAU.GPX' },
       { fileName: '2.fit.gz' },
       { fileName: '3.tcx' },
+    ]);
+  });
+
+  it('takes the sport of an Apple Health route from its workout', async () => {
+    const rider = await createRider(server);
+    const archive = await buildZip({
+      'apple_health_export/export.xml': buildHealthExportXml({
+        '1.gpx': 'Walking',
+        '2.gpx': 'EquestrianSports',
+      }),
+      'apple_health_export/export_cda.xml': '<ClinicalDocument/>',
+      'apple_health_export/workout-routes/1.gpx': buildGpx({ startTime: getStartTime(0) }),
+      'apple_health_export/workout-routes/2.gpx': buildGpx({ startTime: getStartTime(1) }),
+    });
+
+    await importContent(server, rider, archive);
+
+    expect(await listResults(rider, 'imported')).toMatchObject([
+      { session: { kind: 'walk' } },
+      { session: { kind: 'ride' } },
     ]);
   });
 
@@ -128,22 +154,37 @@ describe('an archive', () => {
 });
 
 describe('the job', () => {
+  async function queueImport(rider: TestRider, archive: Buffer) {
+    await uploadContent(rider, archive);
+    const [row] = await server.database.select().from(imports).where(eq(imports.userId, rider.userId));
+    assert(row);
+    return { row, uploadPath: getUploadPath(getImportDirectory(server.dependencies.storageDirectory, row)) };
+  }
+
   it('imports each file once when two instances run it at the same time', async () => {
     const rider = await createRider(server);
-    await uploadContent(rider, await buildRideArchive(5));
-    const rows = await server.database.select().from(imports).where(eq(imports.userId, rider.userId));
+    const { row, uploadPath } = await queueImport(rider, await buildRideArchive(5));
 
-    await Promise.all(
-      [...rows, ...rows].map((row) =>
-        importNextFiles(
-          server.database,
-          row,
-          getUploadPath(getImportDirectory(server.dependencies.storageDirectory, row)),
-        ),
-      ),
-    );
+    await Promise.all([
+      importNextFiles(server.database, row, uploadPath),
+      importNextFiles(server.database, row, uploadPath),
+    ]);
 
     expect(await listSessions(server, rider)).toHaveLength(5);
+  });
+
+  it('finishes with a server error when the upload is lost between two jobs', async () => {
+    const rider = await createRider(server);
+    const { row, uploadPath } = await queueImport(rider, await buildRideArchive(MAX_FILE_COUNT_PER_JOB + 1));
+    await importNextFiles(server.database, row, uploadPath);
+    await rm(uploadPath);
+
+    await server.runJobs();
+
+    expect(await getStatus(rider)).toMatchObject({
+      isRunning: false,
+      outcomeCounts: { imported: 50, skipped: 1 },
+    });
   });
 
   it('is replaced when a killed instance still holds its lock', async () => {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { ActivityFileError, type Activity } from '@ride/activity-files/Activity';
+import { ActivityFileError, parseSport, type Activity } from '@ride/activity-files/Activity';
 import { analyzeActivityTrack } from '@ride/activity-files/analyzeActivityTrack';
 import { convertActivity } from '@ride/activity-files/convertActivity';
 import { readActivity, readFileBytes } from '@ride/activity-files/readActivityFile';
@@ -11,26 +11,31 @@ import { sql } from 'drizzle-orm';
 import type { Database } from '../../database/Database';
 import { enqueueAchievementRefresh } from '../feed/enqueueAchievementRefresh';
 import { insertSession } from '../sessions/insertSession';
-import { isSystemError, type ImportFile } from './ActivityArchive';
 import { findDuplicateSessionId } from './findDuplicateSessionId';
 import { importResults, type ImportRow } from './importSchema';
+import { isSystemError, type UploadedFile } from './UploadedFile';
 
 /** Exporters name a track after its date when the rider gave it no name. */
-const GENERATED_NAME_PATTERN = /\d{4}[-/.]?\d\d[-/.]?\d\d|\d\d?[/.]\d\d?[/.]\d\d/;
+const GENERATED_NAME_PATTERN = /\d{4}[-/.]?\d\d[-/.]?\d\d|\d\d?[/.]\d\d?[/.]\d\d|\d\d?-[a-z]{3}-\d{4}/i;
+/** Stands for the letters of a file that is not UTF-8. */
+const REPLACEMENT_CHARACTER = '\ufffd';
 
 /** A name or an energy that a session cannot hold is left out, and the activity is still imported. */
 function getDetails({ name, energyKcal }: Activity) {
   const { title: titleSchema, energyKcal: energySchema } = sessionDetailsSchema.shape;
+  const isTitle =
+    name !== null && !GENERATED_NAME_PATTERN.test(name) && !name.includes(REPLACEMENT_CHARACTER);
   return {
-    title: name === null || GENERATED_NAME_PATTERN.test(name) ? null : titleSchema.catch(null).parse(name),
+    title: isTitle ? titleSchema.catch(null).parse(name) : null,
     energyKcal: energyKcal ? energySchema.catch(null).parse(Math.round(energyKcal)) : null,
   };
 }
 
-async function readSession(file: ImportFile, { horseId, kindRule, visibility, timeZone }: ImportOptions) {
+async function readSession(file: UploadedFile, { horseId, kindRule, visibility, timeZone }: ImportOptions) {
   const activity = await readActivity(await readFileBytes(await file.openStream()));
   const track = convertActivity(activity);
-  const kind = (kindRule === 'from_file' ? activity.kind : null) ?? 'ride';
+  const statedKind = activity.kind ?? parseSport(file.sport ?? '');
+  const kind = kindRule === 'always_ride' ? 'ride' : (statedKind ?? 'ride');
   if (kind === 'other_sport') throw new ActivityFileError('other_sport', 'The sport is not a session kind');
   const chunks = encodeTrack(track.points);
   const fields = sessionFieldsSchema.parse({
@@ -66,7 +71,7 @@ function getSkipReason(error: unknown) {
 export async function importFile(
   database: Database,
   { id: importId, userId, options }: ImportRow,
-  file: ImportFile,
+  file: UploadedFile,
   fileIndex: number,
 ): Promise<void> {
   const result = { importId, fileIndex, fileName: file.name };

@@ -75,13 +75,16 @@ describe('one file', () => {
     expect(await listSessions(server, rider)).toMatchObject([{ localStartDate: '2027-05-11' }]);
   });
 
-  it.each(['Route 2027-05-12 9:00am', 'x'.repeat(81)])('gets no title from the name %s', async (name) => {
-    const rider = await createRider(server);
+  it.each(['Route 2027-05-12 9:00am', '12-May-2027-0900', 'For\ufffdt', 'x'.repeat(81)])(
+    'gets no title from the name %s',
+    async (name) => {
+      const rider = await createRider(server);
 
-    await importContent(server, rider, buildGpx({ name }));
+      await importContent(server, rider, buildGpx({ name }));
 
-    expect(await listSessions(server, rider)).toMatchObject([{ title: null }]);
-  });
+      expect(await listSessions(server, rider)).toMatchObject([{ title: null }]);
+    },
+  );
 
   it('leaves no upload on the disk', async () => {
     const rider = await createRider(server);
@@ -132,12 +135,19 @@ describe('access', () => {
     });
   });
 
-  it("shows no other rider's import", async () => {
+  it("counts no other rider's import", async () => {
     await importContent(server, await createRider(server), buildGpx());
-    const otherRider = await createRider(server);
 
-    expect(await getStatus(otherRider)).toMatchObject({ fileCount: 0, outcomeCounts: { imported: 0 } });
-    expect(await listResults(otherRider, 'imported')).toEqual([]);
+    expect(await getStatus(await createRider(server))).toMatchObject({
+      fileCount: 0,
+      outcomeCounts: { imported: 0 },
+    });
+  });
+
+  it("lists no other rider's result", async () => {
+    await importContent(server, await createRider(server), buildGpx());
+
+    expect(await listResults(await createRider(server), 'imported')).toEqual([]);
   });
 
   it('clears only the own results', async () => {
