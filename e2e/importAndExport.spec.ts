@@ -21,6 +21,20 @@ test('imports a ride and names the cause of a skipped file', async ({ server, ri
   await expect(phone.getText('Forêt de Rambouillet').first()).toBeVisible();
 });
 
+test('keeps the chosen horse after a failed upload', async ({ rider, openPhone }) => {
+  await createSyncedHorse(rider, { name: 'Atlas' });
+  await createSyncedHorse(rider, { name: 'Juniper' });
+  const phone = await openPhone(rider);
+  await phone.page.route(/\/v1\/imports\?.*fileName/, (route) => route.abort());
+  await openDataScreen(phone, 'Import rides');
+  await phone.pressControl('Juniper', 'radio');
+
+  await chooseImportFiles(phone, { 'forest.gpx': buildGpx() });
+  await phone.pressDialogButton('OK');
+
+  await expect(phone.getControl('Juniper', 'radio')).toBeChecked();
+});
+
 test('shares the whole account as a ZIP', async ({ rider, openPhone }) => {
   await createSyncedSession(rider, { notes: 'Forward and relaxed' });
   const phone = await openPhone(rider);

@@ -1,3 +1,4 @@
+import type { Route } from '@playwright/test';
 import type { Phone } from './Phone';
 
 export async function openDataScreen(phone: Phone, rowTitle: 'Import rides' | 'Export your data') {
@@ -18,4 +19,18 @@ export async function chooseImportFiles(phone: Phone, files: Record<string, stri
       buffer: Buffer.from(content),
     })),
   );
+}
+
+/** Leaves the phone's requests to `path` unanswered. The returned function fails them, and lets later ones pass. */
+export async function stallRequests(phone: Phone, path: string): Promise<() => Promise<void>> {
+  const stalledRoutes: Route[] = [];
+  let isStalled = true;
+  await phone.page.route(
+    (url) => url.pathname === path,
+    (route) => (isStalled ? stalledRoutes.push(route) : route.continue()),
+  );
+  return async () => {
+    isStalled = false;
+    await Promise.all(stalledRoutes.map((route) => route.abort()));
+  };
 }

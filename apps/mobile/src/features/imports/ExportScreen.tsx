@@ -3,6 +3,7 @@ import { countUnsyncedSessions } from '@ride/client/sync/syncQueries';
 import { formatCount } from '@ride/core/formatting/text';
 import { EXPORT_PATH } from '@ride/core/imports/importRoutes';
 import { observer } from 'mobx-react-lite';
+import { CloudArrowUpIcon } from 'phosphor-react-native/src/icons/CloudArrowUp';
 import { ExportIcon } from 'phosphor-react-native/src/icons/Export';
 import { ImageIcon } from 'phosphor-react-native/src/icons/Image';
 import { PathIcon } from 'phosphor-react-native/src/icons/Path';
@@ -20,6 +21,7 @@ import { ScrollScreen } from '../../ui/screens';
 import { Section } from '../../ui/Section';
 import { OfflineBanner } from '../sync/OfflineBanner';
 import { TransferIntro } from './TransferIntro';
+import { useKeepAwake } from './useKeepAwake';
 
 const CONTENTS = [
   { icon: PathIcon, title: 'Routes', subtitle: 'GPX files that other apps can open' },
@@ -42,6 +44,7 @@ export const ExportScreen = observer(function ExportScreen() {
       await shareFile(file).finally(() => fileStorage.deleteFile(file));
     },
   });
+  useKeepAwake(exportAccount.isPending);
 
   return (
     <ScrollScreen
@@ -58,7 +61,8 @@ export const ExportScreen = observer(function ExportScreen() {
       <OfflineBanner message="You’re offline. Connect to export everything. You can still export a single route from its session." />
       {unsyncedCount > 0 && syncStore.isOnline && syncStore.hasFailed && (
         <Banner
-          message={`${formatCount(unsyncedCount, 'session')} on this phone will be missing until uploaded.`}
+          icon={CloudArrowUpIcon}
+          message={`The file will leave out ${formatCount(unsyncedCount, 'session')} that this phone hasn’t uploaded yet.`}
         />
       )}
       <TransferIntro

@@ -9,6 +9,7 @@ import {
 import { SKIP_REASON_LABELS } from '@ride/core/imports/skipReason';
 import { SESSION_KIND_LABELS } from '@ride/core/sessions/sessionLabels';
 import { useInfiniteQuery } from '@tanstack/react-query';
+import { LockSimpleIcon } from 'phosphor-react-native/src/icons/LockSimple';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
 import { useAppNavigation } from '../../navigation/routes';
@@ -18,10 +19,12 @@ import { IconBadge } from '../../ui/badges';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
+import { Icon } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
 import { Section } from '../../ui/Section';
 import { SESSION_KIND_ICONS } from '../../ui/sessionKindIcons';
 import { Skeleton } from '../../ui/states';
+import { sizes } from '../../ui/tokens';
 import { IMPORT_QUERY_KEY } from './useImportStatus';
 
 const SKELETON_HEIGHTS = [72];
@@ -36,7 +39,7 @@ function ResultRow({ result, outcome }: { result: ImportResult; outcome: ImportO
   }
   if (!session) {
     const badge = <IconBadge icon={TrashIcon} tone="neutral" />;
-    return <ListRow leading={badge} title={fileName} subtitle="Deleted since" />;
+    return <ListRow leading={badge} title={fileName} subtitle="You’ve since deleted this session." />;
   }
   const isLocked = historyStartDate !== null && session.localStartDate < historyStartDate;
   return (
@@ -55,7 +58,14 @@ function ResultRow({ result, outcome }: { result: ImportResult; outcome: ImportO
         session.distanceM > 0 && formatQuantity(formatter.formatDistance(session.distanceM)),
         fileName,
       ])}
-      onPress={isLocked ? undefined : () => navigation.navigate('SessionDetail', { sessionId: session.id })}
+      trailing={
+        isLocked ? <Icon source={LockSimpleIcon} color="textSecondary" size={sizes.smallIcon} /> : undefined
+      }
+      onPress={() =>
+        isLocked
+          ? navigation.navigate('Premium')
+          : navigation.navigate('SessionDetail', { sessionId: session.id })
+      }
     />
   );
 }

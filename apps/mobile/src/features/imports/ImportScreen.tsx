@@ -1,48 +1,49 @@
 import { observer } from 'mobx-react-lite';
+import { useState } from 'react';
 import { useAccountServices } from '../../state/AccountServices';
+import { describeError } from '../../state/queries';
 import { ScrollScreen } from '../../ui/screens';
-import { Skeleton } from '../../ui/states';
-import { ImportProgress } from './ImportProgress';
+import { ErrorState, Skeleton } from '../../ui/states';
+import { useRideableHorses } from '../horses/useRideableHorses';
+import { ServerProgress, UploadProgress } from './ImportProgress';
 import { ImportResults } from './ImportResults';
 import { ImportSetup } from './ImportSetup';
 import { useImportStatus } from './useImportStatus';
-import { useUploadImports } from './useUploadImports';
+import { useKeepAwake } from './useKeepAwake';
+import { useUploadImports, type ImportChoices } from './useUploadImports';
+
+const SKELETON_HEIGHTS = [172, 96, 148];
 
 /** The server keeps the progress and the results, so they are still here after leaving the screen. */
 export const ImportScreen = observer(function ImportScreen() {
-  const { syncStore } = useAccountServices();
-  const { data: status, isPending } = useImportStatus();
+  const { isOnline } = useAccountServices().syncStore;
+  const { data: status, error, refetch } = useImportStatus(isOnline);
   const upload = useUploadImports();
+  const defaultHorseId = useRideableHorses().data?.find((horse) => !horse.isLocked)?.id;
+  // The choices outlive the form, so that a retry after a failed upload goes to the same horse.
+  const [choices, setChoices] = useState<ImportChoices | null>(null);
+  useKeepAwake(upload.progress !== null);
 
-  if (upload.progress) {
-    return (
-      <ImportProgress
-        title="Uploading"
-        detail={upload.progress.fileName}
-        fraction={upload.progress.fraction}
-        note="Keep the app open until the upload has finished."
-      />
-    );
-  }
-  if (status?.isRunning) {
-    const { imported, duplicate, skipped } = status.outcomeCounts;
-    const processedCount = imported + duplicate + skipped;
-    return (
-      <ImportProgress
-        title="Importing"
-        detail={status.fileCount > 1 ? `${processedCount} of ${status.fileCount} files` : 'Opening your file'}
-        fraction={processedCount / status.fileCount}
-        note="You can leave this screen or close the app. The import carries on, and the result will be here."
-      />
-    );
-  }
+  if (upload.progress) return <UploadProgress {...upload.progress} />;
+  if (status?.isRunning) return <ServerProgress status={status} />;
   if (status && status.fileCount > 0) return <ImportResults status={status} />;
-  if (isPending && syncStore.isOnline) {
+  if (!status && isOnline) {
     return (
       <ScrollScreen>
-        <Skeleton />
+        {error ? (
+          <ErrorState message={describeError(error)} onRetry={() => void refetch()} />
+        ) : (
+          <Skeleton heights={SKELETON_HEIGHTS} />
+        )}
       </ScrollScreen>
     );
   }
-  return <ImportSetup isBusy={upload.isPending} onChooseFiles={upload.startUpload} />;
+  return (
+    <ImportSetup
+      choices={choices ?? { horseId: defaultHorseId, kindRule: 'from_file' }}
+      onChange={setChoices}
+      isBusy={upload.isPending}
+      onChooseFiles={upload.startUpload}
+    />
+  );
 });

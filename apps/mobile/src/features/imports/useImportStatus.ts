@@ -6,7 +6,7 @@ export const IMPORT_QUERY_KEY = 'imports';
 const POLL_INTERVAL_MS = 1000;
 
 /** Polls while the server is importing. */
-export function useImportStatus() {
+export function useImportStatus(isOnline: boolean) {
   const { apiClient, syncStore } = useAccountServices();
   return useQuery({
     queryKey: [IMPORT_QUERY_KEY, 'status'],
@@ -16,6 +16,7 @@ export function useImportStatus() {
       if (!status.isRunning && status.outcomeCounts.imported > 0) await syncStore.syncNow();
       return status;
     },
+    enabled: isOnline,
     refetchInterval: ({ state }) => (state.data?.isRunning ? POLL_INTERVAL_MS : false),
   });
 }

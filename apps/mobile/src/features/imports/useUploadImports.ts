@@ -1,9 +1,12 @@
 import { uploadImport } from '@ride/client/imports/uploadImport';
-import { MAX_ARCHIVE_BYTES, MAX_ARCHIVE_MEGABYTES } from '@ride/core/imports/importLimits';
+import {
+  getMaxUploadBytes,
+  MAX_ACTIVITY_FILE_MEGABYTES,
+  MAX_ARCHIVE_MEGABYTES,
+} from '@ride/core/imports/importLimits';
 import { MAX_IMPORT_FILE_NAME_LENGTH, type ImportOptions } from '@ride/core/imports/importRoutes';
 import { SKIP_REASON_LABELS } from '@ride/core/imports/skipReason';
-import { useQueryClient } from '@tanstack/react-query';
-import { useState } from 'react';
+import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useDependencies } from '../../platform/AppDependencies';
 import type { PickedDocument } from '../../platform/PickDocuments';
 import { useAccountServices } from '../../state/AccountServices';
@@ -13,7 +16,16 @@ import { IMPORT_QUERY_KEY } from './useImportStatus';
 
 export type ImportChoices = Pick<ImportOptions, 'horseId' | 'kindRule'>;
 
-const isTooLarge = ({ byteCount }: PickedDocument) => (byteCount ?? 0) > MAX_ARCHIVE_BYTES;
+export interface UploadState {
+  fileName: string;
+  /** Of all chosen files, from 0 to 1. */
+  fraction: number;
+}
+
+/** An upload continues after the rider leaves the screen, so its progress is kept in the query cache. */
+const PROGRESS_QUERY_KEY = ['importUploadProgress'];
+
+const isTooLarge = ({ name, byteCount }: PickedDocument) => (byteCount ?? 0) > getMaxUploadBytes(name);
 
 /** Opens the Files picker and uploads the chosen files in turn. `progress` is null unless it is uploading. */
 export function useUploadImports() {
@@ -22,7 +34,19 @@ export function useUploadImports() {
   const { preferences, timeZone } = useRider();
   const visibility = preferences.areNewRidesPrivate ? 'private' : 'visible';
   const queryClient = useQueryClient();
-  const [progress, setProgress] = useState<{ fileName: string; fraction: number } | null>(null);
+  const { data: progress = null } = useQuery<UploadState | null>({
+    queryKey: PROGRESS_QUERY_KEY,
+    queryFn: skipToken,
+  });
+  const setProgress = (value: UploadState | null) => queryClient.setQueryData(PROGRESS_QUERY_KEY, value);
+
+  async function reportOversizedDocuments(documents: PickedDocument[]) {
+    if (documents.length === 0) return;
+    await dialogs.showAlert({
+      title: 'Too large to import',
+      message: `We’ll leave out ${documents.map(({ name }) => name).join(', ')}. The limit is ${MAX_ACTIVITY_FILE_MEGABYTES} MB a file and ${MAX_ARCHIVE_MEGABYTES} MB a ZIP. You can open a larger ZIP in Files and choose the rides inside.`,
+    });
+  }
 
   async function uploadDocuments(documents: PickedDocument[], choices: ImportChoices) {
     for (const [index, { uri, name }] of documents.entries()) {
@@ -50,14 +74,8 @@ export function useUploadImports() {
     },
     async run(choices: ImportChoices) {
       const documents = await pickDocuments();
-      const oversizedNames = documents.filter(isTooLarge).map((document) => document.name);
-      if (oversizedNames.length > 0) {
-        await dialogs.showAlert({
-          title: `Over the ${MAX_ARCHIVE_MEGABYTES} MB limit`,
-          message: `We’ll leave out ${oversizedNames.join(', ')}. Unzip it in Files and choose the rides inside.`,
-        });
-      }
       try {
+        await reportOversizedDocuments(documents.filter(isTooLarge));
         await uploadDocuments(
           documents.filter((document) => !isTooLarge(document)),
           choices,
