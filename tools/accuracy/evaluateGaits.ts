@@ -27,8 +27,8 @@ function scoreRecordings(
   changeSamples: (typeof MOTION_VARIANTS)[string],
 ) {
   const score = new GaitScore();
-  let transitions = 0;
-  let labelledTransitions = 0;
+  let transitionCount = 0;
+  let labelledTransitionCount = 0;
   for (const recording of recordings) {
     const samples = changeSamples(recording);
     const labels = listLabelledSegments(samples);
@@ -37,10 +37,10 @@ function scoreRecordings(
       const label = findRangeAt(labels, offsetSec);
       if (label) score.addResult(label.gait, findRangeAt(analysis.gaitSegments, offsetSec)?.gait);
     }
-    transitions += analysis.transitionCount;
-    labelledTransitions += listTransitions(labels).length;
+    transitionCount += analysis.transitionCount;
+    labelledTransitionCount += listTransitions(labels).length;
   }
-  return { ...score.summarizeResults(), transitions, labelledTransitions };
+  return { ...score.summarizeResults(), transitionCount, labelledTransitionCount };
 }
 
 /** Classifies each block of 100 rows alone, without smoothing. */

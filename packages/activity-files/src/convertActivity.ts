@@ -2,6 +2,7 @@ import { createTrackPoint } from '@ride/core/analysis/createTrackPoint';
 import { isValidPosition, type Position } from '@ride/core/analysis/geodesy';
 import type { LocationFix } from '@ride/core/analysis/samples';
 import { computeCourseTurnRateDegPerSec } from '@ride/core/analysis/totals/turning';
+import { isUsableFix } from '@ride/core/analysis/Track';
 import { MAX_SESSION_DURATION_SEC, type OffsetRange } from '@ride/core/sessions/offsetRange';
 import type { TrackPoint } from '@ride/core/sessions/trackPoint';
 import { MS_PER_SECOND } from '@ride/core/time/durations';
@@ -90,17 +91,19 @@ function convertPoints(offsetPoints: readonly OffsetPoint[]): Pick<ActivityTrack
     const previousFix = fixes.at(-1);
     const turnRateDegPerSec = previousFix ? computeCourseTurnRateDegPerSec(previousFix, fix) : null;
     fixes.push(fix);
+    const trackPoint = createTrackPoint({
+      offsetSec,
+      latitude,
+      longitude,
+      altitudeM,
+      horizontalAccuracyM,
+      speedMps,
+      turnRateDegPerSec,
+      heartRateBpm,
+    });
+    // As in a recording, an inaccurate fix adds no climb and no turn.
     points.push(
-      createTrackPoint({
-        offsetSec,
-        latitude,
-        longitude,
-        altitudeM,
-        horizontalAccuracyM,
-        speedMps,
-        turnRateDegPerSec,
-        heartRateBpm,
-      }),
+      isUsableFix(trackPoint) ? trackPoint : { ...trackPoint, altitudeM: null, turnRateDegPerSec: null },
     );
   }
   return { points, fixes };

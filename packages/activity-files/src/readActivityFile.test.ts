@@ -62,6 +62,13 @@ it('ignores a speed that is 0 on every point', async () => {
   expect(analysis).toEqual((await readContent(GPX)).analysis);
 });
 
+it('counts no climb from inaccurate fixes', async () => {
+  let altitudeM = 100;
+  const gpx = GPX.replaceAll('<ele>100</ele>', () => `<ele>${(altitudeM += 1)}</ele><hAcc>40</hAcc>`);
+
+  expect((await readContent(gpx)).analysis.climbM).toBe(0);
+});
+
 it('keeps the accents of a name', async () => {
   expect((await readContent(GPX)).name).toBe('Forêt de Rambouillet');
 });

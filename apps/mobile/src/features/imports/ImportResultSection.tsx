@@ -57,6 +57,7 @@ function ResultRow({ result, outcome }: { result: ImportResult; outcome: ImportO
       subtitle={joinDetails([
         session.distanceM > 0 && formatQuantity(formatter.formatDistance(session.distanceM)),
         fileName,
+        isLocked && 'Opens with Premium',
       ])}
       trailing={
         isLocked ? <Icon source={LockSimpleIcon} color="textSecondary" size={sizes.smallIcon} /> : undefined

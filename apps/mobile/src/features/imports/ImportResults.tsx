@@ -48,7 +48,7 @@ export const ImportResults = observer(function ImportResults({ status }: { statu
         <>
           <Button label="Done" onPress={closeResults} />
           <Button
-            label="Import more"
+            label={imported > 0 ? 'Import more' : 'Try other files'}
             variant="plain"
             isLoading={clearResults.isPending}
             isDisabled={!syncStore.isOnline}

@@ -83,6 +83,7 @@ export function useUploadImports() {
       } finally {
         await queryClient.invalidateQueries({ queryKey: [IMPORT_QUERY_KEY] });
         setProgress(null);
+        await Promise.all(documents.map((document) => document.deleteCopy()));
       }
     },
   });

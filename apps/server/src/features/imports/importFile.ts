@@ -7,7 +7,7 @@ import type { ImportOptions } from '@ride/core/imports/importRoutes';
 import { sessionDetailsSchema, sessionFieldsSchema } from '@ride/core/sessions/session';
 import { encodeTrack } from '@ride/core/sessions/trackChunk';
 import { toLocalDate } from '@ride/core/time/localDates';
-import { sql } from 'drizzle-orm';
+import { acquireTransactionLock } from '../../database/acquireTransactionLock';
 import type { Database } from '../../database/Database';
 import { enqueueAchievementRefresh } from '../feed/enqueueAchievementRefresh';
 import { insertSession } from '../sessions/insertSession';
@@ -88,7 +88,7 @@ export async function importFile(
       return;
     }
     // The lock keeps two concurrent copies of a file from both passing the duplicate check.
-    await transaction.execute(sql`select pg_advisory_xact_lock(hashtextextended(${`imports/${userId}`}, 0))`);
+    await acquireTransactionLock(transaction, `imports/${userId}`);
     const duplicateId = await findDuplicateSessionId(transaction, userId, session.fields);
     const sessionId = duplicateId ?? randomUUID();
     const insertedRows = await insertResult({ outcome: duplicateId ? 'duplicate' : 'imported', sessionId });

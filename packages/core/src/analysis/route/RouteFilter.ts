@@ -18,7 +18,6 @@ const MIN_STEP_AT_REST_M = 30;
 const MIN_SPARSE_INTERVAL_SEC = 5;
 const MIN_SPARSE_STEP_M = 1.5;
 const MAX_REST_SPEED_MPS = 0.2;
-const MAX_HALT_SPEED_MPS = 1;
 /** The newest fixes have no gait yet, so they take the gait of this much earlier. */
 const MAX_GAIT_LAG_SEC = 3;
 /** The displacement after a section's last step counts when that step is this recent. */
@@ -29,8 +28,7 @@ const RELOCATION_FIX_COUNT = 5;
 export function isAtRest({ offsetSec, speedMps }: UsableFix, gaitSegments: Track['gaitSegments']): boolean {
   const segment =
     findRangeAt(gaitSegments, offsetSec) ?? findRangeAt(gaitSegments, offsetSec - MAX_GAIT_LAG_SEC);
-  if (segment?.gait === 'halt') return (speedMps ?? 0) < MAX_HALT_SPEED_MPS;
-  return speedMps !== null && speedMps < MAX_REST_SPEED_MPS;
+  return segment?.gait === 'halt' || (speedMps !== null && speedMps < MAX_REST_SPEED_MPS);
 }
 
 /** Selects the fixes that form the route and sums their distance, at a constant cost per fix. */

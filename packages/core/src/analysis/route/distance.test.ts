@@ -24,8 +24,10 @@ it('measures 0 m when the latitude alternates by 0.00001 degrees', () => {
   ).toBe(0);
 });
 
-it('measures 0 m for a drift of 10 m at halt', () => {
-  const locationFixes = mapSeconds(0, 120, (second) => buildFix(second, 10 * Math.sin(second / 5)));
+it.each([null, 1.5])('measures 0 m for a drift of 10 m at halt with a reported speed of %s', (speedMps) => {
+  const locationFixes = mapSeconds(0, 120, (second) =>
+    buildFix(second, 10 * Math.sin(second / 5), { speedMps }),
+  );
   const motionSamples = buildMotionSamples(GAIT_SIGNALS.halt, 0, 120);
 
   expect(analyzeSamples(120, { locationFixes, motionSamples }).distanceM).toBe(0);
