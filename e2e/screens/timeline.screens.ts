@@ -6,7 +6,7 @@ import {
   createSyncedSession,
   grantAccess,
 } from '@ride/server/test/factories';
-import { captureLoadingAndError, captureScreen } from '../support/captureScreen';
+import { captureScreen } from '../support/captureScreen';
 import { createSimulatedSession } from '../support/createSimulatedSession';
 import { expect, test } from '../support/fixtures';
 import type { Phone } from '../support/Phone';
@@ -86,7 +86,14 @@ test('timeline on the free tier', async ({ server, openPhone }) => {
   await phone.getControl('See Premium').scrollIntoViewIfNeeded();
   await captureScreen(phone, 'timeline', 'locked');
 
-  await captureLoadingAndError(phone, 'timeline', () => restartWithStalledTimeline(phone));
+  await phone.page.evaluate(() => window.device.databaseStorage.setReadMode('failing'));
+  await phone.pressControl(/^Ballyhooly/, 'radio');
+  await phone.getControl('Try again').waitFor();
+  await captureScreen(phone, 'timeline', 'error');
+
+  await restartWithStalledTimeline(phone);
+  await phone.getControl('Loading', 'progressbar').waitFor();
+  await captureScreen(phone, 'timeline', 'loading');
 });
 
 test('timeline with 1,000 sessions, in imperial units', async ({ rider, openPhone }) => {

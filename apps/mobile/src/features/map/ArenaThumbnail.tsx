@@ -4,9 +4,20 @@ import { Circle, G, Rect } from 'react-native-svg';
 import { useColors } from '../../ui/theme';
 import { ThumbnailFrame } from './ThumbnailFrame';
 
-/** The figures are drawn around the origin, in an arena of this width. */
-const ARENA_WIDTH = 58;
+/** The figures are drawn around the origin, within this width. */
+const DRAWING_WIDTH = 58;
 const MARGIN = 5;
+/** The letter markers of a dressage arena, drawn as dots. */
+const MARKERS = [
+  { letter: 'A', x: -28.5, y: 0 },
+  { letter: 'K', x: -17, y: -19 },
+  { letter: 'E', x: 0, y: -19 },
+  { letter: 'H', x: 17, y: -19 },
+  { letter: 'C', x: 28.5, y: 0 },
+  { letter: 'M', x: 17, y: 19 },
+  { letter: 'B', x: 0, y: 19 },
+  { letter: 'F', x: -17, y: 19 },
+];
 
 interface ArenaThumbnailProps extends Size {
   gaitSegments: readonly GaitSegment[];
@@ -18,14 +29,16 @@ export function ArenaThumbnail({ width, height, gaitSegments }: ArenaThumbnailPr
   const [trackColor = colors.primary, leftColor = trackColor, rightColor = leftColor] = GAITS.filter(
     (gait) => gait !== 'halt' && gaitSegments.some((segment) => segment.gait === gait),
   ).map((gait) => colors[gait]);
-  const scale = (width - 2 * MARGIN) / ARENA_WIDTH;
+  const scale = (width - 2 * MARGIN) / DRAWING_WIDTH;
   return (
     <ThumbnailFrame width={width} height={height}>
       <G transform={`translate(${width / 2} ${height / 2}) scale(${scale})`} fill="none" strokeWidth={2.25}>
-        <Rect transform="translate(-29 -19)" width={58} height={38} rx={5} fill={colors.surface} />
-        <Rect transform="translate(-24.5 -14.5)" width={49} height={29} rx={7} stroke={trackColor} />
-        <Circle cx={-10} cy={0} r={10} stroke={leftColor} />
-        <Circle cx={10} cy={0} r={10} stroke={rightColor} />
+        <Rect transform="translate(-24 -14)" width={48} height={28} rx={5} fill={colors.surface} stroke={trackColor} />
+        <Circle cx={-10} cy={0} r={9.5} stroke={leftColor} />
+        <Circle cx={10} cy={0} r={9.5} stroke={rightColor} />
+        {MARKERS.map(({ letter, x, y }) => (
+          <Circle key={letter} cx={x} cy={y} r={1.5} fill={colors.textSecondary} />
+        ))}
       </G>
     </ThumbnailFrame>
   );

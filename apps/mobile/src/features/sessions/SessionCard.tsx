@@ -30,7 +30,7 @@ function describeFitnessSession(session: ListedSession, formatter: Formatter): s
   return joinDetails([
     distanceM > 0 && formatQuantity(formatter.formatDistance(distanceM)),
     formatDuration(movingSec),
-    averageHeartRateBpm !== null && `${averageHeartRateBpm} bpm`,
+    averageHeartRateBpm !== null && `${averageHeartRateBpm}\u00A0bpm`,
   ]);
 }
 

@@ -14,7 +14,7 @@ import { HiddenSessionsCard } from './HiddenSessionsCard';
 import { SessionCard } from './SessionCard';
 import { useHiddenSessionCount, useSessionPages } from './useSessionPages';
 
-const RIDE_CARD_HEIGHT = 152;
+export const RIDE_CARD_HEIGHT = 152;
 
 interface SessionRow {
   session: ListedSession;

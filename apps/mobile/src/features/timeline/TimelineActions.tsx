@@ -28,7 +28,7 @@ function SettingsButton() {
   );
 }
 
-export function TimelineActions({ scope, hasSessions }: { scope: SessionScope; hasSessions: boolean }) {
+export function TimelineActions({ scope, hasStats }: { scope: SessionScope; hasStats: boolean }) {
   const navigation = useAppNavigation();
   const { dialogs } = useDependencies();
 
@@ -43,7 +43,7 @@ export function TimelineActions({ scope, hasSessions }: { scope: SessionScope; h
   return (
     <>
       <IconButton icon={PlusIcon} label="Add a past session" onPress={showAddMenu} />
-      {hasSessions && (
+      {hasStats && (
         <IconButton
           icon={ChartBarIcon}
           label="Stats"

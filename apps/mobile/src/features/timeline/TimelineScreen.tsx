@@ -12,13 +12,13 @@ import { ScopeChips } from '../horses/ScopeChips';
 import { useRideableHorses } from '../horses/useRideableHorses';
 import { TimelinePlans } from '../plans/TimelinePlans';
 import { TrialWarning } from '../premium/TrialWarning';
-import { SessionList } from '../sessions/SessionList';
+import { RIDE_CARD_HEIGHT, SessionList } from '../sessions/SessionList';
 import { InvitationCards } from '../sharing/InvitationCards';
 import { SyncBanner } from '../sync/SyncBanner';
 import { EmptyScopeCard } from './EmptyScopeCard';
 import { TimelineActions } from './TimelineActions';
 import { TimelineEmptyState } from './TimelineEmptyState';
-import { WeekCard } from './WeekCard';
+import { WEEK_CARD_HEIGHT, WeekCard } from './WeekCard';
 
 const ALL_SCOPE: SessionScope = { type: 'all' };
 
@@ -35,10 +35,13 @@ export function TimelineScreen() {
   const [scope, setScope] = useScope();
   const query = useDatabaseQuery(['hasAnySession'], hasAnySession);
   const hasSessions = query.data === true;
+  // Most riders have sessions, so the filters are shown while loading, and nothing moves afterwards.
+  const hasFilters = hasSessions || query.isPending;
   const refresh = useMutation({ mutationFn: () => syncStore.syncNow() });
   const refreshControl = <RefreshControl refreshing={refresh.isPending} onRefresh={() => refresh.mutate()} />;
   const notices = (
     <>
+      <SyncBanner />
       <TrialWarning />
       <InvitationCards />
       {scope.type !== 'fitness' && (
@@ -50,13 +53,8 @@ export function TimelineScreen() {
   return (
     <TabScreen
       title="Timeline"
-      actions={<TimelineActions scope={scope} hasSessions={hasSessions} />}
-      header={
-        <>
-          {hasSessions && <ScopeChips scope={scope} onChange={setScope} />}
-          <SyncBanner />
-        </>
-      }
+      actions={<TimelineActions scope={scope} hasStats={hasFilters} />}
+      header={hasFilters && <ScopeChips scope={scope} onChange={setScope} />}
     >
       {hasSessions ? (
         <SessionList
@@ -76,7 +74,7 @@ export function TimelineScreen() {
         <TabScrollView refreshControl={refreshControl}>
           {notices}
           <TimelinePlans scope={scope} />
-          <QueryView query={query}>{() => <TimelineEmptyState />}</QueryView>
+          <QueryView query={query} loadingHeights={[WEEK_CARD_HEIGHT, RIDE_CARD_HEIGHT, RIDE_CARD_HEIGHT]}>{() => <TimelineEmptyState />}</QueryView>
         </TabScrollView>
       )}
     </TabScreen>

@@ -16,7 +16,7 @@ import { Text } from '../../ui/Text';
 import { useColors, useIsLargeText } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
 
-const CARD_HEIGHT = 107;
+export const WEEK_CARD_HEIGHT = 107;
 const MAX_BAR_HEIGHT = 46;
 const MIN_BAR_HEIGHT = 4;
 
@@ -75,7 +75,7 @@ export function WeekCard({ scope }: { scope: SessionScope }) {
     { placeholderData: keepPreviousData },
   );
   // The list below reports a failure of the database.
-  if (!week) return isError ? null : <Skeleton heights={[CARD_HEIGHT]} />;
+  if (!week) return isError ? null : <Skeleton heights={[WEEK_CARD_HEIGHT]} />;
   const Layout = isLargeText ? Column : Row;
   return (
     <Card variant="hero" onPress={() => navigation.navigate('Stats', { scope })}>
