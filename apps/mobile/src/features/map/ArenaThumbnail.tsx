@@ -33,7 +33,14 @@ export function ArenaThumbnail({ width, height, gaitSegments }: ArenaThumbnailPr
   return (
     <ThumbnailFrame width={width} height={height}>
       <G transform={`translate(${width / 2} ${height / 2}) scale(${scale})`} fill="none" strokeWidth={2.25}>
-        <Rect transform="translate(-24 -14)" width={48} height={28} rx={5} fill={colors.surface} stroke={trackColor} />
+        <Rect
+          transform="translate(-24 -14)"
+          width={48}
+          height={28}
+          rx={5}
+          fill={colors.surface}
+          stroke={trackColor}
+        />
         <Circle cx={-10} cy={0} r={9.5} stroke={leftColor} />
         <Circle cx={10} cy={0} r={9.5} stroke={rightColor} />
         {MARKERS.map(({ letter, x, y }) => (

@@ -64,7 +64,7 @@ export function SessionList({ scope, header, empty, ...listProps }: SessionListP
   useScrollToTop(listRef);
 
   function renderFooter() {
-    if (query.isFetchNextPageError) return <ErrorState onRetry={requestNextPage} />;
+    if (query.isError) return <ErrorState onRetry={() => void query.refetch()} />;
     if (query.hasNextPage) return <Skeleton heights={[RIDE_CARD_HEIGHT]} />;
     if (hiddenSessionCount) return <HiddenSessionsCard sessionCount={hiddenSessionCount} />;
     return rows.length === 0 && hiddenSessionCount === 0 ? empty : null;

@@ -125,6 +125,18 @@ describe('corrections', () => {
 });
 
 describe('manual entry', () => {
+  it('says that the free tier does not list a session older than 30 days', async () => {
+    renderApp((await createSignedInDevice(FREE_TIER)).device);
+    await pressControl('Add a past session');
+    await pressControl('Enter it by hand');
+    await fillField('Date', '2027-03-01');
+    await fillField('Minutes', '45');
+
+    await pressControl('Save session');
+
+    expect(await screen.findByText(/listed only with Premium/)).toBeOnTheScreen();
+  });
+
   it('clears the error on Minutes when Hours gives the duration', async () => {
     renderApp((await createSignedInDevice()).device);
     await pressControl('Add a past session');

@@ -26,16 +26,16 @@ export function useSessionPages(scope: SessionScope) {
     gcTime: 0,
   });
 
-  // fetchNextPage would cancel a refetch that follows an edit, so a request waits until no fetch runs.
-  const [isNextPageRequested, setIsNextPageRequested] = useState(false);
-  const { isFetching, hasNextPage, fetchNextPage } = query;
+  // fetchNextPage and the refetch after an edit cancel each other, so a request stands until its page has loaded.
+  const [requestedCursorId, setRequestedCursorId] = useState<string>();
+  const { data, isFetching, isError, fetchNextPage } = query;
+  const nextCursorId = data?.pages.at(-1)?.nextCursor?.id;
+  const isNextPageDue = nextCursorId !== undefined && nextCursorId === requestedCursorId;
   useEffect(() => {
-    if (!isNextPageRequested || isFetching) return;
-    setIsNextPageRequested(false);
-    if (hasNextPage) void fetchNextPage();
-  }, [isNextPageRequested, isFetching, hasNextPage, fetchNextPage]);
+    if (isNextPageDue && !isFetching && !isError) void fetchNextPage();
+  }, [isNextPageDue, isFetching, isError, fetchNextPage]);
 
-  return { query, requestNextPage: () => setIsNextPageRequested(true) };
+  return { query, requestNextPage: () => setRequestedCursorId(nextCursorId) };
 }
 
 /** The number of sessions that the free tier's history limit hides. */

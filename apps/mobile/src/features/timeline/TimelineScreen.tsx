@@ -74,7 +74,9 @@ export function TimelineScreen() {
         <TabScrollView refreshControl={refreshControl}>
           {notices}
           <TimelinePlans scope={scope} />
-          <QueryView query={query} loadingHeights={[WEEK_CARD_HEIGHT, RIDE_CARD_HEIGHT, RIDE_CARD_HEIGHT]}>{() => <TimelineEmptyState />}</QueryView>
+          <QueryView query={query} loadingHeights={[WEEK_CARD_HEIGHT, RIDE_CARD_HEIGHT, RIDE_CARD_HEIGHT]}>
+            {() => <TimelineEmptyState />}
+          </QueryView>
         </TabScrollView>
       )}
     </TabScreen>

@@ -24,7 +24,7 @@ interface TrimBarProps {
   onMoveEdge: (edge: TrimEdge, offsetSec: number) => void;
 }
 
-/** The gait bar between two handles. A drag anywhere on it moves the nearer handle. */
+/** The gait bar, or a plain bar without gaits, between two handles. A drag anywhere on it moves the nearer handle. */
 export function TrimBar({ segments, bounds, range, onMoveEdge }: TrimBarProps) {
   const styles = useStyles();
   const [width, onLayout] = useLayoutWidth();
@@ -53,7 +53,11 @@ export function TrimBar({ segments, bounds, range, onMoveEdge }: TrimBarProps) {
   return (
     <DragArea onTouch={startDrag} onDrag={continueDrag}>
       <View onLayout={onLayout} style={styles.bar}>
-        <GaitChart segments={segments} range={bounds} height={BAR_HEIGHT} borderRadius={0} />
+        {segments.length > 0 ? (
+          <GaitChart segments={segments} range={bounds} height={BAR_HEIGHT} borderRadius={0} />
+        ) : (
+          <View style={styles.plainBar} />
+        )}
         <View style={[styles.removed, { left: 0, width: startX }]} />
         <View style={[styles.removed, { left: endX, right: 0 }]} />
         <View style={[styles.frame, { left: startX, width: endX - startX }]} />
@@ -86,6 +90,7 @@ const useStyles = createThemedStyles((colors) => {
   const overlay = { position: 'absolute', top: -FRAME_WIDTH, bottom: -FRAME_WIDTH } as const;
   return {
     bar: { marginHorizontal: HANDLE_WIDTH, marginVertical: spacing.sm },
+    plainBar: { height: BAR_HEIGHT, backgroundColor: colors.primary, opacity: 0.55 },
     removed: { ...overlay, backgroundColor: colors.background, opacity: 0.75 },
     frame: {
       ...overlay,

@@ -21,6 +21,7 @@ import { SessionMap } from '../../map/SessionMap';
 import { formatTimeOfDay } from '../sessionText';
 import { TrackLoader } from '../TrackLoader';
 import { describeTrim } from './describeTrim';
+import { KeptTimeCard } from './KeptTimeCard';
 import { TrimBar } from './TrimBar';
 import { TrimEdgeRow } from './TrimEdgeRow';
 
@@ -66,7 +67,7 @@ function TrimEditor({ session, track }: { session: Session; track: Track }) {
         />
       }
     >
-      {points.length > 1 && (
+      {points.length > 1 ? (
         <SessionMap
           points={points}
           gaitSegments={track.gaitSegments}
@@ -75,6 +76,8 @@ function TrimEditor({ session, track }: { session: Session; track: Track }) {
           topInset={spacing.lg}
           style={styles.map}
         />
+      ) : (
+        <KeptTimeCard range={range} pauses={track.pauses} />
       )}
       <TrimBar segments={track.gaitSegments} bounds={bounds} range={range} onMoveEdge={moveEdge} />
       {track.gaitSegments.length > 0 && <GaitLegend />}

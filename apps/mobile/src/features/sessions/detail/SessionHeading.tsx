@@ -22,9 +22,11 @@ export function SessionHeading({ session }: { session: SessionWithRelations }) {
   const time = formatTimeOfDay(formatter, session, session.trimStartOffsetSec);
   const sourceLabel = SOURCE_LABELS[session.source];
   const isOwn = session.userId === account.id;
-  const syncPill = isOwn && <SyncStatePill syncState={session.syncState} />;
+  // On the rider's other phones, only isTrackStored shows that the upload is incomplete.
+  const isSyncStateKnown = session.syncState !== 'synced' || session.isTrackStored;
+  const syncPill = isOwn && isSyncStateKnown && <SyncStatePill syncState={session.syncState} />;
   return (
-    <Column gap="sm">
+    <Column gap="md">
       <Row gap="md">
         <SessionAvatar session={session} size={AVATAR_SIZE} />
         <Column fill>

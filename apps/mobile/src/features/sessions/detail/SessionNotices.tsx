@@ -1,5 +1,6 @@
 import type { SessionWithRelations } from '@ride/client/sessions/listSessionPage';
 import { requeueSession } from '@ride/client/sync/requeueRows';
+import { FREE_HISTORY_DAY_COUNT } from '@ride/core/entitlements/getEntitlement';
 import { sumGaitSec } from '@ride/core/sessions/sessionContent';
 import { CloudArrowDownIcon } from 'phosphor-react-native/src/icons/CloudArrowDown';
 import { CloudWarningIcon } from 'phosphor-react-native/src/icons/CloudWarning';
@@ -8,6 +9,7 @@ import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
 import { LockSimpleIcon } from 'phosphor-react-native/src/icons/LockSimple';
 import { useAccountServices } from '../../../state/AccountServices';
 import { useAction } from '../../../state/queries';
+import { useRider } from '../../../state/RiderContext';
 import { Banner } from '../../../ui/Banner';
 import { usePendingData } from '../../recording/ProcessingNotice';
 import { TRACK_UNAVAILABLE_MESSAGES } from '../sessionText';
@@ -67,6 +69,18 @@ function MissingGaitsNotice({ session }: { session: SessionWithRelations }) {
   return <Banner tone="neutral" icon={InfoIcon} title="No gaits" message={message} />;
 }
 
+/** A manual entry can have a date that the free tier does not list. */
+function UnlistedNotice({ session }: { session: SessionWithRelations }) {
+  const { historyStartDate } = useRider();
+  if (historyStartDate === null || session.localStartDate >= historyStartDate) return null;
+  return (
+    <Banner
+      icon={LockSimpleIcon}
+      message={`This is saved, but sessions older than ${FREE_HISTORY_DAY_COUNT} days are listed only with Premium.`}
+    />
+  );
+}
+
 /** Explains whatever this session lacks. */
 export function SessionNotices({
   session,
@@ -93,6 +107,7 @@ export function SessionNotices({
           action={trackState.cause === 'error' ? { label: 'Retry', onPress: trackState.retry } : undefined}
         />
       )}
+      <UnlistedNotice session={session} />
       <RouteNotice session={session} />
       <MissingGaitsNotice session={session} />
     </>
