@@ -78,6 +78,14 @@ describe('listSessionPage', () => {
     expect(await listDates({ scope: { type: 'fitness' } })).toEqual(['2027-05-02']);
   });
 
+  it('leaves a ride that started without access out of its horse’s scope', async () => {
+    const horseId = createUuid();
+    await insertSession('2027-05-01', { horseId });
+    await database.orm.update(sessions).set({ isInHorseHistory: false });
+
+    expect(await listDates({ scope: { type: 'horse', horseId } })).toEqual([]);
+  });
+
   it('keeps the horseId of a ride whose horse was deleted', async () => {
     const horseId = await createHorse(database, buildHorseFields());
     await insertSession('2027-05-01', { horseId });

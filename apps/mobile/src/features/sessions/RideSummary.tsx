@@ -13,7 +13,8 @@ import { spacing } from '../../ui/tokens';
 import { ArenaThumbnail } from '../map/ArenaThumbnail';
 import { RouteThumbnail } from '../map/RouteThumbnail';
 
-const THUMBNAIL_SIZE = { width: 68, height: 64 };
+/** Leaves a 375-point phone room for 11.7 km, 1:16:06 and the transitions in one row. */
+const THUMBNAIL_SIZE = { width: 62, height: 62 };
 
 function RideThumbnail({ session: { routePreview, gaitSegments, pauses } }: { session: ListedSession }) {
   return isArenaRoute(routePreview) ? (
@@ -63,5 +64,5 @@ export function RideSummary({ session }: { session: ListedSession }) {
 
 const styles = StyleSheet.create({
   figures: { columnGap: spacing.xl, rowGap: spacing.sm },
-  narrowFigures: { columnGap: spacing.xs, justifyContent: 'space-between' },
+  narrowFigures: { columnGap: spacing.xs, rowGap: spacing.sm, justifyContent: 'space-between' },
 });

@@ -2,7 +2,7 @@ import type { ListedSession } from '@ride/client/sessions/listSessionPage';
 import type { SessionScope } from '@ride/client/sessions/sessionScope';
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, type ReactNode } from 'react';
+import { useMemo, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRider } from '../../state/RiderContext';
 import { Column } from '../../ui/layout';
@@ -48,7 +48,7 @@ interface SessionListProps extends Pick<
 
 /** A screen's scroll view: the scope's sessions by day, in pages, ending with the free tier's prompt. */
 export function SessionList({ scope, header, empty, ...listProps }: SessionListProps) {
-  const { query, requestNextPage } = useSessionPages(scope);
+  const { query, listedScope, requestNextPage } = useSessionPages(scope);
   const { data: hiddenSessionCount } = useHiddenSessionCount(scope);
   const rows = useMemo(() => {
     const sessions = query.data?.pages.flatMap((page) => page.sessions) ?? [];
@@ -59,8 +59,6 @@ export function SessionList({ scope, header, empty, ...listProps }: SessionListP
   }, [query.data]);
 
   const listRef = useRef<FlashListRef<SessionRow>>(null);
-  const scopeKey = scope.type === 'horse' ? scope.horseId : scope.type;
-  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [scopeKey]);
   useScrollToTop(listRef);
 
   function renderFooter() {
@@ -72,6 +70,9 @@ export function SessionList({ scope, header, empty, ...listProps }: SessionListP
 
   return (
     <FlashList
+      // Each scope starts at the top of a new list. FlashList 2.3 throws when a row's layout event
+      // arrives after its data has shrunk (Shopify/flash-list issue 2291).
+      key={listedScope.type === 'horse' ? listedScope.horseId : listedScope.type}
       ref={listRef}
       data={rows}
       keyExtractor={({ session }) => session.id}

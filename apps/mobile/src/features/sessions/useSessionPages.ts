@@ -16,8 +16,10 @@ export function useSessionPages(scope: SessionScope) {
   const { historyStartDate: startDate } = useRider();
   const query = useInfiniteQuery({
     queryKey: [DATABASE_QUERY_KEY, 'sessionPages', scope, startDate],
-    queryFn: ({ pageParam }: { pageParam: SessionCursor | null }) =>
-      listSessionPage(database, { scope, startDate, cursor: pageParam }),
+    queryFn: async ({ pageParam }: { pageParam: SessionCursor | null }) => ({
+      ...(await listSessionPage(database, { scope, startDate, cursor: pageParam })),
+      scope,
+    }),
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
     placeholderData: keepPreviousData,
@@ -35,7 +37,9 @@ export function useSessionPages(scope: SessionScope) {
     if (isNextPageDue && !isFetching && !isError) void fetchNextPage();
   }, [isNextPageDue, isFetching, isError, fetchNextPage]);
 
-  return { query, requestNextPage: () => setRequestedCursorId(nextCursorId) };
+  // The previous scope's pages stay until the first page of `scope` has loaded.
+  const listedScope = data?.pages[0]?.scope ?? scope;
+  return { query, listedScope, requestNextPage: () => setRequestedCursorId(nextCursorId) };
 }
 
 /** The number of sessions that the free tier's history limit hides. */

@@ -67,6 +67,16 @@ function TrimEditor({ session, track }: { session: Session; track: Track }) {
         />
       }
     >
+      {bounds.endOffsetSec - bounds.startOffsetSec < session.durationSec && (
+        <Banner
+          tone="neutral"
+          message="Part of this is trimmed off."
+          action={{
+            label: 'Show all',
+            onPress: () => setBounds({ startOffsetSec: 0, endOffsetSec: session.durationSec }),
+          }}
+        />
+      )}
       {points.length > 1 ? (
         <SessionMap
           points={points}
@@ -95,16 +105,6 @@ function TrimEditor({ session, track }: { session: Session; track: Track }) {
           onMove={(changeSec) => moveEdge('endOffsetSec', range.endOffsetSec + changeSec)}
         />
       </Column>
-      {bounds.endOffsetSec - bounds.startOffsetSec < session.durationSec && (
-        <Banner
-          tone="neutral"
-          message="Part of the recording is trimmed off."
-          action={{
-            label: 'Show all',
-            onPress: () => setBounds({ startOffsetSec: 0, endOffsetSec: session.durationSec }),
-          }}
-        />
-      )}
     </ScrollScreen>
   );
 }
@@ -117,4 +117,4 @@ export function TrimScreen({ route }: ScreenProps<'TrimSession'>) {
   );
 }
 
-const styles = StyleSheet.create({ map: { flexGrow: 1, minHeight: 220, borderRadius: radius.card } });
+const styles = StyleSheet.create({ map: { flexGrow: 1, minHeight: 180, borderRadius: radius.card } });

@@ -14,7 +14,8 @@ interface SavedRouteMapProps extends Omit<ComponentProps<typeof SessionMap>, 'po
 export function SavedRouteMap({ session, track, ...mapProps }: SavedRouteMapProps) {
   const { routePreview } = session;
   const points = useMemo(() => {
-    if (track) return listDrawnPoints(track);
+    const trackPoints = track ? listDrawnPoints(track) : [];
+    if (trackPoints.length > 0) return trackPoints;
     return isArenaRoute(routePreview) ? [] : routePreview;
   }, [track, routePreview]);
   return (

@@ -6,9 +6,7 @@ import { useLayoutEffect, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppNavigation, type ScreenProps } from '../../../navigation/routes';
-import { Landscape } from '../../../ui/Landscape';
 import { useBottomPadding } from '../../../ui/screens';
-import { SESSION_KIND_ICONS } from '../../../ui/sessionKindIcons';
 import { createThemedStyles, useColors } from '../../../ui/theme';
 import { radius, spacing } from '../../../ui/tokens';
 import { SessionLoader } from '../SessionLoader';
@@ -16,6 +14,7 @@ import { useTrack } from '../useTrack';
 import { SavedRouteMap } from './SavedRouteMap';
 import { SessionCards } from './SessionCards';
 import { SessionHeaderButtons } from './SessionHeaderButtons';
+import { SessionIllustration } from './SessionIllustration';
 
 /** The transparent navigation bar's height below the status bar, rounded up. */
 const NAVIGATION_BAR_HEIGHT = 56;
@@ -48,7 +47,6 @@ function SessionDetail({ session, topInset }: { session: SessionWithRelations; t
   const isArenaWithoutTrack = trackState.status === 'unavailable' && isArenaRoute(session.routePreview);
   const hasMap = hasRoute(session) && !isArenaWithoutTrack;
   const pictureHeight = hasMap ? MAP_HEIGHT : ILLUSTRATION_HEIGHT;
-  const pictureStyle = { height: topInset + pictureHeight };
 
   return (
     <ScrollView
@@ -65,13 +63,10 @@ function SessionDetail({ session, topInset }: { session: SessionWithRelations; t
           onPress={() => navigation.navigate('SessionRoute', { sessionId: session.id })}
           topInset={topInset - spacing.lg}
           bottomInset={radius.sheet}
-          style={pictureStyle}
+          style={{ height: topInset + pictureHeight }}
         />
       ) : (
-        <Landscape
-          subject={session.kind === 'ride' ? 'horseAndRider' : SESSION_KIND_ICONS[session.kind]}
-          style={pictureStyle}
-        />
+        <SessionIllustration kind={session.kind} height={topInset + pictureHeight} />
       )}
       <View style={styles.sheet}>
         <SessionCards session={session} trackState={trackState} />
