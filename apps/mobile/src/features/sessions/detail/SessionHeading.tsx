@@ -16,7 +16,14 @@ import { formatTimeOfDay, getHorseName, getOtherRiderName, SOURCE_LABELS } from 
 
 const AVATAR_SIZE = 46;
 
-function listTags({ title, rideType, source, isPrivate, kind, syncState }: SessionWithRelations): ComponentProps<typeof Pill>[] {
+function listTags({
+  title,
+  rideType,
+  source,
+  isPrivate,
+  kind,
+  syncState,
+}: SessionWithRelations): ComponentProps<typeof Pill>[] {
   const sourceLabel = SOURCE_LABELS[source];
   const tags = [
     syncState !== 'synced' && SYNC_STATE_PILLS[syncState],
@@ -45,12 +52,13 @@ export function SessionHeading({ session }: { session: SessionWithRelations }) {
             {getSessionTitle(session)}
           </Text>
           <Text variant="caption" color="textSecondary">
-            {joinDetails([
-              getHorseName(session),
-              getOtherRiderName(session, account.id),
-              `${date}, ${time}`,
-              isSynced && SYNC_STATE_PILLS.synced.label,
-            ])}
+            {joinDetails([getHorseName(session), getOtherRiderName(session, account.id), `${date}, ${time}`])}
+            {isSynced && ' · '}
+            {isSynced && (
+              <Text variant="caption" color="primary">
+                {SYNC_STATE_PILLS.synced.label}
+              </Text>
+            )}
           </Text>
         </Column>
       </Row>
