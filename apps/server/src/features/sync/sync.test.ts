@@ -2,6 +2,7 @@ import { findHorse, listHorses } from '@ride/client/horses/horseQueries';
 import { deleteHorse, updateHorse } from '@ride/client/horses/horseWrites';
 import { findSession } from '@ride/client/sessions/findSession';
 import { loadTrack } from '@ride/client/sessions/loadTrack';
+import { SyncClient } from '@ride/client/sync/SyncClient';
 import { getSyncState } from '@ride/client/sync/syncQueries';
 import { buildTrackPoints } from '@ride/core/test/factories';
 import { expect, it } from 'vitest';
@@ -94,6 +95,21 @@ it('does not recreate a row that another phone deleted', async () => {
   await secondPhone.sync();
 
   expect(await listHorses(secondPhone.database)).toEqual([]);
+});
+
+it('pulls the rows that an earlier release skipped after an upgrade', async () => {
+  const { phone, horseId } = await createTwoPhonesWithHorse();
+  const { database, apiClient } = phone;
+  await phone.connection.execute('delete from horses', []);
+
+  await new SyncClient({
+    database,
+    apiClient,
+    appVersion: 'newer',
+    uploadFiles: () => Promise.resolve(),
+  }).sync();
+
+  expect(await findHorse(database, horseId)).toMatchObject({ name: 'Juniper' });
 });
 
 it('gives a rider none of another rider’s rows', async () => {
