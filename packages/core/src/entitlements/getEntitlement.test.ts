@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { countTrialDaysLeft, describeTrialEnd, isTrialEndingSoon } from './describeTrial';
+import { countTrialDaysLeft, describeTrialEnd, hasTrialJustEnded, isTrialEndingSoon } from './describeTrial';
 import { getEntitlement, getHistoryStartDate, isFreeTierConfirmed } from './getEntitlement';
 
 const TRIAL_ACCOUNT = {
@@ -91,5 +91,20 @@ describe('the trial warning', () => {
     [3, 'Your trial ends in 3 days'],
   ])('describes %i days left', (dayCount, expectedText) => {
     expect(describeTrialEnd(dayCount)).toBe(expectedText);
+  });
+});
+
+describe('hasTrialJustEnded', () => {
+  it.each([
+    ['2027-05-17', true],
+    ['2027-05-18', false],
+  ])('on %s, for a trial that ended on 15 May, is %s', (today, isExpected) => {
+    expect(hasTrialJustEnded(TRIAL_ACCOUNT, { tier: 'free' }, today, 'UTC')).toBe(isExpected);
+  });
+
+  it('is false for a former subscriber', () => {
+    const account = { ...TRIAL_ACCOUNT, premiumUntil: '2027-05-16T09:00:00.000Z' };
+
+    expect(hasTrialJustEnded(account, { tier: 'free' }, '2027-05-17', 'UTC')).toBe(false);
   });
 });

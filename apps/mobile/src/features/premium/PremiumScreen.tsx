@@ -20,6 +20,9 @@ import { PurchaseOptions } from './PurchaseOptions';
 import { usePremiumStatus } from './usePremiumStatus';
 import { usePurchase } from './usePurchase';
 
+/** Leaves room for Subscribe on the smallest phone. */
+const MIN_SCENE_HEIGHT = 96;
+
 export function PremiumScreen({ navigation }: ScreenProps<'Premium'>) {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
@@ -31,10 +34,9 @@ export function PremiumScreen({ navigation }: ScreenProps<'Premium'>) {
   const closeScreen = () => navigation.goBack();
 
   return (
-    <View style={styles.screen}>
-      <View style={[styles.statusBarBackground, { height: top }]} />
+    <View style={[styles.screen, { paddingTop: top }]}>
       <ScrollView contentContainerStyle={styles.content} bounces={false}>
-        <DuskScene style={styles.scene} />
+        <DuskScene minHeight={MIN_SCENE_HEIGHT} />
         <Column gap="md" style={[styles.sheet, { paddingBottom }]}>
           <Column gap="sm" align="flex-start">
             <Pill {...status} />
@@ -56,7 +58,7 @@ export function PremiumScreen({ navigation }: ScreenProps<'Premium'>) {
           <Row justify="center" wrap style={styles.links}>
             {!isSubscribed && (
               <FooterLink
-                label="Restore purchases"
+                label={purchase.pendingRequest === 'restore' ? 'Restoring…' : 'Restore purchases'}
                 isDisabled={purchase.pendingRequest !== null}
                 onPress={() => purchase.startRequest('restore')}
               />
@@ -74,12 +76,9 @@ export function PremiumScreen({ navigation }: ScreenProps<'Premium'>) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  screen: { flex: 1, backgroundColor: colors.surface },
-  statusBarBackground: { backgroundColor: colors.night },
+  screen: { flex: 1, backgroundColor: colors.night },
   content: { flexGrow: 1 },
-  scene: { flexGrow: 1 },
   sheet: {
-    marginTop: -(radius.sheet + spacing.screen),
     paddingTop: spacing.screen,
     paddingHorizontal: spacing.screen,
     borderTopLeftRadius: radius.sheet,

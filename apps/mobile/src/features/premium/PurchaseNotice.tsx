@@ -12,16 +12,15 @@ const NOTICES: Record<PurchaseOutcome, { tone: Tone; message: string } | null> =
   failed: { tone: 'danger', message: 'The App Store couldn’t complete the purchase. Please try again.' },
   unconfirmed: {
     tone: 'warning',
-    message:
-      'Your purchase is safe, but we couldn’t confirm it yet. We’ll try again each time you open the app.',
+    message: 'Your purchase is safe, but we couldn’t confirm it yet. We’ll keep trying.',
   },
   rejected: {
     tone: 'danger',
-    message: 'We couldn’t verify that purchase with Apple. Try Restore purchases.',
+    message: 'We couldn’t verify that purchase with Apple. Try restoring it later.',
   },
   ownedByOtherAccount: {
     tone: 'danger',
-    message: 'This subscription belongs to another rider’s account. Sign in to that account to use it.',
+    message: 'This subscription belongs to another account. Sign in to that one to use it.',
   },
   nothingToRestore: { tone: 'neutral', message: 'This Apple Account has no active subscription.' },
   restoreFailed: { tone: 'danger', message: 'We couldn’t reach the App Store. Please try again.' },

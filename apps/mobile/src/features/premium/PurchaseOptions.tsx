@@ -7,15 +7,12 @@ import { useDependencies } from '../../platform/AppDependencies';
 import { useAccountServices } from '../../state/AccountServices';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
-import { Skeleton } from '../../ui/states';
 import { Text } from '../../ui/Text';
-import { sizes } from '../../ui/tokens';
 import { OfferPicker } from './OfferPicker';
+import { OfferSkeleton } from './OfferSkeleton';
 import { PurchaseNotice } from './PurchaseNotice';
 import type { Purchase } from './usePurchase';
 
-/** The picker, the button and the renewal terms. */
-const LOADING_HEIGHTS = [90, sizes.button, 36];
 const PERIOD_UNITS = { yearly: 'year', monthly: 'month' };
 
 export const PurchaseOptions = observer(function PurchaseOptions({ purchase }: { purchase: Purchase }) {
@@ -30,22 +27,18 @@ export const PurchaseOptions = observer(function PurchaseOptions({ purchase }: {
   const offers = query.data ?? [];
   const offer = offers.find((candidate) => candidate.period === period) ?? offers[0];
 
-  if (!isOnline) {
+  if (isOnline && !offer && query.isFetching) return <OfferSkeleton />;
+  if (!isOnline || !offer) {
     return (
       <>
-        <Banner icon={CloudSlashIcon} message="You’re offline. Connect to see prices and subscribe." />
-        <PurchaseNotice outcome={purchase.outcome} />
-      </>
-    );
-  }
-  if (!offer && query.isFetching) return <Skeleton heights={LOADING_HEIGHTS} />;
-  if (!offer) {
-    return (
-      <>
-        <Banner
-          message="We couldn’t load prices from the App Store."
-          action={{ label: 'Try again', onPress: () => void query.refetch() }}
-        />
+        {isOnline ? (
+          <Banner
+            message="We couldn’t load prices from the App Store."
+            action={{ label: 'Try again', onPress: () => void query.refetch() }}
+          />
+        ) : (
+          <Banner icon={CloudSlashIcon} message="You’re offline. Connect to see prices and subscribe." />
+        )}
         <PurchaseNotice outcome={purchase.outcome} />
       </>
     );
@@ -56,7 +49,8 @@ export const PurchaseOptions = observer(function PurchaseOptions({ purchase }: {
       <PurchaseNotice outcome={purchase.outcome} />
       <Button
         label="Subscribe"
-        isLoading={purchase.pendingRequest !== null}
+        isLoading={purchase.pendingRequest !== null && purchase.pendingRequest !== 'restore'}
+        isDisabled={purchase.pendingRequest === 'restore'}
         onPress={() => purchase.startRequest(offer.period)}
       />
       <Text variant="caption" color="textSecondary" align="center">

@@ -1,6 +1,7 @@
 import {
   countTrialDaysLeft,
   describeTrialEnd,
+  hasTrialJustEnded,
   isTrialEndingSoon,
 } from '@ride/core/entitlements/describeTrial';
 import { FREE_HISTORY_DAY_COUNT } from '@ride/core/entitlements/getEntitlement';
@@ -9,16 +10,22 @@ import { useAppNavigation } from '../../navigation/routes';
 import { useRider } from '../../state/RiderContext';
 import { Banner } from '../../ui/Banner';
 
-/** Renders nothing except in the last days of the trial. */
+function useWarningTitle(): string | null {
+  const { account, entitlement, today, timeZone } = useRider();
+  if (hasTrialJustEnded(account, entitlement, today, timeZone)) return 'Your trial has ended';
+  const dayCount = countTrialDaysLeft(entitlement, today, timeZone);
+  return dayCount !== null && isTrialEndingSoon(dayCount) ? describeTrialEnd(dayCount) : null;
+}
+
+/** Renders nothing except in the days around the end of the trial. */
 export function TrialWarning() {
   const navigation = useAppNavigation();
-  const { entitlement, today, timeZone } = useRider();
-  const dayCount = countTrialDaysLeft(entitlement, today, timeZone);
-  if (dayCount === null || !isTrialEndingSoon(dayCount)) return null;
+  const title = useWarningTitle();
+  if (title === null) return null;
   return (
     <Banner
       icon={HourglassMediumIcon}
-      title={describeTrialEnd(dayCount)}
+      title={title}
       message={`Nothing is deleted. Free covers one horse and ${FREE_HISTORY_DAY_COUNT} days of history.`}
       action={{ label: 'Premium', onPress: () => navigation.navigate('Premium') }}
     />

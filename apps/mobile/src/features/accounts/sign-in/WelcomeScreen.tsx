@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { EnvelopeSimpleIcon } from 'phosphor-react-native/src/icons/EnvelopeSimple';
 import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
 import { ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDependencies } from '../../../platform/AppDependencies';
 import { Banner } from '../../../ui/Banner';
 import { Button } from '../../../ui/Button';
@@ -18,6 +19,8 @@ import type { SignOutReason } from '../SignedInAccount';
 import { useOpenLegalPage } from '../useOpenLegalPage';
 import type { SignInScreenProps } from './signInRoutes';
 
+const MIN_SCENE_HEIGHT = 140;
+
 const SIGN_OUT_NOTICES: Record<SignOutReason, string | null> = {
   requested: null,
   expired: 'Please sign in again. Rides that haven’t uploaded yet are safe on this phone.',
@@ -33,6 +36,7 @@ export function WelcomeScreen({
   const accountStore = useAccountStore();
   const openLegalPage = useOpenLegalPage();
   const isLargeText = useIsLargeText();
+  const { top } = useSafeAreaInsets();
   const paddingBottom = useBottomPadding() - spacing.md;
   const signInWithApple = useMutation({
     async mutationFn() {
@@ -43,8 +47,12 @@ export function WelcomeScreen({
   const notice = signOutReason && SIGN_OUT_NOTICES[signOutReason];
 
   return (
-    <ScrollView style={styles.screen} contentContainerStyle={styles.content} alwaysBounceVertical={false}>
-      <DuskScene style={styles.scene} />
+    <ScrollView
+      style={styles.screen}
+      contentContainerStyle={[styles.content, { paddingTop: top }]}
+      alwaysBounceVertical={false}
+    >
+      <DuskScene minHeight={MIN_SCENE_HEIGHT} />
       <Column gap="md" style={[styles.body, { paddingBottom }]}>
         <Text variant="hero" color="onHero" role="heading">
           {'Two athletes.\nOne timeline.'}
@@ -61,16 +69,19 @@ export function WelcomeScreen({
         ) : (
           <appleSignIn.Button onPress={() => signInWithApple.mutate()} />
         )}
+        <Button
+          label="Continue with email"
+          variant="onHeroSecondary"
+          icon={EnvelopeSimpleIcon}
+          onPress={() => navigation.navigate('Email')}
+        />
         <Column>
-          <Button
-            label="Continue with email"
-            variant="onHeroSecondary"
-            icon={EnvelopeSimpleIcon}
-            onPress={() => navigation.navigate('Email')}
-          />
-          <Row justify="center" wrap>
-            <FooterLink label="Terms" color="onHeroSecondary" onPress={() => openLegalPage('terms')} />
-            <FooterLink label="Privacy" color="onHeroSecondary" onPress={() => openLegalPage('privacy')} />
+          <Text variant="caption" color="onHeroSecondary" align="center">
+            By continuing, you agree to our terms.
+          </Text>
+          <Row justify="center" wrap style={styles.links}>
+            <FooterLink label="Terms" color="onHero" onPress={() => openLegalPage('terms')} />
+            <FooterLink label="Privacy" color="onHero" onPress={() => openLegalPage('privacy')} />
           </Row>
         </Column>
       </Column>
@@ -81,7 +92,7 @@ export function WelcomeScreen({
 const useStyles = createThemedStyles((colors) => ({
   screen: { backgroundColor: colors.night },
   content: { flexGrow: 1 },
-  scene: { flexGrow: 1 },
-  body: { paddingHorizontal: spacing.screen, backgroundColor: colors.night },
-  tagline: { marginBottom: spacing.lg },
+  body: { paddingTop: spacing.xl, paddingHorizontal: spacing.screen, backgroundColor: colors.night },
+  links: { marginTop: -spacing.sm },
+  tagline: { marginBottom: spacing.md },
 }));
