@@ -42,6 +42,11 @@ export function AccountSection({ device }: PanelProps) {
         onChange={(isOn) => (device.appleSignIn.isCancelling = isOn)}
       />
       <PanelToggle
+        label="Keychain locked"
+        isInitiallyOn={device.tokenStorage.isLocked()}
+        onChange={(isOn) => device.tokenStorage.setLocked(isOn)}
+      />
+      <PanelToggle
         label="Mail outage"
         onChange={(isOn) => void callDevRoute(device, 'PUT', 'smtp', { isAvailable: !isOn })}
       />

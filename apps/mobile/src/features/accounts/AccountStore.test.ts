@@ -27,11 +27,11 @@ async function createSignedInStore() {
 it('does not sign out when the keychain cannot be read', async () => {
   const { device } = await createSignedInDevice();
   const store = new AccountStore(device);
-  device.tokenStorage.isLocked = true;
+  device.tokenStorage.setLocked(true);
   await store.refreshState();
   expect(store.state.status).toBe('keychainUnreadable');
 
-  device.tokenStorage.isLocked = false;
+  device.tokenStorage.setLocked(false);
   await store.refreshState();
 
   expect(store.state.status).toBe('signedIn');
@@ -141,6 +141,19 @@ it('finishes the erasure at the next launch when the app was killed before it', 
   await signedInAccount.deleteAccount();
 
   await new AccountStore(device).refreshState();
+
+  expect(device.databaseStorage.connections.size).toBe(0);
+});
+
+it('erases the database on a retry after a failure', async () => {
+  const { device, store, signedInAccount } = await createSignedInStore();
+  device.networkMonitor.send = () => createResponse(200, {});
+  await signedInAccount.deleteAccount();
+  jest.spyOn(device.databaseStorage, 'delete').mockRejectedValueOnce(new Error('disk I/O error'));
+  await store.eraseDeletedAccount();
+  expect(store.state.status).toBe('erasureFailed');
+
+  await store.eraseDeletedAccount();
 
   expect(device.databaseStorage.connections.size).toBe(0);
 });

@@ -1,5 +1,5 @@
 import type { Credentials } from '@ride/core/accounts/account';
-import { actionBound, makeAutoObservable, observableRef } from 'mobx';
+import { makeAutoObservable, observableRef } from 'mobx';
 import type { AppDependencies } from '../../platform/AppDependencies';
 import { subscribeToForeground } from '../../platform/AppLifecycle';
 import { SignedInAccount, type SignedInAccountDependencies, type SignOutReason } from './SignedInAccount';
@@ -26,7 +26,6 @@ export class AccountStore {
     makeAutoObservable<this, 'dependencies'>(this, {
       dependencies: false,
       state: observableRef,
-      eraseDeletedAccount: actionBound,
     });
   }
 

@@ -4,6 +4,7 @@ import { useMutation } from '@tanstack/react-query';
 import { KeyIcon } from 'phosphor-react-native/src/icons/Key';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
+import { useDiscardConfirmation } from '../../navigation/useDiscardConfirmation';
 import { useDependencies } from '../../platform/AppDependencies';
 import { useRider } from '../../state/RiderContext';
 import { Button } from '../../ui/Button';
@@ -16,27 +17,31 @@ import { PasswordField } from './PasswordField';
 const formSchema = z.object({ password: newPasswordSchema });
 
 export function NewPasswordForm({ onSaved }: { onSaved: () => void }) {
-  const { triggerHaptic } = useDependencies();
+  const { dialogs, triggerHaptic } = useDependencies();
   const { account } = useRider();
   const signedInAccount = useSignedInAccount();
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { password: '' },
   });
+  const allowLeaving = useDiscardConfirmation(formState.isDirty);
   const save = useMutation({ mutationFn: (password: string) => signedInAccount.setPassword(password) });
   const submit = handleSubmit(({ password }) =>
     save.mutate(password, {
       onSuccess() {
         triggerHaptic('success');
+        allowLeaving();
         onSaved();
+        void dialogs.showAlert({
+          title: 'Password saved',
+          message: 'You can use it the next time you sign in.',
+        });
       },
     }),
   );
 
   return (
-    <FormScreen
-      footer={<Button label="Save password" isLoading={save.isPending} onPress={() => void submit()} />}
-    >
+    <FormScreen>
       <FormHeading
         icon={KeyIcon}
         title={account.hasPassword ? 'Choose a new password' : 'Set a password'}
@@ -52,6 +57,7 @@ export function NewPasswordForm({ onSaved }: { onSaved: () => void }) {
         onSubmitEditing={() => void submit()}
       />
       <AccountErrorBanner error={save.error} />
+      <Button label="Save password" isLoading={save.isPending} onPress={() => void submit()} />
     </FormScreen>
   );
 }

@@ -1,5 +1,5 @@
 import { suggestHandle } from '@ride/core/accounts/accountFields';
-import { TRIAL_DAY_COUNT } from '@ride/core/entitlements/getEntitlement';
+import { isFreeTierConfirmed, TRIAL_DAY_COUNT } from '@ride/core/entitlements/getEntitlement';
 import { SparkleIcon } from 'phosphor-react-native/src/icons/Sparkle';
 import { useEffect } from 'react';
 import { useAction } from '../../state/queries';
@@ -13,21 +13,10 @@ import { useAccountStore, useSignedInAccount } from './accountContexts';
 import { FormHeading } from './FormHeading';
 import { ProfileFields } from './ProfileFields';
 import { StandaloneView } from './StandaloneView';
-import { useProfileForm } from './useProfileForm';
+import { useProfileForm, type ProfileForm } from './useProfileForm';
 
-/** The first step of a new account's onboarding. */
-export function ProfileSetupView() {
-  const accountStore = useAccountStore();
-  const signedInAccount = useSignedInAccount();
-  const displayName = signedInAccount.account.displayName ?? '';
-  const profileForm = useProfileForm({ displayName, handle: suggestHandle(displayName) }, (profile) => {
-    accountStore.setSetupRouteName('FirstHorse');
-    return signedInAccount.updateProfile(profile);
-  });
-  const signOut = useAction({ errorTitle: 'Couldn’t sign out', run: () => signedInAccount.signOut() });
-
-  // The handle follows the name until the rider edits it.
-  const { subscribe, getFieldState, resetField } = profileForm.form;
+/** The handle follows the name until the rider edits it. */
+function useHandleSuggestion({ subscribe, getFieldState, resetField }: ProfileForm['form']): void {
   useEffect(
     () =>
       subscribe({
@@ -41,6 +30,23 @@ export function ProfileSetupView() {
       }),
     [subscribe, getFieldState, resetField],
   );
+}
+
+/** The first step of a new account's onboarding. */
+export function ProfileSetupView() {
+  const accountStore = useAccountStore();
+  const signedInAccount = useSignedInAccount();
+  const { account } = signedInAccount;
+  const displayName = account.displayName ?? '';
+  const profileForm = useProfileForm({
+    defaultValues: { displayName, handle: suggestHandle(displayName) },
+    saveProfile(profile) {
+      accountStore.setSetupRouteName('FirstHorse');
+      return signedInAccount.updateProfile(profile);
+    },
+  });
+  useHandleSuggestion(profileForm.form);
+  const signOut = useAction({ errorTitle: 'Couldn’t sign out', run: () => signedInAccount.signOut() });
 
   return (
     <StandaloneView>
@@ -60,11 +66,13 @@ export function ProfileSetupView() {
           />
         </Column>
         <ProfileFields profileForm={profileForm} />
-        <Banner
-          tone="primary"
-          icon={SparkleIcon}
-          message={`Your first ${TRIAL_DAY_COUNT} days include Premium. There’s nothing to pay or cancel.`}
-        />
+        {!isFreeTierConfirmed(account) && (
+          <Banner
+            tone="primary"
+            icon={SparkleIcon}
+            message={`Your first ${TRIAL_DAY_COUNT} days include Premium. There’s nothing to pay or cancel.`}
+          />
+        )}
       </FormScreen>
     </StandaloneView>
   );

@@ -93,6 +93,7 @@ export class SignedInAccount implements AccessTokenSource {
 
   /** Works offline: a refresh token that could not be revoked is on no phone, and expires. */
   async signOut(): Promise<void> {
+    // A keychain failure rejects here, so that the rider is not signed in again by the next launch.
     await this.dependencies.tokenStorage.clear();
     void Promise.allSettled([this.dependencies.authClient.signOut(this.tokens.refreshToken)]);
     await this.endSignIn('requested');

@@ -12,11 +12,7 @@ import { SkipButton } from './SkipButton';
 export const accountScreens = (
   <>
     <Stack.Group screenOptions={{ headerRight: () => <SkipButton /> }}>
-      <Stack.Screen
-        name="FirstHorse"
-        component={FirstHorseScreen}
-        options={{ title: 'Add your first horse' }}
-      />
+      <Stack.Screen name="FirstHorse" component={FirstHorseScreen} options={{ title: 'Your horse' }} />
       <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} options={{ title: 'Password' }} />
     </Stack.Group>
     <Stack.Screen name="Settings" component={SettingsScreen} />

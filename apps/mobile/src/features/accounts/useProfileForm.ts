@@ -5,8 +5,15 @@ import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 import { describeAccountError } from './describeAccountError';
 
+interface ProfileFormOptions {
+  defaultValues: Profile;
+  saveProfile: (profile: Profile) => Promise<void>;
+  /** Not called when the form has unmounted during the request. */
+  onSaved?: () => void;
+}
+
 /** The state of the name and handle form. A taken handle shows beside its field, any other failure in `saveError`. */
-export function useProfileForm(defaultValues: Profile, saveProfile: (profile: Profile) => Promise<void>) {
+export function useProfileForm({ defaultValues, saveProfile, onSaved }: ProfileFormOptions) {
   const form = useForm({ mode: 'onTouched', resolver: zodResolver(profileSchema), defaultValues });
   const save = useMutation({
     mutationFn: saveProfile,
@@ -19,7 +26,7 @@ export function useProfileForm(defaultValues: Profile, saveProfile: (profile: Pr
     form,
     isSaving: save.isPending,
     saveError: hasErrorCode(save.error, 'handle_taken') ? null : save.error,
-    submit: () => void form.handleSubmit((profile) => save.mutate(profile))(),
+    submit: () => void form.handleSubmit((profile) => save.mutate(profile, { onSuccess: onSaved }))(),
   };
 }
 

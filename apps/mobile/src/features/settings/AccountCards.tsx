@@ -7,17 +7,19 @@ import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
+import { useIsLargeText } from '../../ui/theme';
 import { sizes } from '../../ui/tokens';
 import { usePremiumStatus } from '../premium/usePremiumStatus';
 
 export function ProfileCard() {
   const navigation = useAppNavigation();
   const { account } = useRider();
+  const isLargeText = useIsLargeText();
   const displayName = account.displayName ?? '';
   return (
     <Card onPress={() => navigation.navigate('Profile')}>
       <Row gap="md">
-        <RiderAvatar displayName={displayName} size={56} />
+        {!isLargeText && <RiderAvatar displayName={displayName} size={56} />}
         <Column fill>
           <Text variant="title">{displayName}</Text>
           <Text variant="detail" color="textSecondary" numberOfLines={1}>

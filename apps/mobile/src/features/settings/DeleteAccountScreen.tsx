@@ -1,11 +1,13 @@
 import { countOwnSessions } from '@ride/client/accounts/countOwnSessions';
 import { useMutation } from '@tanstack/react-query';
+import { observer } from 'mobx-react-lite';
 import { CalendarBlankIcon } from 'phosphor-react-native/src/icons/CalendarBlank';
 import { HorseIcon } from 'phosphor-react-native/src/icons/Horse';
 import { PathIcon } from 'phosphor-react-native/src/icons/Path';
 import { UsersIcon } from 'phosphor-react-native/src/icons/Users';
 import type { ScreenProps } from '../../navigation/routes';
 import { useDependencies } from '../../platform/AppDependencies';
+import { useAccountServices } from '../../state/AccountServices';
 import { useDatabaseQuery } from '../../state/queries';
 import { useRider } from '../../state/RiderContext';
 import { Banner } from '../../ui/Banner';
@@ -18,10 +20,14 @@ import { Text } from '../../ui/Text';
 import { useSignedInAccount } from '../accounts/accountContexts';
 import { AccountErrorBanner } from '../accounts/AccountErrorBanner';
 import { ManageSubscriptionButton } from '../premium/ManageSubscriptionButton';
+import { OfflineBanner } from '../sync/OfflineBanner';
 import { SettingIcon } from './SettingIcon';
 
-export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>) {
+export const DeleteAccountScreen = observer(function DeleteAccountScreen({
+  navigation,
+}: ScreenProps<'DeleteAccount'>) {
   const { dialogs } = useDependencies();
+  const { isOnline } = useAccountServices().syncStore;
   const { account, entitlement, formatter } = useRider();
   const signedInAccount = useSignedInAccount();
   const { data: sessionCount } = useDatabaseQuery(['ownSessionCount'], countOwnSessions);
@@ -30,7 +36,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
   async function confirmDeletion() {
     const isConfirmed = await dialogs.confirm({
       title: 'Delete your account?',
-      message: `Everything in ${account.email} will be gone for good.`,
+      message: `Your account, ${account.email}, and everything in it will be gone for good.`,
       confirmLabel: 'Delete',
       isDestructive: true,
     });
@@ -52,6 +58,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
     <FormScreen
       footer={
         <Column gap="sm">
+          <OfflineBanner message="You’re offline. Connect to delete your account." />
           <AccountErrorBanner error={deletion.error} />
           <Button
             label="Export your data first"
@@ -62,6 +69,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
             label="Delete my account"
             variant="danger"
             isLoading={deletion.isPending}
+            isDisabled={!isOnline}
             onPress={() => void confirmDeletion()}
           />
         </Column>
@@ -95,4 +103,4 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
       )}
     </FormScreen>
   );
-}
+});

@@ -14,14 +14,14 @@ import { useProfileForm } from '../accounts/useProfileForm';
 export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
   const { account } = useRider();
   const signedInAccount = useSignedInAccount();
-  const profileForm = useProfileForm(
-    { displayName: account.displayName ?? '', handle: account.handle ?? '' },
-    async (profile) => {
-      await signedInAccount.updateProfile(profile);
+  const profileForm = useProfileForm({
+    defaultValues: { displayName: account.displayName ?? '', handle: account.handle ?? '' },
+    saveProfile: (profile) => signedInAccount.updateProfile(profile),
+    onSaved() {
       allowLeaving();
       navigation.goBack();
     },
-  );
+  });
   const allowLeaving = useDiscardConfirmation(profileForm.form.formState.isDirty);
   const displayName = useWatch({ control: profileForm.form.control, name: 'displayName' });
 
@@ -29,9 +29,11 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
     <FormScreen
       footer={<Button label="Save profile" isLoading={profileForm.isSaving} onPress={profileForm.submit} />}
     >
-      <Column gap="sm" align="center">
-        <RiderAvatar displayName={displayName} size={88} />
-        <Text variant="detail" color="textSecondary" align="center">
+      <Column gap="sm">
+        <Column align="center">
+          <RiderAvatar displayName={displayName} size={88} />
+        </Column>
+        <Text variant="caption" color="textSecondary" align="center">
           {account.email}
         </Text>
       </Column>

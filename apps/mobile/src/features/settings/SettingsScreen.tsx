@@ -15,10 +15,10 @@ import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 import { useOpenLegalPage } from '../accounts/useOpenLegalPage';
 import { PremiumCard, ProfileCard } from './AccountCards';
-import { ExitSection } from './ExitSection';
 import { PreferenceSections } from './PreferenceSections';
 import { SettingIcon } from './SettingIcon';
 import { SignInSection } from './SignInSection';
+import { SignOutSection } from './SignOutSection';
 
 function LinkRow({ icon, title, onPress }: { icon: IconSource; title: string; onPress: () => void }) {
   return <ListRow leading={<SettingIcon icon={icon} />} title={title} onPress={onPress} />;
@@ -60,7 +60,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
           <LinkRow icon={ScrollIcon} title="Licences" onPress={() => navigation.navigate('Licences')} />
         </Card>
       </Section>
-      <ExitSection />
+      <SignOutSection />
       <Text variant="caption" color="textSecondary" align="center">
         Horse Riding Tracker {appVersion}
       </Text>

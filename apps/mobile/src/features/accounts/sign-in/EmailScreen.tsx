@@ -1,10 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { emailSchema, SIGN_IN_CODE_LENGTH } from '@ride/core/accounts/accountFields';
-import { useMutation } from '@tanstack/react-query';
 import { EnvelopeSimpleIcon } from 'phosphor-react-native/src/icons/EnvelopeSimple';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { useDependencies } from '../../../platform/AppDependencies';
 import { Button } from '../../../ui/Button';
 import { FormTextField } from '../../../ui/fields';
 import { Column } from '../../../ui/layout';
@@ -13,20 +11,17 @@ import { AccountErrorBanner } from '../AccountErrorBanner';
 import { FormHeading } from '../FormHeading';
 import { EMAIL_INPUT_PROPS } from './emailInputProps';
 import type { SignInScreenProps } from './signInRoutes';
+import { useCodeRequest } from './useCodeRequest';
 
 const formSchema = z.object({ email: emailSchema });
 
 export function EmailScreen({ navigation }: SignInScreenProps<'Email'>) {
-  const { authClient } = useDependencies();
   const { control, handleSubmit, getValues } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { email: '' },
   });
-  const requestCode = useMutation({
-    mutationFn: (email: string) => authClient.requestCode(email),
-    onSuccess: (_, email) => navigation.navigate('Code', { email, isPasswordReset: false }),
-  });
-  const submit = handleSubmit(({ email }) => requestCode.mutate(email));
+  const codeRequest = useCodeRequest({ isPasswordReset: false });
+  const submit = handleSubmit(({ email }) => codeRequest.sendCode(email));
 
   return (
     <FormScreen>
@@ -43,9 +38,9 @@ export function EmailScreen({ navigation }: SignInScreenProps<'Email'>) {
         enterKeyHint="send"
         onSubmitEditing={() => void submit()}
       />
-      <AccountErrorBanner error={requestCode.error} />
+      <AccountErrorBanner error={codeRequest.error} />
       <Column gap="xs">
-        <Button label="Send code" isLoading={requestCode.isPending} onPress={() => void submit()} />
+        <Button label="Send code" isLoading={codeRequest.isPending} onPress={() => void submit()} />
         <Button
           label="Use my password"
           variant="plain"

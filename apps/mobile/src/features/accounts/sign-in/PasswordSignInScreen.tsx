@@ -15,14 +15,14 @@ import { FormHeading } from '../FormHeading';
 import { PasswordField } from '../PasswordField';
 import { EMAIL_INPUT_PROPS } from './emailInputProps';
 import type { SignInScreenProps } from './signInRoutes';
+import { useCodeRequest } from './useCodeRequest';
 
 const formSchema = z.object({ email: emailSchema, password: passwordSchema });
 
-export function PasswordSignInScreen({ navigation, route }: SignInScreenProps<'PasswordSignIn'>) {
+export function PasswordSignInScreen({ route }: SignInScreenProps<'PasswordSignIn'>) {
   const { authClient } = useDependencies();
   const accountStore = useAccountStore();
   const { control, handleSubmit, getValues, setFocus, trigger } = useForm({
-    mode: 'onTouched',
     resolver: zodResolver(formSchema),
     defaultValues: { email: route.params.email, password: '' },
   });
@@ -30,20 +30,18 @@ export function PasswordSignInScreen({ navigation, route }: SignInScreenProps<'P
     mutationFn: async ({ email, password }: z.infer<typeof formSchema>) =>
       accountStore.signIn(await authClient.signInWithPassword(email, password)),
   });
-  const requestCode = useMutation({
-    mutationFn: (email: string) => authClient.requestCode(email),
-    onSuccess: (_, email) => navigation.navigate('Code', { email, isPasswordReset: true }),
-  });
+  const codeRequest = useCodeRequest({ isPasswordReset: true });
 
   const submit = handleSubmit((values) => {
-    requestCode.reset();
+    if (signIn.isPending) return;
+    codeRequest.reset();
     signIn.mutate(values);
   });
 
   async function startPasswordReset() {
     signIn.reset();
     if (await trigger('email', { shouldFocus: true }))
-      requestCode.mutate(emailSchema.parse(getValues('email')));
+      codeRequest.sendCode(emailSchema.parse(getValues('email')));
   }
 
   return (
@@ -54,6 +52,7 @@ export function PasswordSignInScreen({ navigation, route }: SignInScreenProps<'P
         name="email"
         {...EMAIL_INPUT_PROPS}
         autoComplete="username"
+        autoFocus={route.params.email === ''}
         enterKeyHint="next"
         onSubmitEditing={() => setFocus('password')}
       />
@@ -62,15 +61,16 @@ export function PasswordSignInScreen({ navigation, route }: SignInScreenProps<'P
         name="password"
         label="Password"
         autoComplete="current-password"
+        autoFocus={route.params.email !== ''}
         onSubmitEditing={() => void submit()}
       />
-      <AccountErrorBanner error={signIn.error ?? requestCode.error} />
+      <AccountErrorBanner error={signIn.error ?? codeRequest.error} />
       <Column gap="xs">
         <Button label="Sign in" isLoading={signIn.isPending} onPress={() => void submit()} />
         <Button
           label="Forgot your password?"
           variant="plain"
-          isLoading={requestCode.isPending}
+          isLoading={codeRequest.isPending}
           onPress={() => void startPasswordReset()}
         />
       </Column>

@@ -23,7 +23,7 @@ function describeUnsyncedData(sessionCount: number, mutationCount: number): stri
 }
 
 /** Sign out and Delete account. */
-export function ExitSection() {
+export function SignOutSection() {
   const navigation = useAppNavigation();
   const { dialogs } = useDependencies();
   const { database } = useAccountServices();

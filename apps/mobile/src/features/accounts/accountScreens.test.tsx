@@ -1,0 +1,154 @@
+import { createHorse } from '@ride/client/horses/horseWrites';
+import { getPreferences } from '@ride/client/preferences/preferences';
+import type { Account } from '@ride/core/accounts/account';
+import { ApiError } from '@ride/core/api/ApiError';
+import { buildHorseFields } from '@ride/core/test/factories';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { EXPIRED_TRIAL } from '../../../test/buildCredentials';
+import { createSignedInDevice, createTestDevice } from '../../../test/createTestDevice';
+import { VALID_CODE, VALID_PASSWORD } from '../../../test/FakeAuthClient';
+import { fillField, pressControl, renderApp } from '../../../test/renderApp';
+
+async function enterEmail(email = 'maya@example.com') {
+  const device = createTestDevice();
+  renderApp(device);
+  await pressControl('Continue with email');
+  await fillField('Email', email);
+  return device;
+}
+
+async function renderSignedInApp(accountOverrides?: Partial<Account>) {
+  const signedInDevice = await createSignedInDevice(accountOverrides);
+  renderApp(signedInDevice.device);
+  return signedInDevice;
+}
+
+describe('sign-in', () => {
+  it('signs in with a code that is pasted with a space', async () => {
+    await enterEmail();
+    await pressControl('Send code');
+
+    await fillField('Code', `${VALID_CODE.slice(0, 3)} ${VALID_CODE.slice(3)}`);
+
+    expect(await screen.findByRole('tab', { name: 'Timeline' })).toBeOnTheScreen();
+  });
+
+  it('sends a new code to the normalized address', async () => {
+    const device = await enterEmail('Maya@Example.com ');
+    await pressControl('Send code');
+
+    await pressControl('Send a new code');
+
+    await screen.findByText(/A new code is on its way/);
+    expect(device.authClient.codeRecipients).toEqual(['maya@example.com', 'maya@example.com']);
+  });
+
+  it('requests one code when Send is pressed twice', async () => {
+    const device = await enterEmail();
+    let sendResponse = () => {};
+    const response = new Promise<void>((resolve) => (sendResponse = resolve));
+    const requestCode = jest.spyOn(device.authClient, 'requestCode').mockReturnValue(response);
+    await pressControl('Send code');
+    await screen.findByRole('button', { name: 'Send code', busy: true });
+
+    await fireEventAsync(screen.getByLabelText('Email'), 'submitEditing');
+    sendResponse();
+
+    await screen.findByLabelText('Code');
+    expect(requestCode).toHaveBeenCalledTimes(1);
+  });
+
+  it('explains a mail outage', async () => {
+    const device = await enterEmail();
+    device.authClient.error = new ApiError(503, 'mail_unavailable', 'SMTP delivery failed');
+
+    await pressControl('Send code');
+
+    expect(await screen.findByText(/We can’t send email right now/)).toBeOnTheScreen();
+  });
+
+  it('signs in with a password', async () => {
+    await enterEmail();
+    await pressControl('Use my password');
+    await fillField('Password', VALID_PASSWORD);
+
+    await pressControl('Sign in');
+
+    expect(await screen.findByRole('tab', { name: 'Timeline' })).toBeOnTheScreen();
+  });
+
+  it('asks for a new password after a forgotten one', async () => {
+    await enterEmail();
+    await pressControl('Use my password');
+    await pressControl('Forgot your password?');
+
+    await fillField('Code', VALID_CODE);
+
+    expect(await screen.findByLabelText('New password')).toBeOnTheScreen();
+  });
+});
+
+describe('onboarding', () => {
+  const NEW_ACCOUNT = { handle: null, displayName: null };
+
+  it('suggests a handle from the name', async () => {
+    await renderSignedInApp(NEW_ACCOUNT);
+
+    await fillField('Your name', 'Zoë Reed');
+
+    await waitFor(() => expect(screen.getByLabelText('Handle')).toHaveDisplayValue('zoe_reed'));
+  });
+
+  it('promises no trial to an account whose trial has ended', async () => {
+    await renderSignedInApp({ ...NEW_ACCOUNT, ...EXPIRED_TRIAL });
+
+    await screen.findByLabelText('Your name');
+
+    expect(screen.queryByText(/days include Premium/)).toBeNull();
+  });
+});
+
+describe('Settings', () => {
+  it('warns of changes that have not uploaded before sign-out', async () => {
+    const { device, database } = await createSignedInDevice();
+    await createHorse(database, buildHorseFields());
+    renderApp(device);
+    await pressControl('Settings');
+
+    await pressControl('Sign out');
+
+    expect(await screen.findByText(/Your latest changes haven’t uploaded yet/)).toBeOnTheScreen();
+  });
+
+  it.each(['Sign out', 'Delete account'])('refuses %s during a recording', async (actionName) => {
+    await renderSignedInApp();
+    await pressControl('Record', 'tab');
+    await pressControl('Start ride');
+    await pressControl('Minimize');
+    await pressControl('Settings');
+
+    await pressControl(actionName);
+
+    expect(await screen.findByText('You’re still recording')).toBeOnTheScreen();
+  });
+
+  it('applies the account’s Private rides setting to this phone', async () => {
+    const { database } = await renderSignedInApp({ areNewRidesPrivate: true });
+
+    await waitFor(async () =>
+      expect(await getPreferences(database)).toMatchObject({ areNewRidesPrivate: true }),
+    );
+  });
+
+  it('asks a subscriber to go online when the cached renewal date has passed', async () => {
+    await renderSignedInApp({
+      ...EXPIRED_TRIAL,
+      checkedAt: '2027-05-12T09:00:00.000Z',
+      premiumUntil: '2027-05-13T09:00:00.000Z',
+    });
+
+    await pressControl('Settings');
+
+    expect(await screen.findByText('Go online to confirm your subscription')).toBeOnTheScreen();
+  });
+});
