@@ -1,5 +1,5 @@
 import { addDays } from '@ride/core/time/localDates';
-import { and, eq, exists, gt, gte, inArray, isNull, ne, or, sql } from 'drizzle-orm';
+import { and, eq, exists, gt, gte, inArray, isNull, lt, ne, or, sql } from 'drizzle-orm';
 import type { ClientDatabase } from '../database/ClientDatabase';
 import { sessions, trackChunks } from '../sessions/sessionSchema';
 import { watchSessions } from '../watch/watchSchema';
@@ -29,9 +29,14 @@ export async function listPendingExports(
       and(eq(trackChunks.sessionId, sessions.id), eq(trackChunks.trackRevision, sessions.trackRevision)),
     );
   const hasLocalTrack = or(eq(sessions.trackChunkCount, 0), exists(localChunks));
-  const isPhoneTheWriter = or(
-    inArray(sessions.source, ['phone', 'manual']),
-    eq(watchSessions.isWorkoutSaved, false),
+  const hasNoWorkout = and(
+    or(inArray(sessions.source, ['phone', 'manual']), eq(watchSessions.isWorkoutSaved, false)),
+    gte(sessions.localStartDate, addDays(today, -EXPORT_WINDOW_DAYS)),
+  );
+  // The watch's workout also holds heart rate and energy, so nothing but a trim replaces it.
+  const hasUntrimmedWatchWorkout = and(
+    eq(watchSessions.isWorkoutSaved, true),
+    or(gt(sessions.trimStartOffsetSec, 0), lt(sessions.trimEndOffsetSec, sessions.durationSec)),
   );
 
   const missing = await orm
@@ -42,10 +47,9 @@ export async function listPendingExports(
     .where(
       and(
         eq(sessions.userId, accountId),
-        gte(sessions.localStartDate, addDays(today, -EXPORT_WINDOW_DAYS)),
         gt(sessions.elapsedSec, 0),
         isNull(healthExports.sessionId),
-        isPhoneTheWriter,
+        or(hasNoWorkout, hasUntrimmedWatchWorkout),
         hasLocalTrack,
       ),
     );
@@ -57,7 +61,7 @@ export async function listPendingExports(
   return [...missing, ...outdated];
 }
 
-/** The deleted sessions that still have a workout. */
+/** The deleted sessions that still have a workout that the phone wrote. */
 export async function listOrphanedSessionIds({ orm }: ClientDatabase): Promise<string[]> {
   const rows = await orm
     .select({ sessionId: healthExports.sessionId })
@@ -65,4 +69,15 @@ export async function listOrphanedSessionIds({ orm }: ClientDatabase): Promise<s
     .leftJoin(sessions, eq(sessions.id, healthExports.sessionId))
     .where(isNull(sessions.id));
   return rows.map((row) => row.sessionId);
+}
+
+/** The deleted rides that may still have a workout that the watch wrote. */
+export async function listOrphanedWatchSessions({ orm }: ClientDatabase) {
+  return orm
+    .select({ sessionId: watchSessions.sessionId, lastReceivedAtMs: watchSessions.lastReceivedAtMs })
+    .from(watchSessions)
+    .leftJoin(sessions, eq(sessions.id, watchSessions.sessionId))
+    .where(
+      and(eq(watchSessions.isWorkoutSaved, true), ne(watchSessions.status, 'receiving'), isNull(sessions.id)),
+    );
 }

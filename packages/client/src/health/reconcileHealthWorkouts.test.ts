@@ -1,9 +1,10 @@
-import { buildWatchReport } from '@ride/core/test/buildWatchReport';
+import { buildHealthWorkout } from '@ride/core/health/buildHealthWorkout';
+import { buildWatchReport, WATCH_SESSION_ID } from '@ride/core/test/buildWatchReport';
 import { buildSessionFields, buildTrackPoints } from '@ride/core/test/factories';
 import type { SessionFields } from '@ride/core/sessions/session';
 import { sessionAnalysisSchema } from '@ride/core/sessions/sessionAnalysis';
 import { v4 as createUuid } from 'uuid';
-import { beforeEach, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 import { FakeHealthStore } from '../../dev/FakeHealthStore';
 import { createTestDatabase } from '../../test/createTestDatabase';
 import type { ClientDatabase } from '../database/ClientDatabase';
@@ -17,6 +18,7 @@ import {
 } from '../sessions/sessionWrites';
 import { reconcileWatchSessions } from '../watch/reconcileWatchSessions';
 import { storeWatchReport } from '../watch/storeWatchReport';
+import { listOrphanedWatchSessions } from './healthQueries';
 import { reconcileHealthWorkouts } from './reconcileHealthWorkouts';
 
 const START_MS = Date.parse('2027-05-14T07:00:00.000Z');
@@ -160,17 +162,58 @@ it('does not write a session whose track is not on this phone', async () => {
   expect(healthStore.workouts).toEqual([]);
 });
 
-it.each([
-  { isWorkoutSaved: true, expectedCount: 0 },
-  { isWorkoutSaved: false, expectedCount: 1 },
-])(
-  'writes $expectedCount workouts for a watch ride with isWorkoutSaved $isWorkoutSaved',
-  async ({ isWorkoutSaved, expectedCount }) => {
+describe('a ride started on the watch', () => {
+  const watchWorkout = buildHealthWorkout({ ...buildSessionFields(), id: WATCH_SESSION_ID }, []);
+
+  async function receiveWatchRide({ isWorkoutSaved }: { isWorkoutSaved: boolean }) {
     await storeWatchReport(database, buildWatchReport(0, { status: 'finished', isWorkoutSaved }), START_MS);
     await reconcileWatchSessions(database, { nowMs: START_MS, unsavedSessionId: null });
+  }
+
+  it('gets a workout from the phone when the watch wrote none', async () => {
+    await receiveWatchRide({ isWorkoutSaved: false });
 
     await reconcileWorkouts();
 
-    expect(healthStore.workouts).toHaveLength(expectedCount);
-  },
-);
+    expect(healthStore.workouts).toHaveLength(1);
+  });
+
+  it('keeps the workout that the watch wrote', async () => {
+    healthStore.workouts = [watchWorkout];
+    await receiveWatchRide({ isWorkoutSaved: true });
+
+    await reconcileWorkouts();
+
+    expect(healthStore.workouts).toEqual([watchWorkout]);
+  });
+
+  it('has the watch’s workout replaced after a trim made months later', async () => {
+    healthStore.workouts = [watchWorkout];
+    await receiveWatchRide({ isWorkoutSaved: true });
+    await trimSession(WATCH_SESSION_ID, 4);
+
+    await reconcileWorkouts('2027-09-01');
+
+    expect(healthStore.workouts).toMatchObject([{ startMs: START_MS + 4000 }]);
+  });
+
+  it('has the watch’s workout deleted, also when it reaches the phone after the deletion', async () => {
+    await receiveWatchRide({ isWorkoutSaved: true });
+    await deleteSession(database, WATCH_SESSION_ID);
+    await reconcileWorkouts();
+    healthStore.workouts = [watchWorkout];
+
+    await reconcileWorkouts();
+
+    expect(healthStore.workouts).toEqual([]);
+  });
+
+  it('is no longer looked for two days after its deletion', async () => {
+    await receiveWatchRide({ isWorkoutSaved: true });
+    await deleteSession(database, WATCH_SESSION_ID);
+
+    await reconcileWorkouts('2027-05-16');
+
+    expect(await listOrphanedWatchSessions(database)).toEqual([]);
+  });
+});

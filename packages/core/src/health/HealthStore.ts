@@ -30,7 +30,7 @@ export interface HealthStore {
   getPermissionStatus(): Promise<HealthPermissionStatus>;
   /** Shows the system's sheet when the status is undetermined. */
   requestPermission(): Promise<HealthPermissionStatus>;
-  /** Replaces the workout that this phone wrote for the same sessionId. */
+  /** Replaces the workout that the phone or the watch wrote for the same sessionId. */
   saveWorkout(workout: HealthWorkout): Promise<void>;
   /** Also resolves when sessionId has no workout. */
   deleteWorkout(sessionId: string): Promise<void>;
