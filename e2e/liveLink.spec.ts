@@ -1,7 +1,7 @@
 import { expect, test } from './support/fixtures';
 import { finishRecording, simulateStretches, startRide } from './support/recording';
 
-test('shows the position on the live link only until the ride is finished', async ({
+test('shows the position on the live link except while the ride is finished', async ({
   rider,
   openPhone,
   request,
@@ -20,4 +20,8 @@ test('shows the position on the live link only until the ride is finished', asyn
   await finishRecording(phone);
 
   await expect.poll(getPageText).toContain('has finished');
+
+  await phone.pressControl('Resume');
+
+  await expect.poll(getPageText).toContain('Last position');
 });

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { putLocationShareRoute, type LocationShareUpdate } from '@ride/core/api/locationShareRoutes';
+import type { UnitSystem } from '@ride/core/formatting/units';
 import { buildLocationSnapshot } from '@ride/core/test/buildLocationSnapshot';
 import { TEST_INSTANT } from '@ride/core/test/FakeClock';
 import { simulateSession } from '@ride/core/test/simulator/simulateSession';
@@ -19,10 +20,10 @@ test('the public page of a live link', async ({ server, rider, page }) => {
   const shareId = randomUUID();
   const putShare = (body: LocationShareUpdate) =>
     rider.apiClient.request(putLocationShareRoute, { params: { shareId }, body });
-  const putSnapshot = (stationarySec: number) =>
+  const putSnapshot = (stationarySec: number, unitSystem: UnitSystem) =>
     putShare({
       status: 'live',
-      snapshot: buildLocationSnapshot({ route }, { ...route.at(-1), stationarySec }),
+      snapshot: buildLocationSnapshot({ route, unitSystem }, { ...route.at(-1), stationarySec }),
     });
   async function captureState(stateName: string) {
     await page.goto(`${server.baseUrl}/live/${shareId}`);
@@ -30,9 +31,14 @@ test('the public page of a live link', async ({ server, rider, page }) => {
   }
 
   await captureState('inactive');
-  await putSnapshot(0);
+  await putShare({
+    status: 'live',
+    snapshot: buildLocationSnapshot({ position: null, route: [], distanceM: 0, elapsedSec: 20 }),
+  });
+  await captureState('waiting');
+  await putSnapshot(0, 'metric');
   await captureState('moving');
-  await putSnapshot(300);
+  await putSnapshot(300, 'imperial');
   await captureState('not-moving');
   server.clock.advanceMs(600_000);
   await captureState('no-signal');

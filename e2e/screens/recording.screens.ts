@@ -1,5 +1,6 @@
-import { createSyncedHorse, createSyncedSession } from '@ride/server/test/factories';
-import { captureScreen } from '../support/captureScreen';
+import { createRider, createSyncedHorse, createSyncedSession } from '@ride/server/test/factories';
+import { EXPIRED_TRIAL } from '../support/accountSteps';
+import { captureLoadingAndError, captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 import type { Phone } from '../support/Phone';
 import {
@@ -21,7 +22,8 @@ test('a ride from setup to Save', async ({ rider, openPhone }) => {
   await createSyncedSession(rider, { horseId: await createSyncedHorse(rider), localStartDate: '2027-05-13' });
   await createSyncedHorse(rider, { name: 'Atlas', createdAt: '2027-01-01T00:00:00.000Z' });
   const phone = await openPhone(rider);
-  await phone.openTab('Record');
+  await phone.getControl(/Morning ride/).waitFor();
+  await captureLoadingAndError(phone, 'record-setup', () => phone.openTab('Record'));
   await phone.getControl(/^Atlas/, 'radio').waitFor();
   await captureScreen(phone, 'record-setup', 'ride');
 
@@ -106,6 +108,9 @@ test('an indoor ride and a workout', async ({ rider, openPhone }) => {
   await simulateStretches(phone, ['arena', 900]);
   await phone.pressControl('Pause');
   await captureScreen(phone, 'live', 'indoors-paused');
+  await phone.restartApp();
+  await phone.getText('Your ride is safe').waitFor();
+  await captureScreen(phone, 'live', 'recovered-indoors');
   await finishRecording(phone);
   await phone.pressControl('Discard ride');
   await phone.pressDialogButton('Discard');
@@ -117,4 +122,40 @@ test('an indoor ride and a workout', async ({ rider, openPhone }) => {
   await pressStart(phone);
   await simulateStretches(phone, ['onFoot', 300]);
   await captureScreen(phone, 'live', 'strength');
+  await finishRecording(phone);
+  await phone.panel.getByLabel('Storage full').check();
+  await phone.fillField('Title', 'Core and balance work, '.repeat(6));
+  await phone.getText('Your phone can’t store this recording').waitFor();
+  await captureScreen(phone, 'save', 'problems');
+});
+
+test('a free rider with imperial units', async ({ server, openPhone }) => {
+  const rider = await createRider(server, EXPIRED_TRIAL);
+  await createSyncedSession(rider, { horseId: await createSyncedHorse(rider), localStartDate: '2027-05-02' });
+  await createSyncedHorse(rider, { name: 'Atlas' });
+  const phone = await openPhone({ ...rider, locale: 'en-US' });
+  await phone.openTab('Record');
+  await phone.getControl('Atlas, Needs Premium', 'radio').waitFor();
+  await captureScreen(phone, 'record-setup', 'locked');
+
+  await pressStart(phone);
+  await simulateStretches(phone, ['hack', 1500]);
+  await phone.panel.getByLabel('Deny location').check();
+  await phone.panel.getByLabel('Deny motion').check();
+  await phone.getText('No gaits').waitFor();
+  await captureScreen(phone, 'live', 'permissions-removed');
+
+  await phone.pressControl('Lock the screen');
+  await phone.page.evaluate(() => {
+    const { clock, permissions, appLifecycle } = window.device;
+    clock.advanceMs(48 * 3_600_000);
+    permissions.setStatus('location', 'granted');
+    appLifecycle.setInForeground(true);
+  });
+  await phone.getText('Location is off').waitFor({ state: 'detached' });
+  await simulateStretches(phone, ['halt', 1]);
+  await captureScreen(phone, 'live', 'finished-locked');
+  await dragSlider(phone, 'Slide to unlock');
+  await phone.getText('Finished at the 48-hour limit').waitFor();
+  await captureScreen(phone, 'save', 'time-limit');
 });

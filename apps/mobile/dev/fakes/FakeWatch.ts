@@ -59,6 +59,7 @@ export class FakeWatch {
       startedAtMs,
       status: 'recording',
       pauses: [],
+      firstSequenceNumber: 0,
     });
   }
 
@@ -103,9 +104,9 @@ export class FakeWatch {
       userId: account.userId,
       source,
       timeZone: clock.getTimeZone(),
-      sequenceNumber: 0,
+      sequenceNumber: recording.firstSequenceNumber,
       isStatusCommand: false,
-      offsetSec: 0,
+      offsetSec: Math.floor(recording.pauses.at(-1)?.endOffsetSec ?? 0),
       energyKcal: null,
       isWorkoutSaved: false,
       heartRateSamples: [],

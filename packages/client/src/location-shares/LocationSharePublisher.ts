@@ -2,7 +2,6 @@ import {
   LOCATION_SHARE_LIFETIME_MS,
   putLocationShareRoute,
   type LocationShareUpdate,
-  type LocationSnapshot,
 } from '@ride/core/api/locationShareRoutes';
 import type { Clock } from '@ride/core/time/Clock';
 import { Mutex } from 'async-mutex';
@@ -17,7 +16,7 @@ type LocationShare = typeof locationShares.$inferSelect;
 export interface SharedRecording {
   sessionId: string;
   /** Null leaves the page as it is. */
-  buildSnapshot: () => LocationSnapshot | null;
+  buildUpdate: () => LocationShareUpdate | null;
 }
 
 export interface LocationShareState {
@@ -33,7 +32,7 @@ interface PublisherDependencies {
   database: ClientDatabase;
   apiClient: ApiClient;
   clock: Clock;
-  /** Null when nothing is being recorded. */
+  /** Null once the recording is saved or discarded. */
   getRecording: () => SharedRecording | null;
   onChange: (state: LocationShareState) => void;
 }
@@ -65,7 +64,7 @@ export class LocationSharePublisher {
     await this.reportState();
   }
 
-  /** Sends the current snapshot and every pending end. Never rejects: the next call retries what failed. */
+  /** Sends the recording's state and every pending end. Never rejects: the next call retries what failed. */
   publish(): Promise<void> {
     return (this.queuedPublication ??= this.mutex.runExclusive(async () => {
       this.queuedPublication = null;
@@ -84,17 +83,17 @@ export class LocationSharePublisher {
     const recording = getRecording();
     const isExpired = clock.getNowMs() >= expiresAtMs;
     if (status === 'live' && recording?.sessionId === sessionId && !isExpired)
-      return this.sendSnapshot(id, recording.buildSnapshot());
+      return this.sendProgress(id, recording.buildUpdate());
 
-    if (!isExpired) await this.endShare(id, status === 'live' ? 'finished' : status);
+    if (!isExpired) await this.endShare(id, status === 'stopped' ? 'stopped' : 'finished');
     await database.writeSilently(async ({ orm }) =>
       orm.delete(locationShares).where(eq(locationShares.id, id)),
     );
   }
 
-  private async sendSnapshot(shareId: string, snapshot: LocationSnapshot | null): Promise<void> {
-    if (!snapshot) return;
-    const [result] = await Promise.allSettled([this.sendUpdate(shareId, { status: 'live', snapshot })]);
+  private async sendProgress(shareId: string, update: LocationShareUpdate | null): Promise<void> {
+    if (!update) return;
+    const [result] = await Promise.allSettled([this.sendUpdate(shareId, update)]);
     if (result.status === 'fulfilled') this.delivery = 'delivered';
     else if (this.delivery === 'delivered') this.delivery = 'interrupted';
   }

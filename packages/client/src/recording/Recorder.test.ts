@@ -112,6 +112,11 @@ describe('saving', () => {
     expect(await listPendingData(database)).toMatchObject([{ source: 'motion' }]);
   });
 
+  it('stores a recording that is finished before its first batch', async () => {
+    const { finishAndSave } = await startRecording();
+    expect(await finishAndSave()).toMatchObject({ elapsedSec: 0 });
+  });
+
   it('leaves no checkpoint', async () => {
     const { database, recorder, simulateMovement, finishAndSave } = await startRecording();
     await simulateMovement('walk', 10);
@@ -124,6 +129,31 @@ describe('saving', () => {
     const { recorder } = await startRecording();
     recorder.addBatch({ ...NO_SAMPLES, endOffsetSec: 200_000 });
     expect(recorder.state).toMatchObject({ status: 'finished', result: { durationSec: 172_800 } });
+  });
+});
+
+describe('resuming', () => {
+  it('continues a finished recording, and counts the time in between as a pause', async () => {
+    const { recorder, clock, simulateMovement, finishAndSave } = await startRecording();
+    await simulateMovement('walk', 30);
+    await recorder.finish();
+    clock.advanceMs(100_000);
+    await recorder.resume(recorder.estimateOffsetSec());
+    await simulateMovement('trot', 30);
+    expect(await finishAndSave()).toMatchObject({
+      durationSec: 160,
+      elapsedSec: 60,
+      walkSec: 30,
+      trotSec: 30,
+    });
+  });
+
+  it('ends the inactivity episode from before the pause', async () => {
+    const { recorder, simulateMovement } = await startRecording();
+    await simulateMovement('driving', 130);
+    await recorder.pause();
+    await recorder.resume();
+    expect(recorder.inactivityDetector.currentEpisode).toBeNull();
   });
 });
 

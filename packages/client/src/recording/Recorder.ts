@@ -14,15 +14,16 @@ import type { RecordingSetup } from './RecordingSetup';
 import { saveSession } from './saveSession';
 
 const CHECKPOINT_INTERVAL_SEC = 5;
+const NO_SAMPLES = { motionSamples: [], locationFixes: [], altitudeSamples: [], heartRateSamples: [] };
 
 export interface RecordingResult extends FinishedSession {
   trimProposal: TrimProposal | null;
 }
 
-export type RecorderState =
+type RecorderState =
   { status: 'recording' } | { status: 'paused' } | { status: 'finished'; result: RecordingResult };
 
-export interface RecorderDependencies {
+interface RecorderDependencies {
   database: ClientDatabase;
   clock: Clock;
   /** Called after every batch, transition and checkpoint. */
@@ -34,7 +35,7 @@ export class Recorder {
   state: RecorderState;
   setup: RecordingSetup;
   readonly analyzer: SessionAnalyzer;
-  readonly inactivityDetector: InactivityDetector;
+  inactivityDetector: InactivityDetector;
   readonly positionTracker = new PositionTracker();
   private readonly writer: CheckpointWriter;
   private offsetEpochMs: number;
@@ -92,6 +93,15 @@ export class Recorder {
     else this.dependencies.onChange();
   }
 
+  /** Accounts for a suspension of the app whose batch has not arrived yet, up to `offsetSec` at most. */
+  advanceTo(offsetSec: number): void {
+    const endOffsetSec = Math.min(offsetSec, this.estimateOffsetSec());
+    if (endOffsetSec <= this.analyzer.offsetSec) return;
+    const offsetEpochMs = this.getEpochMs(endOffsetSec);
+    this.addBatch({ ...NO_SAMPLES, endOffsetSec });
+    this.offsetEpochMs = offsetEpochMs;
+  }
+
   pause(): Promise<void> {
     if (this.state.status === 'recording') this.enterPausedState();
     return this.writeCheckpoint();
@@ -99,7 +109,9 @@ export class Recorder {
 
   /** Also reopens a finished recording. The time from the pause or the finish to `offsetSec` is a pause. */
   resume(offsetSec = this.analyzer.offsetSec): Promise<void> {
-    this.offsetEpochMs += (offsetSec - this.analyzer.offsetSec) * MS_PER_SECOND;
+    this.offsetEpochMs = this.getEpochMs(offsetSec);
+    // Resuming answers "Still riding?", so the same halt or drive must not ask again.
+    this.inactivityDetector = new InactivityDetector(this.setup.kind);
     this.analyzer.pause(this.analyzer.offsetSec);
     this.analyzer.resume(offsetSec);
     this.state = { status: 'recording' };
@@ -136,6 +148,10 @@ export class Recorder {
 
   discard(): Promise<void> {
     return this.writer.close((transaction) => deletePendingData(transaction, this.setup.id));
+  }
+
+  private getEpochMs(offsetSec: number): number {
+    return this.offsetEpochMs + (offsetSec - this.analyzer.offsetSec) * MS_PER_SECOND;
   }
 
   private enterPausedState(): void {

@@ -6,8 +6,8 @@ import type { OffsetRange } from '@ride/core/sessions/offsetRange';
 import type { Session } from '@ride/core/sessions/session';
 import { MS_PER_MINUTE, MS_PER_SECOND, SECONDS_PER_MINUTE } from '@ride/core/time/durations';
 import type { ClientDatabase } from '../database/ClientDatabase';
-import type { NewSession } from '../sessions/sessionWrites';
 import { findSession } from '../sessions/findSession';
+import type { NewSession } from '../sessions/sessionWrites';
 import { applyLateData } from './applyLateData';
 import { listPendingData, resolvePendingData } from './pendingData';
 

@@ -3,6 +3,7 @@ import { buildSteps } from '@ride/core/test/simulator/movements';
 import { simulateBatches } from '@ride/core/test/simulator/SensorSimulator';
 import type { SessionFields } from '@ride/core/sessions/session';
 import type { TrackPoint } from '@ride/core/sessions/trackPoint';
+import { MS_PER_DAY } from '@ride/core/time/durations';
 import { v4 as createUuid } from 'uuid';
 import { describe, expect, it } from 'vitest';
 import { createTestDatabase } from '../../test/createTestDatabase';
@@ -10,7 +11,8 @@ import { findSession } from '../sessions/findSession';
 import { createSession, deleteSession } from '../sessions/sessionWrites';
 import { applyLateData } from './applyLateData';
 import { backfillMotion, type MotionLog } from './backfillMotion';
-import { addPendingData, deleteExpiredPendingData, listPendingData } from './pendingData';
+import { addPendingData, listPendingData } from './pendingData';
+import { processPendingData } from './processPendingData';
 
 const START_MS = Date.parse(buildSessionFields().startedAt);
 const END_MS = START_MS + 1_800_000;
@@ -103,8 +105,25 @@ describe('applyLateData', () => {
   });
 });
 
-it('stops waiting for late data after 24 hours', async () => {
-  const { database } = await createPendingRide();
-  await deleteExpiredPendingData(database, END_MS + 86_400_000);
-  expect(await listPendingData(database)).toEqual([]);
+describe('processPendingData', () => {
+  it('fills the gaits when the app is next opened two days later', async () => {
+    const { database, id } = await createPendingRide({ durationSec: 60, trimEndOffsetSec: 60 });
+    await processPendingData(database, trotLog, END_MS + 2 * MS_PER_DAY);
+    expect(await findSession(database, id)).toMatchObject({ trotSec: 60 });
+  });
+
+  it.each([
+    [MS_PER_DAY - 1, 1],
+    [MS_PER_DAY, 0],
+  ])(
+    'with an unreadable log, %i ms after the save leaves %i sessions pending',
+    async (delayMs, pendingCount) => {
+      const { database } = await createPendingRide();
+      const unreadableLog = {
+        readRecordedMotion: () => Promise.reject(new Error('the motion log is unreadable')),
+      };
+      await Promise.allSettled([processPendingData(database, unreadableLog, END_MS + delayMs)]);
+      expect(await listPendingData(database)).toHaveLength(pendingCount);
+    },
+  );
 });

@@ -1,10 +1,10 @@
-import { SessionAnalyzer } from '@ride/core/analysis/SessionAnalyzer';
 import { proposeTrim } from '@ride/core/recording/proposeTrim';
 import type { OffsetRange } from '@ride/core/sessions/offsetRange';
 import { sessionDetailsSchema } from '@ride/core/sessions/session';
 import { roundTrackValue } from '@ride/core/sessions/trackChunk';
 import { toInstant } from '@ride/core/time/Clock';
 import { toLocalDate } from '@ride/core/time/localDates';
+import { analyzeWatchSamples } from '@ride/core/watch/analyzeWatchSamples';
 import type { WatchReport } from '@ride/core/watch/watchMessages';
 import type { ClientDatabase } from '../database/ClientDatabase';
 import { getPreferences } from '../preferences/preferences';
@@ -13,17 +13,6 @@ import { addPendingData } from '../recording/pendingData';
 import { getTrimmedAnalysis } from '../recording/saveSession';
 import { findSession } from '../sessions/findSession';
 import { createSession, updateSession } from '../sessions/sessionWrites';
-
-/** Joins the samples of reports that are in sequence order. The latest report describes the session. */
-export function mergeReports(reports: WatchReport[]): WatchReport {
-  const latestReport = reports.at(-1);
-  if (!latestReport) throw new Error('reports is empty');
-  return {
-    ...latestReport,
-    heartRateSamples: reports.flatMap((report) => report.heartRateSamples),
-    locationFixes: reports.flatMap((report) => report.locationFixes),
-  };
-}
 
 /** Null when the watch measured no energy, or a value that no session can store. */
 function getEnergyKcal({ energyKcal }: WatchReport): number | null {
@@ -46,18 +35,8 @@ export async function createWatchRide(
   report: WatchReport,
   nowMs: number,
 ): Promise<void> {
-  const { sessionId, kind, horseId, startedAtMs, timeZone, offsetSec, heartRateSamples, locationFixes } =
-    report;
-  const emptyTrack = { offsetSec: 0, points: [], gaitSegments: [], pausedAtOffsetSec: null };
-  const analyzer = new SessionAnalyzer(kind, { ...emptyTrack, pauses: roundPauses(report) });
-  analyzer.addBatch({
-    endOffsetSec: offsetSec,
-    motionSamples: [],
-    altitudeSamples: [],
-    heartRateSamples,
-    locationFixes,
-  });
-  const finished = analyzer.finish(offsetSec);
+  const { sessionId, kind, horseId, startedAtMs, timeZone, offsetSec } = report;
+  const finished = analyzeWatchSamples({ kind, durationSec: offsetSec, pauses: roundPauses(report) }, report);
   const { durationSec, pauses, points } = finished;
   // A watch ride has no Save screen, so a drive is trimmed by default. The Trim screen can restore it.
   const proposal = proposeTrim({ kind, durationSec, pauses, points, gaitSegments: [] });

@@ -1,7 +1,7 @@
 import { buildWatchReport, WATCH_SESSION_ID } from '@ride/core/test/buildWatchReport';
 import { buildSessionFields, buildTrackPoints } from '@ride/core/test/factories';
 import { MS_PER_HOUR } from '@ride/core/time/durations';
-import type { WatchReport } from '@ride/core/watch/watchMessages';
+import { SEQUENCE_NUMBERS_PER_PART, type WatchReport } from '@ride/core/watch/watchMessages';
 import fc from 'fast-check';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createTestDatabase } from '../../test/createTestDatabase';
@@ -150,6 +150,12 @@ describe('a ride started on the watch', () => {
     },
   );
 
+  it('is saved when it ends in its first second', async () => {
+    await receiveReports([buildWatchReport(0, { status: 'finished', offsetSec: 0, locationFixes: [] })]);
+
+    expect(await findWatchSession()).toMatchObject({ elapsedSec: 0 });
+  });
+
   it('follows the default ride visibility', async () => {
     await updatePreferences(database, { areNewRidesPrivate: true });
 
@@ -162,12 +168,16 @@ describe('a ride started on the watch', () => {
 describe('a session started on the phone', () => {
   const finalReport = buildWatchReport(0, { source: 'phone', status: 'finished', energyKcal: 6 });
 
-  it('gets the heart rate and energy that arrived before it was saved', async () => {
-    await receiveReports([finalReport], WATCH_SESSION_ID);
+  async function savePhoneSession() {
     const session = { ...buildSessionFields(), id: WATCH_SESSION_ID };
     await createSession(database, session, buildTrackPoints(60, { heartRateBpm: null }));
-
     await reconcileWatchSessions(database, { nowMs: NOW_MS, unsavedSessionId: null });
+  }
+
+  it('gets the heart rate and energy that arrived before it was saved', async () => {
+    await receiveReports([finalReport], WATCH_SESSION_ID);
+
+    await savePhoneSession();
 
     expect(await findWatchSession()).toMatchObject({ averageHeartRateBpm: 120, energyKcal: 6 });
   });
@@ -176,5 +186,42 @@ describe('a session started on the phone', () => {
     await receiveReports([finalReport]);
 
     expect(await findWatchSession()).toBeNull();
+  });
+
+  describe('that was resumed after Finish', () => {
+    const resumedReport = buildWatchReport(1, {
+      source: 'phone',
+      sequenceNumber: SEQUENCE_NUMBERS_PER_PART,
+      energyKcal: 2,
+    });
+    const resumedFinalReport = buildWatchReport(2, {
+      source: 'phone',
+      sequenceNumber: SEQUENCE_NUMBERS_PER_PART + 1,
+      status: 'finished',
+      energyKcal: 10,
+    });
+
+    it.each([
+      ['in order', [finalReport, resumedReport]],
+      ['in reverse order', [resumedReport, finalReport]],
+    ])('gets the energy of both parts when the reports before the save arrive %s', async (_name, reports) => {
+      await receiveReports(reports, WATCH_SESSION_ID);
+      await savePhoneSession();
+
+      await receiveReports([resumedFinalReport]);
+
+      expect(await findWatchSession()).toMatchObject({ energyKcal: 16 });
+    });
+
+    it.each([
+      ['no report', [finalReport, resumedReport, resumedFinalReport], []],
+      ['a report of the second part', [finalReport, resumedFinalReport], ['watch']],
+    ])('waits accordingly when %s is missing', async (_name, reports, expectedSources) => {
+      await receiveReports(reports, WATCH_SESSION_ID);
+
+      await savePhoneSession();
+
+      expect(await listPendingSources()).toEqual(expectedSources);
+    });
   });
 });

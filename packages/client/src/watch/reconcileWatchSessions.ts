@@ -1,9 +1,10 @@
 import { MAX_SESSION_DURATION_SEC } from '@ride/core/sessions/offsetRange';
 import { MS_PER_SECOND } from '@ride/core/time/durations';
+import { hasAllReports, mergeReports } from '@ride/core/watch/mergeReports';
 import { eq, inArray } from 'drizzle-orm';
 import type { ClientDatabase } from '../database/ClientDatabase';
 import { resolvePendingData } from '../recording/pendingData';
-import { createWatchRide, fillSessionFromWatch, mergeReports } from './applyWatchReports';
+import { createWatchRide, fillSessionFromWatch } from './applyWatchReports';
 import { watchReports, watchSessions } from './watchSchema';
 
 /** The watch can record out of range for a whole session, so only a longer silence means that reports are lost. */
@@ -13,17 +14,18 @@ type WatchSessionRow = typeof watchSessions.$inferSelect;
 
 async function applyStoredReports(
   transaction: ClientDatabase,
-  { sessionId, status, finalSequenceNumber }: WatchSessionRow,
+  { sessionId, status }: WatchSessionRow,
   { nowMs, isTimedOut }: { nowMs: number; isTimedOut: boolean },
 ): Promise<void> {
   const { orm } = transaction;
   const isOfSession = eq(watchReports.sessionId, sessionId);
   const rows = await orm.select().from(watchReports).where(isOfSession).orderBy(watchReports.sequenceNumber);
-  const report = mergeReports(rows.map((row) => row.report));
+  const reports = rows.map((row) => row.report);
+  const report = mergeReports(reports);
   if (report.source === 'watch' && status === 'receiving') await createWatchRide(transaction, report, nowMs);
   else await fillSessionFromWatch(transaction, report);
 
-  const isClosed = isTimedOut || rows.length - 1 === finalSequenceNumber;
+  const isClosed = isTimedOut || hasAllReports(reports);
   await orm
     .update(watchSessions)
     .set({ status: isClosed ? 'closed' : 'incomplete', hasUnappliedReports: false })

@@ -1,10 +1,10 @@
 import type { WatchReport } from '@ride/core/watch/watchMessages';
-import { eq } from 'drizzle-orm';
+import { and, eq, gt } from 'drizzle-orm';
 import type { ClientDatabase } from '../database/ClientDatabase';
 import { addPendingData } from '../recording/pendingData';
 import { watchReports, watchSessions } from './watchSchema';
 
-export interface StoredReport {
+interface StoredReport {
   /** True when the report commands a status and no later command has arrived before it. */
   isLatestCommand: boolean;
 }
@@ -29,12 +29,16 @@ export function storeWatchReport(
 
     const isLatestCommand =
       report.isStatusCommand && sequenceNumber > (existing?.lastCommandSequenceNumber ?? -1);
+    const laterReportCount = await orm.$count(
+      watchReports,
+      and(eq(watchReports.sessionId, sessionId), gt(watchReports.sequenceNumber, sequenceNumber)),
+    );
     const changes = {
       lastReceivedAtMs: nowMs,
       hasUnappliedReports: true,
       ...(isLatestCommand && { lastCommandSequenceNumber: sequenceNumber }),
-      ...(report.status === 'finished' && {
-        finalSequenceNumber: sequenceNumber,
+      ...(laterReportCount === 0 && {
+        finalSequenceNumber: report.status === 'finished' ? sequenceNumber : null,
         isWorkoutSaved: report.isWorkoutSaved,
       }),
     };

@@ -11,7 +11,9 @@ export const watchSessions = sqliteTable(
     lastReceivedAtMs: integer().notNull(),
     hasUnappliedReports: integer({ mode: 'boolean' }).notNull(),
     lastCommandSequenceNumber: integer(),
+    /** Non-null while the latest report has the status `finished`. */
     finalSequenceNumber: integer(),
+    /** True while Apple Health may hold a workout that the watch wrote. */
     isWorkoutSaved: integer({ mode: 'boolean' }).notNull(),
   },
   (table) => [index('watch_sessions_by_status').on(table.status)],

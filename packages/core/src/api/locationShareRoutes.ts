@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { UNIT_SYSTEMS } from '../formatting/units';
 import { offsetSecSchema } from '../sessions/offsetRange';
 import { SESSION_KINDS } from '../sessions/session';
 import { latitudeSchema, longitudeSchema } from '../sessions/trackPoint';
@@ -19,6 +20,8 @@ const coordinatesSchema = z.object({ latitude: latitudeSchema, longitude: longit
 export const locationSnapshotSchema = z.object({
   kind: z.enum(SESSION_KINDS),
   timeZone: timeZoneSchema,
+  /** The rider's units. The page is metric without them. */
+  unitSystem: z.enum(UNIT_SYSTEMS).optional(),
   isPaused: z.boolean(),
   elapsedSec: offsetSecSchema,
   distanceM: z.number().min(0).max(1e9),
@@ -34,11 +37,12 @@ export const locationSnapshotSchema = z.object({
 });
 export type LocationSnapshot = z.infer<typeof locationSnapshotSchema>;
 
-export const LOCATION_SHARE_STATUSES = ['live', 'finished', 'stopped'] as const;
+/** `resumable`: the recording is finished but not saved, so the link can become live again. */
+export const LOCATION_SHARE_STATUSES = ['live', 'resumable', 'finished', 'stopped'] as const;
 
 const locationShareUpdateSchema = z.discriminatedUnion('status', [
   z.object({ status: z.literal('live'), snapshot: locationSnapshotSchema }),
-  z.object({ status: z.enum(['finished', 'stopped']) }),
+  z.object({ status: z.enum(['resumable', 'finished', 'stopped']) }),
 ]);
 export type LocationShareUpdate = z.infer<typeof locationShareUpdateSchema>;
 
@@ -46,7 +50,8 @@ export const putLocationShareRoute = {
   method: 'PUT',
   url: '/v1/location-shares/:shareId',
   schema: {
-    summary: 'Create, update or end a live link. Ending erases its positions, and later updates are ignored.',
+    summary:
+      'Create, update or end a live link. Every status but live erases its positions. Updates after finished or stopped are ignored.',
     params: locationShareParamsSchema,
     body: locationShareUpdateSchema,
     response: { 200: emptyResponseSchema },

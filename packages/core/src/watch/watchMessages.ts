@@ -10,6 +10,12 @@ import { idSchema, timeZoneSchema } from '../validation/commonSchemas';
 const WATCH_RECORDING_STATUSES = ['recording', 'paused', 'finished'] as const;
 export type WatchRecordingStatus = (typeof WATCH_RECORDING_STATUSES)[number];
 
+/**
+ * The watch ends its workout when the phone's recording finishes, and joins again when that recording is resumed.
+ * Each of these parts of a session numbers its reports from another multiple of this value.
+ */
+export const SEQUENCE_NUMBERS_PER_PART = 100_000;
+
 // Swift's JSONEncoder omits a nil property.
 const optionalNumberSchema = z.number().nullable().default(null);
 
@@ -17,7 +23,7 @@ const optionalNumberSchema = z.number().nullable().default(null);
 export const watchReportSchema = z.object({
   userId: idSchema,
   sessionId: idSchema,
-  /** Counts from 0 within a session. The report with status `finished` is the last. */
+  /** Consecutive within a part, whose last report has the status `finished`. */
   sequenceNumber: z.int32().min(0),
   source: z.enum(['phone', 'watch']),
   kind: z.enum(SESSION_KINDS),
@@ -30,7 +36,7 @@ export const watchReportSchema = z.object({
   offsetSec: offsetSecSchema,
   /** A pause in progress ends at offsetSec. */
   pauses: z.array(offsetRangeSchema),
-  /** The session's total so far. */
+  /** The part's total so far. */
   energyKcal: optionalNumberSchema,
   /** True in the last report when the watch saved the workout to Apple Health. */
   isWorkoutSaved: z.boolean(),
@@ -57,6 +63,8 @@ export interface PhoneRecording {
   status: WatchRecordingStatus;
   /** A pause in progress ends at the time of sending. */
   pauses: OffsetRange[];
+  /** The sequenceNumber of the first report of a watch that joins now. */
+  firstSequenceNumber: number;
 }
 
 /** From the phone to the watch. Each context replaces the previous one. */

@@ -6,7 +6,7 @@ import { IconButton } from '../../ui/IconButton';
 import { createThemedStyles } from '../../ui/theme';
 import { radius } from '../../ui/tokens';
 import { useRecordingStore } from '../recording/RecordingContext';
-import { useLocationSharing } from './LocationShareProvider';
+import { useLocationShareStore } from './LocationShareProvider';
 
 const DELIVERY_LABELS = {
   pending: 'Live link, not active yet',
@@ -18,7 +18,7 @@ const DELIVERY_LABELS = {
 export const LocationShareButton = observer(function LocationShareButton() {
   const navigation = useAppNavigation();
   const styles = useStyles();
-  const { shareId, delivery } = useLocationSharing().state;
+  const { shareId, delivery } = useLocationShareStore().state;
   const { sensorAccess } = useRecordingStore();
   if (!shareId && !sensorAccess?.isLocationEnabled) return null;
   return (

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { LOCATION_SHARE_PAGE_PATH } from '@ride/core/api/locationShareRoutes';
 import { observer } from 'mobx-react-lite';
 import { BroadcastIcon } from 'phosphor-react-native/src/icons/Broadcast';
@@ -22,7 +23,8 @@ import { ScrollScreen } from '../../ui/screens';
 import { Text } from '../../ui/Text';
 import { radius } from '../../ui/tokens';
 import { useRecordingStore } from '../recording/RecordingContext';
-import { useLocationSharing } from './LocationShareProvider';
+import { useLocationShareStore } from './LocationShareProvider';
+import { PUBLISH_INTERVAL_SEC } from './LocationShareStore';
 
 const FACTS = [
   {
@@ -39,7 +41,7 @@ const DELIVERY_BANNERS = {
     tone: 'primary',
     icon: BroadcastIcon,
     title: 'Your link is live',
-    message: 'It updates every 20 seconds.',
+    message: `It updates every ${PUBLISH_INTERVAL_SEC} seconds.`,
   },
   pending: {
     icon: CellSignalSlashIcon,
@@ -54,7 +56,7 @@ const DELIVERY_BANNERS = {
 } as const;
 
 const StatusBanner = observer(function StatusBanner() {
-  const { shareId, delivery, isEndPending } = useLocationSharing().state;
+  const { shareId, delivery, isEndPending } = useLocationShareStore().state;
   const { isOnline } = useAccountServices().syncStore;
   if (shareId) return <Banner {...DELIVERY_BANNERS[delivery]} />;
   if (isOnline && !isEndPending) return null;
@@ -69,7 +71,7 @@ export const LocationShareScreen = observer(function LocationShareScreen({
 }: ScreenProps<'LocationShare'>) {
   const { links, apiBaseUrl } = useDependencies();
   const { setup, isActive } = useRecordingStore();
-  const { publisher, state } = useLocationSharing();
+  const { publisher, state } = useLocationShareStore();
   const { shareId } = state;
 
   const sendLink = useAction({
@@ -84,9 +86,10 @@ export const LocationShareScreen = observer(function LocationShareScreen({
     run: (id: string) => publisher.stopShare(id),
   });
 
+  const isFocused = useIsFocused();
   useEffect(() => {
-    if (!isActive) navigation.goBack();
-  }, [isActive, navigation]);
+    if (!isActive && isFocused) navigation.goBack();
+  }, [isActive, isFocused, navigation]);
 
   if (!setup) return null;
   return (

@@ -14,11 +14,15 @@ import { createThemedStyles, useIsLargeText } from '../../ui/theme';
 import { sizes, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { useRecordingStore } from './RecordingContext';
+import type { RecordingStatus } from './RecordingStore';
 import { SESSION_NOUNS } from './recordingText';
 import { useOpenRecording } from './useOpenRecording';
 import { useRecordingSubject } from './useRecordingSubject';
 
-const STATUS_LABELS: Record<string, string> = { paused: 'Paused', finished: 'Not saved yet' };
+const STATUS_LABELS: Partial<Record<RecordingStatus, string>> = {
+  paused: 'Paused',
+  finished: 'Not saved yet',
+};
 
 const RecordingBar = observer(function RecordingBar({ setup }: { setup: RecordingSetup }) {
   const { status, figures, hasStorageError } = useRecordingStore();

@@ -4,7 +4,7 @@ import { useDatabaseQuery } from '../../state/queries';
 import { Banner } from '../../ui/Banner';
 
 const SOURCE_MESSAGES = {
-  motion: 'Gaits from while your phone was locked arrive within a few minutes.',
+  motion: 'Gaits from your phone’s motion sensor arrive within a few minutes.',
   watch: 'Heart rate and route from your watch arrive when it’s near your phone.',
 };
 

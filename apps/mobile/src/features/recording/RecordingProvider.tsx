@@ -5,6 +5,7 @@ import { LocationShareProvider } from '../location-share/LocationShareProvider';
 import { usePlanAnnouncements } from '../plans/usePlanAnnouncements';
 import { RecordingContext } from './RecordingContext';
 import { RecordingStore } from './RecordingStore';
+import { useKeepAwake } from './useKeepAwake';
 import { useRecordingNotifications } from './useRecordingNotifications';
 
 export function RecordingProvider({ children }: { children: ReactNode }) {
@@ -12,6 +13,7 @@ export function RecordingProvider({ children }: { children: ReactNode }) {
   const { database } = useAccountServices();
   const [store] = useState(() => new RecordingStore(database, dependencies));
   useEffect(() => () => store.close(), [store]);
+  useKeepAwake(store);
   useRecordingNotifications(store);
   usePlanAnnouncements(
     useCallback(() => {

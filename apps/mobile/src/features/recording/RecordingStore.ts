@@ -9,17 +9,17 @@ import type { OffsetRange } from '@ride/core/sessions/offsetRange';
 import type { SessionKind } from '@ride/core/sessions/session';
 import { getNowInstant } from '@ride/core/time/Clock';
 import { Mutex } from 'async-mutex';
-import { makeAutoObservable, observableRef, runInAction } from 'mobx';
+import { compareShallow, makeAutoObservable, observableRef, runInAction } from 'mobx';
 import { v4 as createUuid } from 'uuid';
 import type { DeviceClock } from '../../platform/DeviceClock';
 import type { PermissionService } from '../../platform/PermissionService';
 import type { SensorRecorder } from '../../platform/SensorRecorder';
 import { LiveFigureStore } from './LiveFigureStore';
-import { findSensorAccess, type SensorAccess } from './sensorAccess';
+import { findSensorAccess, requestSensorPermissions, type SensorAccess } from './sensorAccess';
 
 export type RecordingStatus = 'restoring' | 'idle' | 'recording' | 'paused' | 'finished';
 
-export interface StartOptions extends Partial<RecordingDetails> {
+interface StartOptions extends Partial<RecordingDetails> {
   kind: SessionKind;
   planGuide?: PlanGuide | null;
 }
@@ -53,6 +53,8 @@ export class RecordingStore {
   interruption: { wasPaused: boolean } | null = null;
   inactivityCause: InactivityEpisode['cause'] | null = null;
   hasStorageError = false;
+  /** True while the live view has to stay visible. */
+  isKeepAwakeRequested = false;
   /** Not observable. */
   recorder: Recorder | null = null;
 
@@ -79,6 +81,11 @@ export class RecordingStore {
   /** True while recording or paused. */
   get isActive(): boolean {
     return this.status === 'recording' || this.status === 'paused';
+  }
+
+  /** Without location updates, iOS suspends the app when the screen turns off. */
+  get shouldKeepAwake(): boolean {
+    return this.isActive && (this.isKeepAwakeRequested || this.sensorAccess?.isLocationEnabled === false);
   }
 
   get guideClock(): GuideClock {
@@ -117,6 +124,8 @@ export class RecordingStore {
     return this.runCommand(async (recorder) => {
       if (this.sensorAccess) return recorder.resume();
       if (!recorder.canContinue()) return recorder.finish();
+      // Location access that was allowed once has expired when the app is launched again.
+      await requestSensorPermissions(this.dependencies.permissions, recorder.setup.kind);
       const offsetSec = recorder.estimateOffsetSec();
       await this.startSensors(recorder, offsetSec);
       return isInterruptionCounted ? recorder.resume() : recorder.resume(offsetSec);
@@ -147,14 +156,24 @@ export class RecordingStore {
   applyPermissionChanges(): Promise<void> {
     return this.runCommand(async (recorder) => {
       const access = await findSensorAccess(this.dependencies.permissions, recorder.setup.kind);
-      if (!this.sensorAccess || JSON.stringify(access) === JSON.stringify(this.sensorAccess)) return;
-      await this.dependencies.sensorRecorder.stop();
-      await this.startSensors(recorder, recorder.estimateOffsetSec());
+      if (!this.sensorAccess || compareShallow(access, this.sensorAccess)) return;
+      this.stopSensors();
+      try {
+        await this.startSensors(recorder, recorder.estimateOffsetSec());
+      } catch (error) {
+        // The live view must not claim to record without sensors. Resume starts them again.
+        await recorder.pause();
+        throw error;
+      }
     });
   }
 
   updateSetup(changes: Partial<RecordingDetails & Pick<RecordingSetup, 'planGuide'>>): void {
     void this.recorder?.updateSetup(changes);
+  }
+
+  setKeepAwakeRequested(isRequested: boolean): void {
+    this.isKeepAwakeRequested = isRequested;
   }
 
   /** The watch's samples join the next batch. */
@@ -165,7 +184,6 @@ export class RecordingStore {
   /** Stops the sensors at sign-out. The recording is recovered at the account's next sign-in. */
   close(): void {
     this.stopSensors();
-    void this.recorder?.writeCheckpoint();
   }
 
   private runCommand(command: (recorder: Recorder) => Promise<void>): Promise<void> {

@@ -1,29 +1,48 @@
+import { findCheckpoint } from '@ride/client/recording/checkpoints';
+import type { ClientDatabase } from '@ride/client/database/ClientDatabase';
 import { createHorse } from '@ride/client/horses/horseWrites';
 import { sessions } from '@ride/client/sessions/sessionSchema';
+import { createTestSession } from '@ride/client/test/createTestSession';
+import { buildWatchReport } from '@ride/core/test/buildWatchReport';
 import { buildHorseFields } from '@ride/core/test/factories';
 import type { Movement } from '@ride/core/test/simulator/movements';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createSignedInDevice, type TestDevice } from '../../../test/createTestDevice';
 import { fillField, pressControl, renderApp } from '../../../test/renderApp';
+import type { Permission, PermissionStatus } from '../../platform/PermissionService';
 
-async function startRide(arrange: (device: TestDevice) => void = () => undefined) {
+/** Runs `change`, and then the promise chains that it starts, such as a checkpoint. */
+function applyChange(change: () => void) {
+  return act(async () => {
+    change();
+    await new Promise(setImmediate);
+  });
+}
+
+async function startRide(arrange?: (device: TestDevice, database: ClientDatabase) => unknown) {
   const { device, database, connection } = await createSignedInDevice();
   const horseId = await createHorse(database, buildHorseFields());
-  arrange(device);
+  await arrange?.(device, database);
   renderApp(device);
   await pressControl('Record', 'tab');
   await pressControl('Start ride');
   await screen.findByRole('button', { name: 'Pause' });
 
   const simulateMovement = (movement: Movement, durationSec: number) =>
-    act(async () => {
+    applyChange(() => {
       device.sensorRecorder.setMovement(movement);
       device.sensorRecorder.advance(durationSec);
-      // Lets the queued checkpoint complete.
-      await new Promise(setImmediate);
     });
   const listSessions = () => database.orm.select().from(sessions);
-  return { device, connection, horseId, simulateMovement, listSessions };
+  async function endOnWatch() {
+    const sessionId = (await findCheckpoint(database))?.setup.id;
+    const command = { source: 'phone', status: 'finished', isStatusCommand: true } as const;
+    device.watchSession.receiveReport(
+      buildWatchReport(0, { ...command, sessionId, userId: database.accountId }),
+    );
+    await waitFor(() => expect(device.sensorRecorder.isRunning).toBe(false));
+  }
+  return { device, database, connection, horseId, simulateMovement, listSessions, endOnWatch };
 }
 
 async function finishRide() {
@@ -35,6 +54,11 @@ async function finishRide() {
 async function saveRide() {
   await pressControl('Save ride');
   await screen.findAllByText('Pending');
+}
+
+async function changePermission(device: TestDevice, permission: Permission, status: PermissionStatus) {
+  device.permissions.setStatus(permission, status);
+  await applyChange(() => device.appLifecycle.setInForeground(true));
 }
 
 function restartApp(device: TestDevice) {
@@ -62,10 +86,7 @@ it('does not finish on a tap of the slider', async () => {
   const slider = await screen.findByRole('button', { name: 'Slide to finish' });
   fireEvent(slider, 'layout', { nativeEvent: { layout: { width: 300 } } });
   fireEvent(slider, 'responderGrant', { nativeEvent: { pageX: 40 } });
-  await act(async () => {
-    fireEvent(slider, 'responderRelease', { nativeEvent: { pageX: 60 } });
-    await new Promise(setImmediate);
-  });
+  await applyChange(() => fireEvent(slider, 'responderRelease', { nativeEvent: { pageX: 60 } }));
   expect(device.sensorRecorder.isRunning).toBe(true);
 });
 
@@ -92,8 +113,10 @@ it('asks "Still riding?" after 2 minutes at vehicle speed', async () => {
   expect(device.notifications.listDelivered()).toMatchObject([{ title: 'Still riding?' }]);
 });
 
-it('keeps the screen on when location is denied', async () => {
+it('keeps the screen on when location is denied, also with the live view minimized', async () => {
   const { device } = await startRide(({ permissions }) => permissions.setStatus('location', 'denied'));
+  await pressControl('Minimize');
+  await screen.findByRole('button', { name: /^Recording/ });
   expect(device.sensorRecorder.isKeptAwake).toBe(true);
 });
 
@@ -101,11 +124,55 @@ it('starts the route when location is allowed during the ride', async () => {
   const { device, simulateMovement } = await startRide(({ permissions }) =>
     permissions.setStatus('location', 'denied'),
   );
-  device.permissions.setStatus('location', 'granted');
-  act(() => device.appLifecycle.setInForeground(true));
+  await changePermission(device, 'location', 'granted');
   await screen.findByText('Finding GPS');
   await simulateMovement('trot', 30);
   expect(screen.getByLabelText('Distance: 0.10 km')).toBeOnTheScreen();
+});
+
+it('says so when location is turned off during the ride', async () => {
+  const { device, simulateMovement } = await startRide();
+  await simulateMovement('trot', 30);
+  await changePermission(device, 'location', 'denied');
+  expect(await screen.findByText('Location is off')).toBeOnTheScreen();
+});
+
+it('pauses when the sensors fail to restart after a permission change', async () => {
+  const { device } = await startRide();
+  device.sensorRecorder.start = () => Promise.reject(new Error('the sensors failed to start'));
+  await changePermission(device, 'location', 'denied');
+  expect(await screen.findByText('Paused')).toBeOnTheScreen();
+});
+
+it('opens Save when the watch ends the ride while the live link’s screen is open', async () => {
+  const { endOnWatch } = await startRide();
+  await pressControl('Live link');
+  await screen.findByRole('button', { name: 'Share a live link' });
+  await endOnWatch();
+  expect(await screen.findByRole('button', { name: 'Save ride' })).toBeOnTheScreen();
+});
+
+it('stays locked when the watch ends the ride', async () => {
+  const { endOnWatch } = await startRide();
+  await pressControl('Lock the screen');
+  await endOnWatch();
+  expect(await screen.findByRole('button', { name: 'Slide to unlock' })).toBeOnTheScreen();
+});
+
+it('keeps the recording when the rider declines to discard it', async () => {
+  const { database } = await startRide();
+  await finishRide();
+  await applyChange(() => fireEvent.press(screen.getByRole('button', { name: 'Discard ride' })));
+  await applyChange(() => fireEvent.press(screen.getByRole('button', { name: 'Keep it' })));
+  expect(await findCheckpoint(database)).not.toBeNull();
+});
+
+it('asks for location again when it was allowed once and the ride is recovered', async () => {
+  const { device } = await startRide();
+  device.permissions.setStatus('location', 'undetermined');
+  restartApp(device);
+  await pressControl('Resume');
+  expect(await screen.findByText('Finding GPS')).toBeOnTheScreen();
 });
 
 it.each([
@@ -133,4 +200,55 @@ it('fills the gaits of a suspended ride from the motion log', async () => {
   device.clock.advanceMs(300_000);
   await saveRide();
   await waitFor(async () => expect(await listSessions()).toMatchObject([{ canterSec: 60 }]));
+});
+
+describe('with a map that throws', () => {
+  const renderError = new Error('RouteMap failed to render');
+
+  function installFailingMap(device: TestDevice) {
+    Object.defineProperty(device, 'RouteMap', {
+      enumerable: false,
+      get() {
+        throw renderError;
+      },
+    });
+  }
+
+  // React reports each error that a boundary catches. Any other output still reaches the console.
+  beforeEach(() => {
+    const logError = console.error;
+    jest.spyOn(console, 'error').mockImplementation((...values) => {
+      if (!values.includes(renderError)) logError(...values);
+    });
+  });
+  afterEach(() => jest.mocked(console.error).mockRestore());
+
+  it('keeps recording while another screen has failed', async () => {
+    const routePreview = [0, 60].map((offsetSec) => ({
+      offsetSec,
+      latitude: 50 + offsetSec / 6000,
+      longitude: 8,
+    }));
+    const { database, simulateMovement } = await startRide((device, accountDatabase) => {
+      installFailingMap(device);
+      return createTestSession(accountDatabase, { routePreview });
+    });
+    await pressControl('Minimize');
+    await pressControl(/Morning ride/);
+    await screen.findByRole('button', { name: 'Try again' });
+
+    await simulateMovement('trot', 30);
+
+    expect((await findCheckpoint(database))?.analyzer.points).toHaveLength(30);
+  });
+
+  it('can still finish the ride', async () => {
+    const { simulateMovement } = await startRide(installFailingMap);
+    await simulateMovement('trot', 30);
+    await screen.findByText('Your recording isn’t affected.');
+
+    await finishRide();
+
+    expect(screen.getByLabelText('Time: 0:30')).toBeOnTheScreen();
+  });
 });

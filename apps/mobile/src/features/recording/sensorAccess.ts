@@ -10,6 +10,14 @@ export function listRequiredPermissions(kind: SessionKind): Permission[] {
   return kind === 'ride' ? ['location', 'motion'] : ['location'];
 }
 
+/** Shows the system's prompt for each undetermined permission, one after the other. */
+export async function requestSensorPermissions(
+  permissions: PermissionService,
+  kind: SessionKind,
+): Promise<void> {
+  for (const permission of listRequiredPermissions(kind)) await permissions.request(permission);
+}
+
 export async function findSensorAccess(
   permissions: PermissionService,
   kind: SessionKind,

@@ -2,9 +2,8 @@ import { reaction } from 'mobx';
 import { useEffect } from 'react';
 import { useDependencies } from '../../platform/AppDependencies';
 import type { NotificationScheduler } from '../../platform/NotificationScheduler';
-import { getInactivityNotice } from './inactivityNotice';
 import type { RecordingStore } from './RecordingStore';
-import { STORAGE_ERROR_NOTICE } from './StorageErrorBanner';
+import { getInactivityNotice, STORAGE_ERROR_NOTICE } from './recordingText';
 
 export const RECORDING_NOTIFICATION_PREFIX = 'recording/';
 

@@ -2,17 +2,17 @@ import type { ClientDatabase } from '@ride/client/database/ClientDatabase';
 import { reconcileWatchSessions } from '@ride/client/watch/reconcileWatchSessions';
 import { storeWatchReport } from '@ride/client/watch/storeWatchReport';
 import type { Clock } from '@ride/core/time/Clock';
-import type {
-  PhoneContext,
-  PhoneRecording,
-  WatchRecordingStatus,
-  WatchReport,
+import {
+  SEQUENCE_NUMBERS_PER_PART,
+  type PhoneContext,
+  type PhoneRecording,
+  type WatchReport,
 } from '@ride/core/watch/watchMessages';
 import { Mutex } from 'async-mutex';
 import { reaction } from 'mobx';
 import { subscribeToForeground, type AppLifecycle } from '../../platform/AppLifecycle';
 import type { WatchSession } from '../../platform/WatchSession';
-import type { RecordingStore } from '../recording/RecordingStore';
+import type { RecordingStatus, RecordingStore } from '../recording/RecordingStore';
 
 interface WatchDependencies {
   database: ClientDatabase;
@@ -22,6 +22,24 @@ interface WatchDependencies {
   clock: Clock;
   /** Called for the first of consecutive failures. The reports stay stored, and the next run retries them. */
   onError: (error: unknown) => void;
+}
+
+function buildPhoneRecording({
+  status,
+  setup,
+  guideClock: { pauses },
+}: RecordingStore): PhoneRecording | null {
+  if (!setup || status === 'idle' || status === 'restoring') return null;
+  return {
+    sessionId: setup.id,
+    kind: setup.kind,
+    horseId: setup.horseId,
+    startedAtMs: Date.parse(setup.startedAt),
+    status,
+    pauses: [...pauses],
+    // Resuming a finished recording adds a pause, so each part gets its own range of numbers.
+    firstSequenceNumber: pauses.length * SEQUENCE_NUMBERS_PER_PART,
+  };
 }
 
 /** Tells the watch about the account and the phone's recording, and processes the watch's reports. */
@@ -41,12 +59,7 @@ export class WatchCoordinator {
       subscribeToForeground(appLifecycle, processReports),
       reaction(
         () => recordingStore.status,
-        (_status, previousStatus) => {
-          this.sendContext();
-          if (previousStatus === 'idle' && recordingStore.setup)
-            watchSession.launchWatchApp(recordingStore.setup.kind);
-          processReports();
-        },
+        (_status, previousStatus) => this.followRecording(previousStatus),
       ),
     ];
     processReports();
@@ -74,22 +87,21 @@ export class WatchCoordinator {
     });
   }
 
+  private followRecording(previousStatus: RecordingStatus): void {
+    const { recordingStore, watchSession } = this.dependencies;
+    const { setup, isActive } = recordingStore;
+    this.sendContext();
+    // The watch ends its workout at a finish, so it has to join a resumed recording again.
+    const wasWatchStopped = previousStatus === 'idle' || previousStatus === 'finished';
+    if (setup && isActive && wasWatchStopped) watchSession.launchWatchApp(setup.kind);
+    void this.processReports();
+  }
+
   private sendContext(): void {
     const { recordingStore, watchSession, clock } = this.dependencies;
-    const { status, setup, guideClock } = recordingStore;
     // A context without the recording would end the watch's part of it.
-    if (!this.account || status === 'restoring') return;
-    const recording: PhoneRecording | null =
-      setup && status !== 'idle'
-        ? {
-            sessionId: setup.id,
-            kind: setup.kind,
-            horseId: setup.horseId,
-            startedAtMs: Date.parse(setup.startedAt),
-            status,
-            pauses: [...guideClock.pauses],
-          }
-        : null;
+    if (!this.account || recordingStore.status === 'restoring') return;
+    const recording = buildPhoneRecording(recordingStore);
     watchSession.updateContext({ sentAtMs: clock.getNowMs(), account: this.account, recording });
   }
 
@@ -114,12 +126,14 @@ export class WatchCoordinator {
     recordingStore.addHeartRateSamples(report.heartRateSamples);
     // After a kill, the rider decides on the recovery screen whether the time in between counts.
     if (storedReport.isLatestCommand && recordingStore.isActive && !recordingStore.interruption) {
-      await this.applyCommand(report.status);
+      await this.applyCommand(report);
     }
   }
 
-  private applyCommand(status: WatchRecordingStatus): Promise<void> {
+  private applyCommand({ status, offsetSec }: WatchReport): Promise<void> {
     const { recordingStore } = this.dependencies;
+    // The report may have woken the app, whose recording then still ends where iOS suspended it.
+    recordingStore.recorder?.advanceTo(offsetSec);
     switch (status) {
       case 'recording':
         return recordingStore.resume();

@@ -7,7 +7,6 @@ import { describeLiveStatus, formatClockTime, formatMinutes } from './describeLi
 import { RouteImage } from './RouteImage';
 
 const COORDINATE_DIGIT_COUNT = 5;
-const formatter = new Formatter('en-GB', 'metric');
 
 export const LIVE_PAGE_STYLES = `
 header, .status { display: flex; flex-direction: column; gap: 2px }
@@ -27,11 +26,12 @@ interface LivePageProps {
   nowMs: number;
 }
 
-function PositionCard({ snapshot, receivedMs, nowMs }: LivePageProps) {
+function PositionCard({ snapshot, receivedMs, nowMs, formatter }: LivePageProps & { formatter: Formatter }) {
   const { position } = snapshot;
   if (!position) return null;
   const fixMs = receivedMs - position.ageSec * MS_PER_SECOND;
   const ageSec = (nowMs - fixMs) / MS_PER_SECOND;
+  const accuracy = formatter.formatHeight(Math.ceil(position.accuracyM));
   const coordinates = [position.latitude, position.longitude].map((value) =>
     value.toFixed(COORDINATE_DIGIT_COUNT),
   );
@@ -44,7 +44,7 @@ function PositionCard({ snapshot, receivedMs, nowMs }: LivePageProps) {
           {joinDetails([
             ageSec < SECONDS_PER_MINUTE ? 'Just now' : `${formatMinutes(ageSec)} ago`,
             `${formatClockTime(fixMs, snapshot)} their time`,
-            `within\u00a0${Math.ceil(position.accuracyM)}\u00a0m`,
+            `within\u00a0${accuracy.value}\u00a0${accuracy.unit}`,
           ])}
         </p>
       </div>
@@ -62,6 +62,8 @@ function PositionCard({ snapshot, receivedMs, nowMs }: LivePageProps) {
 
 export function LivePage(props: LivePageProps) {
   const { riderName, snapshot, receivedMs, nowMs } = props;
+  const { route, position, unitSystem = 'metric' } = snapshot;
+  const formatter = new Formatter('en-GB', unitSystem);
   const status = describeLiveStatus(snapshot, receivedMs, nowMs);
   return (
     <>
@@ -79,8 +81,8 @@ export function LivePage(props: LivePageProps) {
         <strong>{status.title}</strong>
         {status.explanation}
       </p>
-      <RouteImage route={snapshot.route} position={snapshot.position} />
-      <PositionCard {...props} />
+      <RouteImage route={route} position={position} unitSystem={unitSystem} />
+      <PositionCard {...props} formatter={formatter} />
       <p className="secondary">
         This is not an emergency service, and nobody is watching this page for you. If you’re worried, call
         them or the emergency services.

@@ -8,8 +8,10 @@ const MAX_ZOOM = 16;
 const GRID_CELL_SIZE = 36;
 const SCALE_BAR_ORIGIN = { x: 16, y: SIZE.height - 14 };
 
+type RouteImageProps = Required<Pick<LocationSnapshot, 'route' | 'position' | 'unitSystem'>>;
+
 /** The route so far on a grid, north up. It loads no map tiles, so no third party learns the position. */
-export function RouteImage({ route, position }: Pick<LocationSnapshot, 'route' | 'position'>) {
+export function RouteImage({ route, position, unitSystem }: RouteImageProps) {
   const positions = [...route, ...(position ? [position] : [])].map(({ longitude, latitude }): Position => [
     longitude,
     latitude,
@@ -19,7 +21,7 @@ export function RouteImage({ route, position }: Pick<LocationSnapshot, 'route' |
   const points = positions.map(createScreenProjection(camera, SIZE));
   const polylinePoints = points.map(({ x, y }) => `${x.toFixed(1)},${y.toFixed(1)}`).join(' ');
   const [start, end] = [points[0], points.at(-1)];
-  const scaleBar = computeScaleBar(camera, 'metric');
+  const scaleBar = computeScaleBar(camera, unitSystem);
   return (
     <svg
       className="route"

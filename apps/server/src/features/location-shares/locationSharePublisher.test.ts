@@ -16,7 +16,7 @@ async function startSharing() {
   const rider = await createRider(server);
   const sessionId = randomUUID();
   const phone: { recording: SharedRecording | null; state?: LocationShareState } = {
-    recording: { sessionId, buildSnapshot: buildLocationSnapshot },
+    recording: { sessionId, buildUpdate: () => ({ status: 'live', snapshot: buildLocationSnapshot() }) },
   };
   const createPublisher = () =>
     new LocationSharePublisher({

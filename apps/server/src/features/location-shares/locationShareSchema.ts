@@ -11,7 +11,7 @@ export const locationShares = pgTable(
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
     status: text({ enum: LOCATION_SHARE_STATUSES }).notNull(),
-    /** Null once the share has ended. */
+    /** Null unless the status is `live`. */
     snapshot: jsonb().$type<LocationSnapshot>(),
     receivedAt: instant().notNull(),
     expiresAt: instant().notNull(),

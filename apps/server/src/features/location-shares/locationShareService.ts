@@ -1,6 +1,6 @@
 import { LOCATION_SHARE_LIFETIME_MS, type LocationShareUpdate } from '@ride/core/api/locationShareRoutes';
 import { getNowInstant, toInstant } from '@ride/core/time/Clock';
-import { and, eq, gt, lte } from 'drizzle-orm';
+import { and, eq, gt, inArray, lte } from 'drizzle-orm';
 import { createNotFoundError } from '../../http/errors';
 import type { ServerDependencies } from '../../ServerDependencies';
 import { users } from '../accounts/accountSchema';
@@ -26,7 +26,7 @@ export async function putLocationShare(
     .onConflictDoUpdate({
       target: locationShares.id,
       set: changes,
-      setWhere: and(isOwnShare, eq(locationShares.status, 'live')),
+      setWhere: and(isOwnShare, inArray(locationShares.status, ['live', 'resumable'])),
     })
     .returning({ id: locationShares.id });
   if (writtenRows.length > 0) return;

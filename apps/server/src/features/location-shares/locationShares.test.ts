@@ -49,6 +49,7 @@ describe('the live page', () => {
     ['No GPS since 09:57', buildLocationSnapshot({}, { ageSec: 180 }), 0],
     ['Taking a break', buildLocationSnapshot({ isPaused: true }), 0],
     ['Waiting for a position', buildLocationSnapshot({ position: null, route: [] }), 0],
+    ['1.5 mi', buildLocationSnapshot({ unitSystem: 'imperial' }), 0],
     ['7 minutes ago', buildLocationSnapshot({}, { ageSec: 60 }), 6],
   ])('says "%s"', async (expectedText, snapshot, delayMinutes) => {
     const { shareId } = await createShare(snapshot);
@@ -75,12 +76,29 @@ describe('the live page', () => {
 
 describe('PUT /v1/location-shares/:shareId', () => {
   it.each([
+    ['resumable', 'Anna Reed has finished'],
     ['finished', 'Anna Reed has finished'],
     ['stopped', 'Anna Reed stopped sharing'],
   ] as const)('shows the status %s on the page', async (status, expectedText) => {
     const { rider, shareId } = await createShare();
     await putShare(rider, shareId, { status });
     expect((await getPage(shareId)).body).toContain(expectedText);
+  });
+
+  it.each([
+    ['resumable', '20'],
+    ['finished', undefined],
+  ] as const)('gives the page of a %s link the refresh header %s', async (status, expectedHeader) => {
+    const { rider, shareId } = await createShare();
+    await putShare(rider, shareId, { status });
+    expect((await getPage(shareId)).headers.refresh?.toString()).toBe(expectedHeader);
+  });
+
+  it('shows the position again when a finished recording is resumed', async () => {
+    const { rider, shareId } = await createShare();
+    await putShare(rider, shareId, { status: 'resumable' });
+    await putShare(rider, shareId, { status: 'live', snapshot: buildLocationSnapshot() });
+    expect((await getPage(shareId)).body).toContain(COORDINATES);
   });
 
   it('stores no position after the end, even from a delayed update', async () => {

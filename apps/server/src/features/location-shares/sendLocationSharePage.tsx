@@ -11,7 +11,8 @@ export function sendLocationSharePage(
   nowMs: number,
 ): FastifyReply {
   // A link that was shared offline is unknown until the phone reconnects, so that page refreshes too.
-  if (!share || share.snapshot) reply.header('refresh', REFRESH_INTERVAL_SEC);
+  const isFinal = share?.status === 'finished' || share?.status === 'stopped';
+  if (!isFinal) reply.header('refresh', REFRESH_INTERVAL_SEC);
   if (!share) {
     return sendNotFoundPage(
       reply,
@@ -32,7 +33,7 @@ export function sendLocationSharePage(
     });
   }
 
-  const title = share.status === 'finished' ? `${riderName} has finished` : `${riderName} stopped sharing`;
+  const title = share.status === 'stopped' ? `${riderName} stopped sharing` : `${riderName} has finished`;
   const body = (
     <>
       <LandscapeImage />

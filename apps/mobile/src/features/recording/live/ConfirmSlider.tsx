@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
 import { Icon, type IconSource } from '../../../ui/Icon';
 import { Text } from '../../../ui/Text';
-import { createThemedStyles } from '../../../ui/theme';
+import { createThemedStyles, useIsLargeText } from '../../../ui/theme';
 import { radius, sizes, spacing } from '../../../ui/tokens';
 
 const TRACK_PADDING = spacing.xs;
@@ -18,6 +18,7 @@ interface ConfirmSliderProps {
 /** Confirms only after a drag across nearly its whole width, which a pocket cannot make. VoiceOver double-taps it. */
 export function ConfirmSlider({ label, icon, onConfirm }: ConfirmSliderProps) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const [maxTravel, setMaxTravel] = useState(0);
   const [drag, setDrag] = useState<{ startX: number; currentX: number } | null>(null);
   const travel = drag ? Math.min(maxTravel, Math.max(0, drag.currentX - drag.startX)) : 0;
@@ -44,7 +45,13 @@ export function ConfirmSlider({ label, icon, onConfirm }: ConfirmSliderProps) {
       onResponderTerminate={() => setDrag(null)}
       style={styles.track}
     >
-      <Text variant="headline" color="primary" align="center" selectable={false} style={styles.label}>
+      <Text
+        variant={isLargeText ? 'figureSmall' : 'headline'}
+        color="primary"
+        align="center"
+        selectable={false}
+        style={styles.label}
+      >
         {label}
       </Text>
       <View style={[styles.thumb, { width: THUMB_SIZE + travel }]}>

@@ -10,9 +10,34 @@ import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { useColors, useIsLargeText } from '../../../ui/theme';
 import { radius, spacing } from '../../../ui/tokens';
-import { TONES } from '../../../ui/tones';
+import { TONES, type Tone } from '../../../ui/tones';
 import { useRecordingStore } from '../RecordingContext';
 import { useRecordingSubject } from '../useRecordingSubject';
+
+function Badge({
+  label,
+  tone,
+  accessibleLabel = label,
+}: {
+  label: string;
+  tone: Tone;
+  accessibleLabel?: string;
+}) {
+  const colors = useColors();
+  const { background, foreground } = TONES[tone];
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={accessibleLabel}
+      style={[styles.badge, { backgroundColor: colors[background] }]}
+    >
+      <Text variant="figureSmall" color={foreground}>
+        {label}
+      </Text>
+    </View>
+  );
+}
 
 // Each component observes one figure, so that a batch renders only those that changed.
 
@@ -27,23 +52,11 @@ const ElapsedTime = observer(function ElapsedTime() {
 
 const StatusBadge = observer(function StatusBadge() {
   const { status, figures } = useRecordingStore();
-  const colors = useColors();
-  const { gait } = figures;
-  if (status !== 'paused' && gait === null) return null;
-  const { background, foreground } = TONES[gait ?? 'warning'];
-  const label = gait ? GAIT_LABELS[gait] : 'Paused';
-  return (
-    <View
-      accessible
-      role="group"
-      aria-label={gait ? `Gait: ${label}` : label}
-      style={[styles.badge, { backgroundColor: colors[background] }]}
-    >
-      <Text variant="figureSmall" color={foreground} numberOfLines={1} adjustsFontSizeToFit>
-        {label}
-      </Text>
-    </View>
-  );
+  if (status === 'paused') return <Badge label="Paused" tone="warning" />;
+  if (status === 'finished') return <Badge label="Finished" tone="primary" />;
+  if (figures.gait === null) return null;
+  const label = GAIT_LABELS[figures.gait];
+  return <Badge label={label} tone={figures.gait} accessibleLabel={`Gait: ${label}`} />;
 });
 
 const DistanceFigure = observer(function DistanceFigure() {
@@ -62,11 +75,29 @@ const SpeedFigure = observer(function SpeedFigure() {
   );
 });
 
-const HeartRateFigure = observer(function HeartRateFigure() {
+const HeartRateFigure = observer(function HeartRateFigure({
+  isShownWhenEmpty,
+}: {
+  isShownWhenEmpty: boolean;
+}) {
   const { heartRateBpm } = useRecordingStore().figures;
-  // With large text the figure takes a row of its own, which a dash does not justify.
-  if (useIsLargeText() && heartRateBpm === null) return null;
+  if (heartRateBpm === null && !isShownWhenEmpty) return null;
   return <Figure label="Heart rate" value={heartRateBpm?.toString() ?? null} unit="bpm" />;
+});
+
+/** A dash keeps a figure's column, but does not justify a row of its own. */
+const Measurements = observer(function Measurements() {
+  const { sensorAccess, figures } = useRecordingStore();
+  const isLargeText = useIsLargeText();
+  const isRouteExpected = sensorAccess?.isLocationEnabled && figures.gpsSignal !== 'weak';
+  if (!figures.hasRoute && !isRouteExpected) return <HeartRateFigure isShownWhenEmpty={false} />;
+  return (
+    <FigureRow>
+      <DistanceFigure />
+      <SpeedFigure />
+      <HeartRateFigure isShownWhenEmpty={!isLargeText} />
+    </FigureRow>
+  );
 });
 
 const LiveGaitBar = observer(function LiveGaitBar() {
@@ -78,11 +109,10 @@ const LiveGaitBar = observer(function LiveGaitBar() {
 export function LiveFigures({ setup }: { setup: RecordingSetup }) {
   const subject = useRecordingSubject(setup);
   const isLargeText = useIsLargeText();
-  const hasRoute = setup.kind !== 'strength';
   return (
     <Column gap={isLargeText ? 'sm' : 'lg'}>
       <View>
-        <Row justify="space-between" gap="sm">
+        <Row justify="space-between" gap="xs" wrap>
           <ElapsedTime />
           <StatusBadge />
         </Row>
@@ -90,11 +120,7 @@ export function LiveFigures({ setup }: { setup: RecordingSetup }) {
           <Text variant="caption" color="textSecondary" numberOfLines={1}>{`Elapsed · ${subject}`}</Text>
         )}
       </View>
-      <FigureRow>
-        {hasRoute && <DistanceFigure />}
-        {hasRoute && <SpeedFigure />}
-        <HeartRateFigure />
-      </FigureRow>
+      <Measurements />
       {setup.kind === 'ride' && <LiveGaitBar />}
     </Column>
   );
@@ -102,12 +128,11 @@ export function LiveFigures({ setup }: { setup: RecordingSetup }) {
 
 const styles = StyleSheet.create({
   badge: {
-    flexShrink: 1,
-    minWidth: 84,
+    minWidth: 96,
     minHeight: 52,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.sm,
     borderRadius: radius.button,
   },
 });

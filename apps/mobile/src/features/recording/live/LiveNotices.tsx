@@ -1,19 +1,19 @@
-import type { RecordingSetup } from '@ride/client/recording/RecordingSetup';
+import type { SessionKind } from '@ride/core/sessions/session';
 import { observer } from 'mobx-react-lite';
 import { ClockCountdownIcon } from 'phosphor-react-native/src/icons/ClockCountdown';
 import { GpsSlashIcon } from 'phosphor-react-native/src/icons/GpsSlash';
 import { WaveSineIcon } from 'phosphor-react-native/src/icons/WaveSine';
 import { useDependencies } from '../../../platform/AppDependencies';
 import { Banner } from '../../../ui/Banner';
-import { getInactivityNotice } from '../inactivityNotice';
 import { useRecordingStore } from '../RecordingContext';
+import { getInactivityNotice } from '../recordingText';
 import { StorageErrorBanner } from '../StorageErrorBanner';
 import { RecoveryCard } from './RecoveryCard';
 
-export const LiveNotices = observer(function LiveNotices({ setup: { kind } }: { setup: RecordingSetup }) {
+export const LiveNotices = observer(function LiveNotices({ kind }: { kind: SessionKind }) {
   const { links } = useDependencies();
-  const store = useRecordingStore();
-  const { interruption, inactivityCause, sensorAccess, status, figures } = store;
+  const { interruption, inactivityCause, sensorAccess, status, figures } = useRecordingStore();
+  const settingsAction = { label: 'Settings', onPress: () => void links.openSettings() };
   return (
     <>
       <StorageErrorBanner />
@@ -28,12 +28,21 @@ export const LiveNotices = observer(function LiveNotices({ setup: { kind } }: { 
           message={kind === 'ride' ? 'Time and gaits are still recording.' : 'Time is still recording.'}
         />
       )}
+      {sensorAccess?.isLocationEnabled === false && figures.hasRoute && (
+        <Banner
+          icon={GpsSlashIcon}
+          title="Location is off"
+          message="Your route has stopped, and the screen stays on so that the rest keeps recording."
+          action={settingsAction}
+        />
+      )}
       {kind === 'ride' && sensorAccess?.isMotionEnabled === false && (
         <Banner
           icon={WaveSineIcon}
           title="No gaits"
-          message="Motion & Fitness is off for this app."
-          action={{ label: 'Settings', onPress: () => void links.openSettings() }}
+          // iOS terminates the app when this permission changes, so the ride comes back as a recovered one.
+          message="Motion & Fitness is off. Turn it on, then come back and tap Resume."
+          action={settingsAction}
         />
       )}
     </>

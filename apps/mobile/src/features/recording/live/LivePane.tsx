@@ -1,5 +1,5 @@
-import type { RecordingSetup } from '@ride/client/recording/RecordingSetup';
 import type { PlanGuide } from '@ride/core/plans/planGuide';
+import type { SessionKind } from '@ride/core/sessions/session';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -38,7 +38,7 @@ const LivePlan = observer(function LivePlan({ guide }: { guide: PlanGuide }) {
 });
 
 interface LivePaneProps {
-  setup: RecordingSetup;
+  kind: SessionKind;
   /** Replaces the map. */
   guide: PlanGuide | null;
   topBar: ReactNode;
@@ -46,14 +46,14 @@ interface LivePaneProps {
 }
 
 /** Everything above the figures: the map or the plan, under the top bar and the notices. */
-export const LivePane = observer(function LivePane({ setup, guide, topBar, isLocked }: LivePaneProps) {
+export const LivePane = observer(function LivePane({ kind, guide, topBar, isLocked }: LivePaneProps) {
   const { hasRoute } = useRecordingStore().figures;
   const { top } = useSafeAreaInsets();
   const [paneHeight, setPaneHeight] = useState(0);
   const [noticesBottom, setNoticesBottom] = useState(top);
   // Tall notices cover the route instead of squeezing it out of view.
   const topInset = Math.min(noticesBottom, paneHeight / 2);
-  const isExplained = !guide && !hasRoute;
+  const isNoRouteShown = !guide && !hasRoute;
   return (
     <View
       onLayout={({ nativeEvent }) => setPaneHeight(nativeEvent.layout.height)}
@@ -63,11 +63,11 @@ export const LivePane = observer(function LivePane({ setup, guide, topBar, isLoc
       {topBar}
       <ScrollView
         onLayout={({ nativeEvent: { layout } }) => setNoticesBottom(layout.y + layout.height)}
-        style={!isExplained && styles.notices}
-        contentContainerStyle={[styles.content, isExplained && styles.explanation]}
+        style={[!isNoRouteShown && styles.notices, guide && styles.noticesAbovePlan]}
+        contentContainerStyle={[styles.content, isNoRouteShown && styles.noRoute]}
       >
-        <LiveNotices setup={setup} />
-        {isExplained && <NoRoutePane setup={setup} />}
+        <LiveNotices kind={kind} />
+        {isNoRouteShown && <NoRoutePane kind={kind} />}
       </ScrollView>
       {guide && <LivePlan guide={guide} />}
     </View>
@@ -79,7 +79,8 @@ const styles = StyleSheet.create({
   locked: { pointerEvents: 'none' },
   // The map continues behind the rounded corners of the sheet below it.
   map: { position: 'absolute', top: 0, right: 0, bottom: -radius.sheet, left: 0 },
-  notices: { flexGrow: 0, maxHeight: '60%', marginBottom: spacing.sm },
+  notices: { flexGrow: 0, marginBottom: spacing.sm },
+  noticesAbovePlan: { maxHeight: '50%' },
   content: { gap: spacing.sm, paddingHorizontal: spacing.screen },
-  explanation: { flexGrow: 1, paddingBottom: spacing.lg },
+  noRoute: { flexGrow: 1, paddingBottom: spacing.lg },
 });

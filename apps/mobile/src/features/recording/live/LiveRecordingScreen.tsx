@@ -1,6 +1,8 @@
+import { useIsFocused } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import { LockKeyOpenIcon } from 'phosphor-react-native/src/icons/LockKeyOpen';
 import { useEffect, useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { View } from 'react-native';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useDependencies } from '../../../platform/AppDependencies';
@@ -10,6 +12,7 @@ import { createThemedStyles } from '../../../ui/theme';
 import { radius, spacing } from '../../../ui/tokens';
 import { useRecordingStore } from '../RecordingContext';
 import { ConfirmSlider } from './ConfirmSlider';
+import { FailedPane } from './FailedPane';
 import { LiveControls } from './LiveControls';
 import { LiveFigures } from './LiveFigures';
 import { LivePane } from './LivePane';
@@ -18,24 +21,26 @@ import { LiveTopBar, type LivePaneName } from './LiveTopBar';
 export const LiveRecordingScreen = observer(function LiveRecordingScreen({
   navigation,
 }: ScreenProps<'LiveRecording'>) {
-  const { sensorRecorder, triggerHaptic } = useDependencies();
-  const { status, setup, sensorAccess } = useRecordingStore();
+  const { triggerHaptic } = useDependencies();
+  const store = useRecordingStore();
+  const { status, setup } = store;
+  const isFocused = useIsFocused();
   const styles = useStyles();
   const paddingBottom = useBottomPadding();
   const [paneName, setPaneName] = useState<LivePaneName>('map');
   const [isLocked, setIsLocked] = useState(false);
 
-  // The watch and the 48-hour limit also finish a recording.
+  // The watch and the 48-hour limit also finish a recording. `replace` acts on the focused screen,
+  // and the Save screen has a Discard button that a pocket must not reach.
+  const shouldOpenSave = status === 'finished' && isFocused && !isLocked;
   useEffect(() => {
-    if (status === 'finished') navigation.replace('SaveRecording');
-  }, [status, navigation]);
+    if (shouldOpenSave) navigation.replace('SaveRecording');
+  }, [shouldOpenSave, navigation]);
 
-  // Without location updates, iOS suspends the app when the screen turns off.
-  const shouldKeepAwake = isLocked || paneName === 'plan' || sensorAccess?.isLocationEnabled === false;
   useEffect(() => {
-    sensorRecorder.setKeepAwake(shouldKeepAwake);
-    return () => sensorRecorder.setKeepAwake(false);
-  }, [sensorRecorder, shouldKeepAwake]);
+    store.setKeepAwakeRequested(isLocked || paneName === 'plan');
+    return () => store.setKeepAwakeRequested(false);
+  }, [store, isLocked, paneName]);
 
   function changeLock(shouldLock: boolean) {
     triggerHaptic('selection');
@@ -43,21 +48,24 @@ export const LiveRecordingScreen = observer(function LiveRecordingScreen({
   }
 
   if (!setup) return null;
+  const topBar = (
+    <LiveTopBar
+      paneName={setup.planGuide && paneName}
+      onPaneChange={setPaneName}
+      isLocked={isLocked}
+      onLock={() => changeLock(true)}
+    />
+  );
   return (
     <View style={styles.screen}>
-      <LivePane
-        setup={setup}
-        guide={paneName === 'plan' ? setup.planGuide : null}
-        isLocked={isLocked}
-        topBar={
-          <LiveTopBar
-            paneName={setup.planGuide && paneName}
-            onPaneChange={setPaneName}
-            isLocked={isLocked}
-            onLock={() => changeLock(true)}
-          />
-        }
-      />
+      <ErrorBoundary fallback={<FailedPane topBar={topBar} />} resetKeys={[paneName]}>
+        <LivePane
+          kind={setup.kind}
+          guide={paneName === 'plan' ? setup.planGuide : null}
+          isLocked={isLocked}
+          topBar={topBar}
+        />
+      </ErrorBoundary>
       <View style={[styles.sheet, { paddingBottom }]}>
         <LiveFigures setup={setup} />
         {isLocked ? (

@@ -58,8 +58,13 @@ export const RecordingSummary = memo(function RecordingSummary({
           />
         )}
         <Figure variant="figureSmall" label="Moving" value={formatDuration(movingSec)} />
-        {!hasRoute && averageHeartRateBpm !== null && (
-          <Figure variant="figureSmall" label="Heart rate" value={String(averageHeartRateBpm)} unit="bpm" />
+        {!hasRoute && (
+          <Figure
+            variant="figureSmall"
+            label="Heart rate"
+            value={averageHeartRateBpm?.toString() ?? null}
+            unit="bpm"
+          />
         )}
       </FigureRow>
       {gaitSegments.length > 0 && (

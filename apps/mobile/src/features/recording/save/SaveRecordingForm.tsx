@@ -2,7 +2,9 @@ import type { RecordingResult } from '@ride/client/recording/Recorder';
 import type { RecordingSetup } from '@ride/client/recording/RecordingSetup';
 import { getTrimmedAnalysis } from '@ride/client/recording/saveSession';
 import { MAX_SESSION_DURATION_SEC } from '@ride/core/sessions/offsetRange';
+import { ClockCountdownIcon } from 'phosphor-react-native/src/icons/ClockCountdown';
 import { useMemo, useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { useAppNavigation } from '../../../navigation/routes';
 import { useDependencies } from '../../../platform/AppDependencies';
 import { useAction } from '../../../state/queries';
@@ -62,7 +64,11 @@ export function SaveRecordingForm({ setup, result }: { setup: RecordingSetup; re
     <ScrollScreen footer={<Button label={`Save ${noun}`} isLoading={save.isPending} onPress={submitForm} />}>
       <StorageErrorBanner />
       {result.durationSec >= MAX_SESSION_DURATION_SEC && (
-        <Banner title="Finished at the 48-hour limit" message="Everything up to then has been kept." />
+        <Banner
+          icon={ClockCountdownIcon}
+          title="Finished at the 48-hour limit"
+          message="Everything up to then has been kept."
+        />
       )}
       {result.trimProposal && (
         <TrimProposalCard
@@ -72,8 +78,11 @@ export function SaveRecordingForm({ setup, result }: { setup: RecordingSetup; re
           onChange={setIsTrimApplied}
         />
       )}
-      <RecordingSummary analysis={analysis} points={result.points} pauses={result.pauses} />
-      <NewBestCard session={{ id, kind, ...analysis }} />
+      {/* A summary that fails to render must not prevent the save. */}
+      <ErrorBoundary fallback={null}>
+        <RecordingSummary analysis={analysis} points={result.points} pauses={result.pauses} />
+        <NewBestCard session={{ id, kind, ...analysis }} />
+      </ErrorBoundary>
       <RecordingDetailsFields
         setup={setup}
         hasRoute={analysis.distanceM > 0}

@@ -5,19 +5,20 @@ import { IconBadge } from '../../../ui/badges';
 import { Row } from '../../../ui/layout';
 import { Section } from '../../../ui/Section';
 import { SESSION_KIND_ICONS } from '../../../ui/sessionKindIcons';
+import { useIsLargeText } from '../../../ui/theme';
 import { ChoiceTile } from './ChoiceTile';
 
 export type FitnessKind = (typeof FITNESS_KINDS)[number];
 
 const ICON_SIZE = 56;
 
-export function FitnessPicker({
-  kind,
-  onSelect,
-}: {
+interface FitnessPickerProps {
   kind: FitnessKind;
   onSelect: (kind: FitnessKind) => void;
-}) {
+}
+
+export function FitnessPicker({ kind, onSelect }: FitnessPickerProps) {
+  const isLargeText = useIsLargeText();
   return (
     <Section title="Activity">
       <Row role="radiogroup" aria-label="Activity" align="stretch" gap="md" wrap>
@@ -25,11 +26,11 @@ export function FitnessPicker({
           <ChoiceTile
             key={option}
             title={SESSION_KIND_LABELS[option]}
-            subtitle={option === 'strength' ? 'Time only' : 'With a route'}
+            subtitle={option === 'strength' ? 'Time only' : 'Time and route'}
             picture={<IconBadge icon={SESSION_KIND_ICONS[option]} size={ICON_SIZE} />}
             isSelected={option === kind}
             onPress={() => onSelect(option)}
-            style={styles.tile}
+            style={[styles.tile, isLargeText && styles.wideTile]}
           />
         ))}
       </Row>
@@ -37,4 +38,7 @@ export function FitnessPicker({
   );
 }
 
-const styles = StyleSheet.create({ tile: { flexGrow: 1, flexBasis: '40%' } });
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1, flexBasis: '40%' },
+  wideTile: { flexBasis: '100%' },
+});

@@ -22,7 +22,7 @@ const PERMISSION_ROWS = {
 const STATUS_LABELS: Record<PermissionStatus, string> = {
   granted: 'On',
   denied: 'Off',
-  undetermined: 'Asks at Start',
+  undetermined: 'Not set up yet',
 };
 
 const DENIED_NOTICES: Record<Permission, { title: string; message: string }> = {
@@ -52,7 +52,7 @@ export function ReadinessSection({ kind }: { kind: SessionKind }) {
     requiredPermissions.filter((permission) => statuses?.[permission] === status);
   const footnote =
     listPermissions('undetermined').length > 0
-      ? 'Allow these when asked, and your phone keeps recording from your pocket.'
+      ? 'Your phone asks for permission when you start. Allow it to record from your pocket.'
       : undefined;
   return (
     <Section title="Ready to go" footnote={footnote}>

@@ -1,4 +1,6 @@
-import { getPlanSessionKind, type Plan } from '@ride/core/plans/plan';
+import type { HorseChoice } from '@ride/client/recording/listHorseChoices';
+import type { Plan } from '@ride/core/plans/plan';
+import type { SessionKind } from '@ride/core/sessions/session';
 import { PlayIcon } from 'phosphor-react-native/src/icons/Play';
 import { useState } from 'react';
 import { Button } from '../../../ui/Button';
@@ -10,7 +12,6 @@ import { SESSION_NOUNS } from '../recordingText';
 import { FitnessPicker, type FitnessKind } from './FitnessPicker';
 import { HorsePicker } from './HorsePicker';
 import { ReadinessSection } from './ReadinessSection';
-import type { HorseChoice } from './useHorseChoices';
 import { useStartRecording } from './useStartRecording';
 
 const MODES = [
@@ -18,14 +19,14 @@ const MODES = [
   { value: 'fitness', label: 'Fitness' },
 ] as const;
 
-export function RecordSetupForm({
-  offeredPlan,
-  horses,
-}: {
+interface RecordSetupFormProps {
+  offeredKind: SessionKind;
   offeredPlan: Plan | null;
+  offeredHorseId: string | null;
   horses: HorseChoice[];
-}) {
-  const offeredKind = offeredPlan ? getPlanSessionKind(offeredPlan.activityType) : 'ride';
+}
+
+export function RecordSetupForm({ offeredKind, offeredPlan, offeredHorseId, horses }: RecordSetupFormProps) {
   const [mode, setMode] = useState<'ride' | 'fitness'>(offeredKind === 'ride' ? 'ride' : 'fitness');
   const [fitnessKind, setFitnessKind] = useState<FitnessKind>(offeredKind === 'ride' ? 'run' : offeredKind);
   /** Undefined follows the first horse, and null is "Another horse". */
@@ -56,6 +57,7 @@ export function RecordSetupForm({
       {mode === 'ride' ? (
         <HorsePicker
           horses={horses}
+          offeredHorseId={offeredHorseId}
           selectedHorseId={horseId}
           onSelect={setChosenHorseId}
           onAdd={() => {

@@ -1,25 +1,29 @@
 import { findPlan } from '@ride/client/plans/planQueries';
+import { listHorseChoices } from '@ride/client/recording/listHorseChoices';
+import { getPlanSessionKind } from '@ride/core/plans/plan';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useDatabaseQuery } from '../../../state/queries';
+import { useRider } from '../../../state/RiderContext';
 import { QueryView } from '../../../ui/QueryView';
 import { ScrollScreen } from '../../../ui/screens';
 import { RecordSetupForm } from './RecordSetupForm';
-import { useHorseChoices } from './useHorseChoices';
 
 const LOADING_HEIGHTS = [44, 180, 160];
 
-export function RecordSetupScreen({ route }: ScreenProps<'RecordSetup'>) {
-  const { horseId, planId } = route.params;
-  const planQuery = useDatabaseQuery(['offeredPlan', planId], async (database) =>
-    planId ? findPlan(database, planId) : null,
-  );
-  const horseQuery = useHorseChoices(planQuery.data?.horseId ?? horseId ?? null);
-  if (planQuery.data !== undefined && horseQuery.data)
-    return <RecordSetupForm offeredPlan={planQuery.data} horses={horseQuery.data} />;
-  const pendingQuery = planQuery.data === undefined ? planQuery : horseQuery;
+export function RecordSetupScreen({ route: { params } }: ScreenProps<'RecordSetup'>) {
+  const { hasPremium, preferences } = useRider();
+  const limit = { hasPremium, activeHorseId: preferences.activeHorseId };
+  const query = useDatabaseQuery(['recordSetup', params, limit], async (database) => {
+    const offeredPlan = params.planId ? await findPlan(database, params.planId) : null;
+    const offeredHorseId = offeredPlan?.horseId ?? params.horseId ?? null;
+    const offeredKind = offeredPlan ? getPlanSessionKind(offeredPlan.activityType) : (params.kind ?? 'ride');
+    const horses = await listHorseChoices(database, limit, offeredHorseId);
+    return { offeredPlan, offeredHorseId, offeredKind, horses };
+  });
+  if (query.data) return <RecordSetupForm {...query.data} />;
   return (
     <ScrollScreen>
-      <QueryView<unknown> query={pendingQuery} loadingHeights={LOADING_HEIGHTS}>
+      <QueryView query={query} loadingHeights={LOADING_HEIGHTS}>
         {() => null}
       </QueryView>
     </ScrollScreen>

@@ -7,7 +7,7 @@ import { useAction } from '../../../state/queries';
 import { useRider } from '../../../state/RiderContext';
 import { useRequestHealthPermission } from '../../health/useRequestHealthPermission';
 import { useRecordingStore } from '../RecordingContext';
-import { listRequiredPermissions } from '../sensorAccess';
+import { requestSensorPermissions } from '../sensorAccess';
 
 interface Selection {
   kind: SessionKind;
@@ -25,7 +25,7 @@ export function useStartRecording() {
   return useAction({
     errorTitle: 'Couldn’t start recording',
     async run({ kind, horseId, plan }: Selection) {
-      for (const permission of listRequiredPermissions(kind)) await permissions.request(permission);
+      await requestSensorPermissions(permissions, kind);
       await requestHealthPermission();
       // The "Still riding?" reminder is optional, so a failed prompt does not prevent the start.
       await Promise.allSettled([notifications.requestPermission()]);
@@ -39,7 +39,8 @@ export function useStartRecording() {
     },
     onSuccess() {
       triggerHaptic('impact');
-      navigation.replace('LiveRecording');
+      // `replace` acts on the focused screen, which is another one if the rider has left meanwhile.
+      if (navigation.isFocused()) navigation.replace('LiveRecording');
     },
   });
 }
