@@ -1,6 +1,6 @@
 import { reportRiderRoute } from '@ride/core/friends/friendRoutes';
 import { expect, it } from 'vitest';
-import { createTestEvent } from '../../../test/challengeFactories';
+import { closeWeekendChallenges, createTestEvent } from '../../../test/challengeFactories';
 import { createStrangers } from '../../../test/friendFactories';
 import { setUpTestServer } from '../../../test/setUpTestServer';
 import { findEvent } from '../challenges/eventService';
@@ -34,6 +34,13 @@ it('rejects a slug that exists', async () => {
   const { slug } = await createTestEvent(server);
 
   await expect(runCommand(`create-event ${slug} ${EVENT_OPTIONS}`)).rejects.toThrow('already exists');
+});
+
+it('rejects a change to a closed event', async () => {
+  const { slug } = await createTestEvent(server);
+  await closeWeekendChallenges(server);
+
+  await expect(runCommand(`edit-event ${slug} --distanceKm 15`)).rejects.toThrow('is closed');
 });
 
 it.each([

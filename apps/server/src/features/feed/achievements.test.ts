@@ -1,3 +1,4 @@
+import { createChallenge } from '@ride/client/challenges/challengeWrites';
 import { deleteSession, updateSession } from '@ride/client/sessions/sessionWrites';
 import { expect, it } from 'vitest';
 import type { HeadlessPhone } from '../../../dev/createHeadlessPhone';
@@ -6,6 +7,7 @@ import {
   createHeadToHead,
   createTestEvent,
   joinSyncedChallenge,
+  WEEKEND_DATES,
 } from '../../../test/challengeFactories';
 import { createRider, createSyncedHorse, createSyncedSession, grantAccess } from '../../../test/factories';
 import { listFeedItems } from '../../../test/feedRequests';
@@ -122,4 +124,15 @@ it('shows a head-to-head win without its title', async () => {
   await closeWeekendChallenges(server);
 
   expect(await listAchievements(rider)).toMatchObject([{ challenge: { title: 'Head to head' } }]);
+});
+
+it('shows no badge for a personal goal', async () => {
+  const { rider, friend } = await createFriends(server);
+  const goal = { title: 'One ride', metric: 'ride_count', targetValue: 1, countedSessions: 'rides' } as const;
+  await createChallenge(friend.database, { kind: 'personal', ...goal, ...WEEKEND_DATES });
+  await createSyncedSession(friend);
+
+  await closeWeekendChallenges(server);
+
+  expect(await listAchievements(rider)).toEqual([]);
 });

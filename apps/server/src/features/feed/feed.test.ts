@@ -115,6 +115,25 @@ describe('visibility', () => {
   });
 });
 
+it('dates a ride from a phone whose clock is ahead at its upload', async () => {
+  const { rider } = await createFriendRide({ startedAt: '2027-06-01T07:00:00.000Z' });
+
+  expect(await listFeedItems(rider)).toMatchObject([{ occurredAt: '2027-05-14T09:00:00.000Z' }]);
+});
+
+it('reduces 600 gait segments to at most 240', async () => {
+  const gaitSegments = Array.from({ length: 600 }, (_, index) => ({
+    gait: index % 2 === 0 ? ('walk' as const) : ('trot' as const),
+    startOffsetSec: index * 3,
+    endOffsetSec: index * 3 + 3,
+  }));
+  const { rider } = await createFriendRide({ gaitSegments });
+
+  const [item] = await listFeedItems(rider);
+
+  expect(item?.type === 'ride' && item.ride.gaitSegments.length).toBeLessThanOrEqual(240);
+});
+
 describe('edits', () => {
   it.each([
     [true, 0],

@@ -171,12 +171,22 @@ describe('blocks', () => {
   });
 });
 
-it('returns 404 for a report of an unknown rider', async () => {
-  const rider = await createRider(server);
+describe('reports', () => {
+  const reportRider = (rider: TestRider, riderId: string) =>
+    rider.apiClient.request(reportRiderRoute, {
+      body: { riderId, feedItemId: null, reason: 'spam', details: '' },
+    });
 
-  const request = rider.apiClient.request(reportRiderRoute, {
-    body: { riderId: randomUUID(), feedItemId: null, reason: 'spam', details: '' },
+  it('returns 404 for an unknown rider', async () => {
+    const rider = await createRider(server);
+
+    await expect(reportRider(rider, randomUUID())).rejects.toMatchObject({ statusCode: 404 });
   });
 
-  await expect(request).rejects.toMatchObject({ statusCode: 404 });
+  it('returns 429 for the 21st report in a day', async () => {
+    const { rider, other } = await createStrangers(server);
+    for (let reportIndex = 0; reportIndex < 20; reportIndex += 1) await reportRider(rider, other.userId);
+
+    await expect(reportRider(rider, other.userId)).rejects.toMatchObject({ statusCode: 429 });
+  });
 });

@@ -1,9 +1,11 @@
 import { listChallenges } from '@ride/client/challenges/challengeQueries';
 import { challenges } from '@ride/client/challenges/challengeSchema';
 import { createChallenge } from '@ride/client/challenges/challengeWrites';
+import { storeResponse } from '@ride/client/responses/responseCache';
 import { createSession } from '@ride/client/sessions/sessionWrites';
 import { CHALLENGE_DEFAULTS } from '@ride/core/challenges/challenge';
 import { buildSessionFields } from '@ride/core/test/factories';
+import { TEST_INSTANT } from '@ride/core/test/FakeClock';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { v4 as createUuid } from 'uuid';
 import { createSignedInDevice } from '../../../test/createTestDevice';
@@ -112,4 +114,64 @@ it('defers a badge until the app is in the foreground', async () => {
   act(() => device.appLifecycle.setInForeground(true));
 
   expect(await screen.findByText('You completed 1 ride.')).toBeOnTheScreen();
+});
+
+const buildRider = (displayName: string) => ({
+  id: createUuid(),
+  handle: displayName.toLowerCase(),
+  displayName,
+});
+
+it('finds a ninth friend for a head-to-head by name', async () => {
+  const { device, database } = await createSignedInDevice();
+  const friends = ['Ann', 'Ben', 'Cara', 'Dev', 'Elin', 'Finn', 'Gita', 'Hugo', 'Isla'].map(buildRider);
+  const body = { friends, incomingRequests: [], outgoingRequests: [], blockedRiders: [] };
+  await storeResponse(database, 'relationships', { body, fetchedAt: TEST_INSTANT });
+  renderApp(device);
+  await pressControl('Community', 'tab');
+  await pressControl('See all challenges');
+  await pressControl('Challenge a friend');
+
+  await fillField('Search your friends', 'isl');
+
+  expect(await screen.findByRole('radio', { name: 'Isla' })).toBeOnTheScreen();
+});
+
+it('blocks the chosen rider when the feed changes behind the confirmation', async () => {
+  const [chosenRider, otherRider] = [buildRider('Jo'), buildRider('Tom')];
+  const buildFeedPage = (rider: typeof chosenRider) => ({
+    nextCursor: null,
+    items: [
+      {
+        id: rider.id,
+        rider,
+        type: 'milestone',
+        milestone: { kind: 'horse_level', level: 2 },
+        occurredAt: TEST_INSTANT,
+        horseName: `Horse of ${rider.displayName}`,
+        reactionCount: 0,
+        hasReacted: false,
+      },
+    ],
+  });
+  const { device, database } = await createSignedInDevice();
+  await storeResponse(database, 'feed', { body: buildFeedPage(chosenRider), fetchedAt: TEST_INSTANT });
+  const requestedUrls: string[] = [];
+  device.networkMonitor.send = (url) => {
+    requestedUrls.push(url);
+    if (url.endsWith('/v1/feed')) return Promise.resolve(Response.json(buildFeedPage(otherRider)));
+    return url.includes('/v1/blocks/')
+      ? Promise.resolve(Response.json({}))
+      : Promise.reject(new TypeError(`no response for ${url}`));
+  };
+  renderApp(device);
+  await pressControl('Community', 'tab');
+  await pressControl('Options for Jo');
+  await pressControl('Block rider');
+  act(() => device.networkMonitor.setOnline(true));
+  await screen.findByText('Horse of Tom reached level 2', { includeHiddenElements: true });
+
+  await pressControl('Block');
+
+  await waitFor(() => expect(requestedUrls).toContain(`http://127.0.0.1/v1/blocks/${chosenRider.id}`));
 });
