@@ -5,7 +5,12 @@ import { createTestDatabase } from '../../test/createTestDatabase';
 import { createTestSession } from '../../test/createTestSession';
 import type { ClientDatabase } from '../database/ClientDatabase';
 import { sessions } from '../sessions/sessionSchema';
-import { canActivateHorse, listLockableHorses, type HorseLimit } from './activeHorse';
+import {
+  canActivateHorse,
+  isActiveHorseChoicePending,
+  listLockableHorses,
+  type HorseLimit,
+} from './activeHorse';
 import { listHorses } from './horseQueries';
 import { createHorse, updateHorse } from './horseWrites';
 
@@ -56,6 +61,18 @@ describe('listLockableHorses', () => {
     const { database, atlasId } = await createTwoHorses();
     await updateHorse(database, atlasId, { isArchived: true });
     expect(await listLockedNames(database, { hasPremium: false, activeHorseId: atlasId })).toEqual([]);
+  });
+});
+
+describe('isActiveHorseChoicePending', () => {
+  it.each([
+    [false, true],
+    [true, false],
+  ])('with two horses and hasChoice %s returns %s', async (hasChoice, expected) => {
+    const { database, atlasId } = await createTwoHorses();
+    const activeHorseId = hasChoice ? atlasId : null;
+    const horses = await listLockableHorses(database, { hasPremium: false, activeHorseId });
+    expect(isActiveHorseChoicePending(horses, activeHorseId)).toBe(expected);
   });
 });
 

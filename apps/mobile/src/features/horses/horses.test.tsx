@@ -1,6 +1,7 @@
 import { horseAccess, riders } from '@ride/client/access/accessSchema';
 import { createCareEvent } from '@ride/client/care/careWrites';
 import { createHorse } from '@ride/client/horses/horseWrites';
+import { updatePreferences } from '@ride/client/preferences/preferences';
 import { createTestSession } from '@ride/client/test/createTestSession';
 import { buildCareFields } from '@ride/core/test/buildCareFields';
 import { buildHorseFields } from '@ride/core/test/factories';
@@ -107,6 +108,29 @@ it('opens Premium when a free rider restores a second horse', async () => {
   await pressControl('Restore');
 
   expect(await screen.findByRole('button', { name: /Restore purchase/ })).toBeOnTheScreen();
+});
+
+it('offers no care entry for a read-only horse', async () => {
+  const { device, database } = await createSignedInDevice({ trialEndsAt: '2027-05-01T00:00:00.000Z' });
+  await updatePreferences(database, { activeHorseId: await createHorse(database, buildHorseFields()) });
+  await createHorse(database, buildHorseFields({ name: 'Atlas' }));
+  renderApp(device);
+  await pressControl('Horses', 'tab');
+
+  await pressControl(/^Atlas/);
+
+  await screen.findByText('No care has been logged yet.');
+  expect(screen.queryByRole('button', { name: 'Add care' })).toBeNull();
+});
+
+it('recaps the fitness sessions of a month without a ride', async () => {
+  const { device, database } = await createSignedInDevice();
+  await createTestSession(database, { kind: 'run', distanceM: 5000 });
+  renderApp(device);
+
+  await pressControl('Stats');
+
+  expect(await screen.findByLabelText('Session: 1')).toBeOnTheScreen();
 });
 
 it('lists the co-rider of an archived horse under Sharing', async () => {

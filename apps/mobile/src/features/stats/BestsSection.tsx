@@ -1,6 +1,7 @@
 import type { SessionScope } from '@ride/client/sessions/sessionScope';
 import { listPersonalBests, type PersonalBest } from '@ride/client/stats/bestQueries';
 import { formatQuantity } from '@ride/core/formatting/Formatter';
+import { isPeriodLocked } from '@ride/core/training/isPeriodLocked';
 import { formatBestValue, getBestLabel, type BestMetric } from '@ride/core/training/personalBests';
 import { keepPreviousData } from '@tanstack/react-query';
 import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
@@ -23,7 +24,6 @@ import { SESSION_KIND_ICONS } from '../../ui/sessionKindIcons';
 import { Text } from '../../ui/Text';
 import { useIsLargeText } from '../../ui/theme';
 import { sizes, spacing } from '../../ui/tokens';
-import { isPeriodLocked } from './isPeriodLocked';
 
 const METRIC_ICONS: Record<BestMetric, IconSource> = {
   distanceM: PathIcon,

@@ -1,6 +1,7 @@
 import type { SessionScope } from '@ride/client/sessions/sessionScope';
 import { getMonthlyRecap } from '@ride/client/stats/statsQueries';
 import { addMonths, getMonthEnd, getMonthStart } from '@ride/core/time/localDates';
+import { isPeriodLocked } from '@ride/core/training/isPeriodLocked';
 import { keepPreviousData } from '@tanstack/react-query';
 import { CaretLeftIcon } from 'phosphor-react-native/src/icons/CaretLeft';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
@@ -21,7 +22,6 @@ import { useColors, useIsLargeText } from '../../ui/theme';
 import { radius, spacing } from '../../ui/tokens';
 import { ChartLegend } from './ChartLegend';
 import { describeRecap, type RecapDescription } from './describeRecap';
-import { isPeriodLocked } from './isPeriodLocked';
 import { useShareRecap } from './useShareRecap';
 
 function RecapFigures({ description: { figures, gaits, notes } }: { description: RecapDescription }) {

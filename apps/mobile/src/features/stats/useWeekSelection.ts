@@ -1,7 +1,7 @@
+import { isPeriodLocked } from '@ride/core/training/isPeriodLocked';
 import { getIsoWeekNumber, PAST_WEEK_COUNT, type TrainingWeek } from '@ride/core/training/trainingWeeks';
 import { useState } from 'react';
 import { useRider } from '../../state/RiderContext';
-import { isPeriodLocked } from './isPeriodLocked';
 
 const CURRENT_WEEK_INDEX = PAST_WEEK_COUNT - 1;
 

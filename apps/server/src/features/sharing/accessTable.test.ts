@@ -1,3 +1,4 @@
+import { riders } from '@ride/client/access/accessSchema';
 import { endShare } from '@ride/client/access/shares';
 import { findHorse } from '@ride/client/horses/horseQueries';
 import { deleteHorse, updateHorse } from '@ride/client/horses/horseWrites';
@@ -8,6 +9,7 @@ import { acceptInvitationRoute, inviteRiderRoute } from '@ride/core/access/shari
 import { downloadTrackRoute, uploadTrackRoute } from '@ride/core/api/trackRoutes';
 import { decodeTrack, encodeTrack } from '@ride/core/sessions/trackChunk';
 import { buildSessionFields, buildTrackPoints } from '@ride/core/test/factories';
+import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { createRider, createSyncedHorse, createSyncedSession, type TestRider } from '../../../test/factories';
 import { setUpTestServer } from '../../../test/setUpTestServer';
@@ -25,11 +27,12 @@ const PERSONAL_DATA = {
   maxHeartRateBpm: 160,
   energyKcal: 300,
 };
+const PROFILE = { breed: 'Connemara', birthYear: 2018, photoId: '3e9c1a70-5b2d-4c8f-a1e6-7d0b9f4c2a15' };
 const ROUTE = { routePreview: [{ offsetSec: 0, latitude: 50, longitude: 8 }] };
 
 async function createScenario(relation: Relation, phase: Phase) {
   const [owner, viewer] = [await createRider(server), await createRider(server)];
-  const horseId = await createSyncedHorse(owner, { breed: 'Connemara' });
+  const horseId = await createSyncedHorse(owner, PROFILE);
   const sessionId = await createSyncedSession(
     owner,
     { horseId, ...PERSONAL_DATA, ...ROUTE },
@@ -85,8 +88,8 @@ const CASES = [
 ] as const;
 
 const HORSE_VIEWS = {
-  profile: expect.objectContaining({ name: 'Juniper', breed: 'Connemara' }),
-  name: expect.objectContaining({ name: 'Juniper', breed: null }),
+  profile: expect.objectContaining({ name: 'Juniper', ...PROFILE }),
+  name: expect.objectContaining({ name: 'Juniper', breed: null, birthYear: null, photoId: null }),
   nothing: null,
 };
 const WITHOUT_PERSONAL_DATA = {
@@ -127,6 +130,12 @@ describe.each(CASES)('$relation, $phase', async ({ relation, phase, horseView, c
         ? { value: buildTrackPoints(3, { heartRateBpm: null }) }
         : { reason: { code: 'not_found' } },
     );
+  });
+
+  const isTrainer = phase === 'granted' && (relation === 'trainer' || relation === 'calendar_trainer');
+  it(`${isTrainer ? 'pulls' : 'does not pull'} the end of the owner’s Premium`, async () => {
+    const [rider] = await viewer.database.orm.select().from(riders).where(eq(riders.id, owner.userId));
+    expect(rider?.premiumEndsAt ?? null).toBe(isTrainer ? owner.credentials.account.trialEndsAt : null);
   });
 
   it('downloads no private track', async () => {

@@ -1,5 +1,6 @@
 import { endShare, listShares } from '@ride/client/access/shares';
-import { findHorse } from '@ride/client/horses/horseQueries';
+import { canActivateHorse } from '@ride/client/horses/activeHorse';
+import { findHorse, listHorses } from '@ride/client/horses/horseQueries';
 import { deleteHorse } from '@ride/client/horses/horseWrites';
 import { findSession } from '@ride/client/sessions/findSession';
 import { findSessionWithRelations } from '@ride/client/sessions/listSessionPage';
@@ -58,9 +59,12 @@ describe('an invitation', () => {
     await expect(inviteToCalendar(owner, trainer.handle)).rejects.toMatchObject({ code: 'already_shared' });
   });
 
-  it('cannot be accepted by its sender', async () => {
+  it.each(['calendar', 'horse'])('to a %s cannot be accepted by its sender', async (subject) => {
     const [owner, trainer] = [await createRider(server), await createRider(server)];
-    const { shareId } = await inviteToCalendar(owner, trainer.handle);
+    const horse = { horseId: await createSyncedHorse(owner), role: 'trainer' } as const;
+    const { shareId } = await owner.apiClient.request(inviteRiderRoute, {
+      body: { handle: trainer.handle, horse: subject === 'horse' ? horse : null },
+    });
 
     await expect(acceptInvitation(owner, shareId)).rejects.toMatchObject({ code: 'not_found' });
   });
@@ -96,6 +100,12 @@ it('lets one rider hold both roles on a horse', async () => {
   await coRider.sync();
 
   expect((await findHorse(coRider.database, horseId))?.roles.sort()).toEqual(['co_rider', 'trainer']);
+});
+
+it('does not count a shared horse toward the free tier’s limit', async () => {
+  const { coRider } = await createSharedHorse();
+
+  expect(canActivateHorse(await listHorses(coRider.database), false)).toBe(true);
 });
 
 it('ignores a third rider who ends the share', async () => {
