@@ -23,7 +23,19 @@ function findOtherRoleShare(shares: Share[], share: Share): Share | undefined {
   );
 }
 
-function ShareRow({ share, otherRoleShare }: { share: Share; otherRoleShare: Share | undefined }) {
+interface ShareRowsProps {
+  shares: Share[];
+  emptyText: string;
+  /** Called after the rider has given up their last role. */
+  onLeft?: () => void;
+}
+
+interface ShareRowProps extends Pick<ShareRowsProps, 'onLeft'> {
+  share: Share;
+  otherRoleShare: Share | undefined;
+}
+
+function ShareRow({ share, otherRoleShare, onLeft }: ShareRowProps) {
   const { dialogs } = useDependencies();
   const { database } = useAccountServices();
   const isLargeText = useIsLargeText();
@@ -31,7 +43,9 @@ function ShareRow({ share, otherRoleShare }: { share: Share; otherRoleShare: Sha
   const end = useAction({
     errorTitle: 'Couldn’t stop sharing',
     async run() {
-      if (await dialogs.confirm(dialog)) await endShare(database, share.id);
+      if (!(await dialogs.confirm(dialog))) return;
+      await endShare(database, share.id);
+      if (share.direction === 'incoming' && !otherRoleShare) onLeft?.();
     },
   });
   const { displayName } = share.otherRider;
@@ -54,7 +68,7 @@ function ShareRow({ share, otherRoleShare }: { share: Share; otherRoleShare: Sha
 }
 
 /** The other side of each share, with the button that ends it. */
-export function ShareRows({ shares, emptyText }: { shares: Share[]; emptyText: string }) {
+export function ShareRows({ shares, emptyText, onLeft }: ShareRowsProps) {
   if (shares.length === 0) {
     return (
       <Text variant="detail" color="textSecondary" style={styles.emptyText}>
@@ -63,7 +77,12 @@ export function ShareRows({ shares, emptyText }: { shares: Share[]; emptyText: s
     );
   }
   return shares.map((share) => (
-    <ShareRow key={share.id} share={share} otherRoleShare={findOtherRoleShare(shares, share)} />
+    <ShareRow
+      key={share.id}
+      share={share}
+      otherRoleShare={findOtherRoleShare(shares, share)}
+      onLeft={onLeft}
+    />
   ));
 }
 
