@@ -39,6 +39,13 @@ it('counts no transition across a pause', () => {
   ).toBe(0);
 });
 
+it('counts no climb during a pause', () => {
+  const points = TRACK.points.map((point, second) => ({ ...point, altitudeM: second < 250 ? 100 : 120 }));
+  const pauses = [{ startOffsetSec: 200, endOffsetSec: 300 }];
+
+  expect(analyzeTrack({ ...TRACK, points, pauses }).climbM).toBe(0);
+});
+
 it('joins the neighbors that a correction gave the same gait', () => {
   const gaitSegments = TRACK.gaitSegments.map((segment) => ({ ...segment, gait: 'canter' as const }));
 
@@ -50,6 +57,18 @@ it('splits the distance and lists the remainder', () => {
     { distanceM: 1000, movingSec: expect.closeTo(375, 1) },
     { distanceM: expect.closeTo(500, 1), averageSpeedMps: expect.closeTo(4, 2) },
   ]);
+});
+
+it('leaves a pause out of the moving time of its split', () => {
+  const pauses = [{ startOffsetSec: 100, endOffsetSec: 150 }];
+
+  expect(computeSplits({ ...TRACK, pauses }, 1000)[0]?.movingSec).toBeCloseTo(350, 1);
+});
+
+it('computes gait statistics within the trim', () => {
+  expect(
+    computeGaitStatistics({ ...TRACK, range: { startOffsetSec: 300, endOffsetSec: 400 } }),
+  ).toMatchObject([{ gait: 'trot', durationSec: 100, distanceM: expect.closeTo(400, 1) }]);
 });
 
 it('computes the speed and heart rate of each gait', () => {

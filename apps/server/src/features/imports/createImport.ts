@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createWriteStream } from 'node:fs';
-import { mkdir, rm } from 'node:fs/promises';
+import { mkdir, rename, rm } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
 import type { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { ApiError } from '@ride/core/api/ApiError';
@@ -13,7 +14,7 @@ import { createNotFoundError } from '../../http/errors';
 import type { ServerDependencies } from '../../ServerDependencies';
 import { canAddToHorseHistory } from '../sessions/insertSession';
 import { enqueueImport } from './importJobs';
-import { getImportDirectory, getUploadPath } from './importPaths';
+import { getImportDirectory, getPartialUploadDirectory, getUploadPath } from './importPaths';
 import { imports } from './importSchema';
 
 export type ImportDependencies = Pick<ServerDependencies, 'database' | 'clock' | 'storageDirectory'>;
@@ -66,14 +67,18 @@ export async function createImport(
   await assertQueueCapacity(database, userId);
   const reference = { id: randomUUID(), userId };
   const directory = getImportDirectory(storageDirectory, reference);
-  await mkdir(directory, { recursive: true });
+  const partialPath = join(getPartialUploadDirectory(storageDirectory), reference.id);
+  await mkdir(dirname(partialPath), { recursive: true });
   try {
-    const byteCount = await storeUpload(body, getUploadPath(directory));
+    const byteCount = await storeUpload(body, partialPath);
+    await mkdir(directory, { recursive: true });
+    await rename(partialPath, getUploadPath(directory));
     await database.transaction(async (transaction) => {
       await transaction.insert(imports).values({ ...reference, options, byteCount, updatedAt: now });
       await enqueueImport(transaction, reference.id);
     });
   } catch (error) {
+    await rm(partialPath, { force: true });
     await rm(directory, { recursive: true, force: true });
     throw error;
   }

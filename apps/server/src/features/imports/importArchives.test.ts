@@ -1,5 +1,7 @@
-import { rm } from 'node:fs/promises';
+import { existsSync } from 'node:fs';
+import { mkdir, rm, utimes, writeFile } from 'node:fs/promises';
 import { request } from 'node:http';
+import { join } from 'node:path';
 import { json } from 'node:stream/consumers';
 import { gzipSync } from 'node:zlib';
 import {
@@ -24,7 +26,7 @@ import { setUpTestServer } from '../../../test/setUpTestServer';
 import { buildZip } from '../../../test/zipFiles';
 import { maintainImportsJob } from './importJobs';
 import { importNextFiles, MAX_FILE_COUNT_PER_JOB } from './importNextFiles';
-import { getImportDirectory, getUploadPath } from './importPaths';
+import { getImportDirectory, getPartialUploadDirectory, getUploadPath } from './importPaths';
 import { imports } from './importSchema';
 
 const server = await setUpTestServer();
@@ -200,4 +202,20 @@ describe('the job', () => {
 
     expect(await listSessions(server, rider)).toHaveLength(1);
   });
+});
+
+it.each([
+  ['keeps', 23, true],
+  ['deletes', 25, false],
+])('%s a partial upload that was last written %i hours ago', async (_, ageHours, isKept) => {
+  const directory = getPartialUploadDirectory(server.dependencies.storageDirectory);
+  const path = join(directory, `upload-${ageHours}`);
+  const modifiedAt = new Date(server.clock.getNowMs() - ageHours * 3_600_000);
+  await mkdir(directory, { recursive: true });
+  await writeFile(path, 'PK');
+  await utimes(path, modifiedAt, modifiedAt);
+
+  await maintainImportsJob.run(server.dependencies, {});
+
+  expect(existsSync(path)).toBe(isKept);
 });

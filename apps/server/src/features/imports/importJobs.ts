@@ -1,4 +1,6 @@
-import { rm } from 'node:fs/promises';
+import { statSync } from 'node:fs';
+import { mkdir, readdir, rm } from 'node:fs/promises';
+import { join } from 'node:path';
 import { getNowInstant } from '@ride/core/time/Clock';
 import { MS_PER_DAY, MS_PER_MINUTE } from '@ride/core/time/durations';
 import { idSchema } from '@ride/core/validation/commonSchemas';
@@ -7,11 +9,12 @@ import { z } from 'zod';
 import type { Database } from '../../database/Database';
 import { enqueueJob, type Job } from '../../jobs/Job';
 import { importNextFiles } from './importNextFiles';
-import { getImportDirectory, getUploadPath } from './importPaths';
+import { getImportDirectory, getPartialUploadDirectory, getUploadPath } from './importPaths';
 import { imports } from './importSchema';
 
 const STALL_TIMEOUT_MS = 5 * MS_PER_MINUTE;
 const RETENTION_MS = 7 * MS_PER_DAY;
+const PARTIAL_UPLOAD_RETENTION_MS = MS_PER_DAY;
 const payloadSchema = z.object({ importId: idSchema });
 
 const importActivitiesJob: Job = {
@@ -34,11 +37,22 @@ const importActivitiesJob: Job = {
   },
 };
 
+async function deleteAbandonedUploads(storageDirectory: string, nowMs: number): Promise<void> {
+  const directory = getPartialUploadDirectory(storageDirectory);
+  await mkdir(directory, { recursive: true });
+  for (const name of await readdir(directory)) {
+    const path = join(directory, name);
+    // An upload that completes meanwhile leaves the directory.
+    const stats = statSync(path, { throwIfNoEntry: false });
+    if (stats && nowMs - stats.mtimeMs > PARTIAL_UPLOAD_RETENTION_MS) await rm(path, { force: true });
+  }
+}
+
 /** graphile-worker keeps the job of a killed instance locked for 4 hours, so a stalled import gets a new job. */
 export const maintainImportsJob: Job = {
   name: 'maintain_imports',
   schedule: '*/5 * * * *',
-  async run({ database, clock }) {
+  async run({ database, clock, storageDirectory }) {
     const isOlderThan = (ageMs: number) =>
       lt(imports.updatedAt, new Date(clock.getNowMs() - ageMs).toISOString());
     await database.delete(imports).where(and(eq(imports.isFinished, true), isOlderThan(RETENTION_MS)));
@@ -47,6 +61,7 @@ export const maintainImportsJob: Job = {
       .from(imports)
       .where(and(eq(imports.isFinished, false), isOlderThan(STALL_TIMEOUT_MS)));
     for (const { id } of stalledImports) await enqueueImport(database, id);
+    await deleteAbandonedUploads(storageDirectory, clock.getNowMs());
   },
 };
 

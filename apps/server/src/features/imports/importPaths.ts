@@ -11,3 +11,8 @@ export function getImportDirectory(
 export function getUploadPath(importDirectory: string): string {
   return join(importDirectory, 'upload');
 }
+
+/** Holds the uploads that are still arriving, so that those of a killed instance can be found. */
+export function getPartialUploadDirectory(storageDirectory: string): string {
+  return join(storageDirectory, 'partial-uploads');
+}

@@ -4,6 +4,7 @@ import { buildGpx, buildTcx, FIXTURE_START_TIME } from '@ride/activity-files/tes
 import { findSession } from '@ride/client/sessions/findSession';
 import { loadTrack } from '@ride/client/sessions/loadTrack';
 import { clearImportsRoute } from '@ride/core/imports/importRoutes';
+import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { createRider, createSyncedHorse, createSyncedSession } from '../../../test/factories';
 import {
@@ -14,6 +15,7 @@ import {
   uploadContent,
 } from '../../../test/importHelpers';
 import { setUpTestServer } from '../../../test/setUpTestServer';
+import { imports } from './importSchema';
 
 const server = await setUpTestServer();
 
@@ -49,6 +51,14 @@ describe('one file', () => {
     await importContent(server, rider, buildTcx(), { kindRule });
 
     expect(await listSessions(server, rider)).toMatchObject([{ kind }]);
+  });
+
+  it('gets no horse when it is a fitness session', async () => {
+    const rider = await createRider(server);
+
+    await importContent(server, rider, buildTcx(), { horseId: await createSyncedHorse(rider) });
+
+    expect(await listSessions(server, rider)).toMatchObject([{ kind: 'bike', horseId: null }]);
   });
 
   it('is skipped when it names another sport', async () => {
@@ -116,6 +126,18 @@ describe('a duplicate', () => {
     expect(await listResults(rider, 'duplicate')).toMatchObject([{ session: { id } }]);
   });
 
+  it.each([
+    ['a session that covers under half of it', { startedAt: '2027-05-12T08:00:40.000Z' }],
+    ['a manual entry at the same time', { startedAt: FIXTURE_START_TIME, source: 'manual' }],
+  ] as const)('is not %s', async (_, overrides) => {
+    const rider = await createRider(server);
+    await createSyncedSession(rider, overrides);
+
+    await importContent(server, rider, buildGpx());
+
+    expect(await listResults(rider, 'imported')).toHaveLength(1);
+  });
+
   it("is not another rider's session", async () => {
     const rider = await createRider(server);
     await importContent(server, await createRider(server), buildGpx());
@@ -124,6 +146,17 @@ describe('a duplicate', () => {
 
     expect(await listSessions(server, rider)).toHaveLength(1);
   });
+});
+
+it('returns 429 while 1 GB of own uploads waits', async () => {
+  const rider = await createRider(server);
+  await uploadContent(rider, buildGpx());
+  await server.database
+    .update(imports)
+    .set({ byteCount: 1024 ** 3 })
+    .where(eq(imports.userId, rider.userId));
+
+  await expect(uploadContent(rider, buildGpx())).rejects.toMatchObject({ statusCode: 429 });
 });
 
 describe('access', () => {

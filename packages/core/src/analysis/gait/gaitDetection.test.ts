@@ -116,6 +116,21 @@ describe('with positions', () => {
     expect(analyzer.getLiveFigures().gait).toBe('walk');
   });
 
+  it.each([
+    [9, 0],
+    [10, 10],
+  ])('reads %i s of trot under 1.8 m/s as %i s of walk', (slowSec, walkSec) => {
+    const locationFixes = buildFixes(3).map((fix) =>
+      fix.offsetSec >= 20 && fix.offsetSec <= 20 + slowSec ? { ...fix, speedMps: 1.7 } : fix,
+    );
+
+    expect(analyzeSamples(60, buildMinute(GAIT_SIGNALS.trot, locationFixes)).walkSec).toBe(walkSec);
+  });
+
+  it('keeps a halt that covers under 30 m in 30 s', () => {
+    expect(analyzeSamples(60, buildMinute(GAIT_SIGNALS.halt, buildFixes(0.9))).haltSec).toBe(60);
+  });
+
   it('keeps a trot when the slow fixes are inaccurate', () => {
     expect(analyzeSamples(60, buildMinute(GAIT_SIGNALS.trot, buildFixes(1.4, 20))).trotSec).toBe(60);
   });

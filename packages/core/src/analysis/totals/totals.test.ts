@@ -27,6 +27,7 @@ describe('climb', () => {
     ['a 1 m wave', mapSeconds(0, 600, (second) => 100 + Math.sin((2 * Math.PI * second) / 60)), 0],
     ['a 10 m ramp', RAMP_M, 10],
     ['two hills', [...RAMP_M, ...RAMP_M.toReversed(), ...RAMP_M], 20],
+    ['4 m spikes of one point', mapSeconds(0, 60, (second) => (second % 10 === 5 ? 104 : 100)), 0],
     ['an impossible step', mapSeconds(0, 40, (second) => (second < 20 ? 100 : 180)), 0],
   ])('measures %s', (_, altitudesM, climbM) => {
     expect(analyzeFixValues('altitudeM', altitudesM).climbM).toBeCloseTo(climbM, 5);
@@ -61,6 +62,10 @@ describe('maximum speed', () => {
     ).toBeCloseTo(4, 2);
   });
 
+  it('ignores reported speeds that no horse reaches', () => {
+    expect(analyzeFixValues('speedMps', [4, 4, 4, 4, 4, 30, 30, 30]).maxSpeedMps).toBe(4);
+  });
+
   it('is null for one fix with a speed of -1', () => {
     expect(analyzeFixValues('speedMps', [-1]).maxSpeedMps).toBeNull();
   });
@@ -74,7 +79,8 @@ describe('turning', () => {
     [[90, -1, 90], 0, 0],
     [[20, 5, 350, 335], 3, 0],
     [[340, 355, 10], 0, 2],
-    [[0, 9, 18], 0, 0],
+    [[0, 10, 20], 0, 0],
+    [[0, 11, 22], 0, 2],
   ])('reads the courses %j as %i s left and %i s right', (coursesDeg, leftTurnSec, rightTurnSec) => {
     expect(analyzeFixValues('courseDeg', coursesDeg)).toMatchObject({ leftTurnSec, rightTurnSec });
   });
