@@ -155,7 +155,7 @@ export function CareForm({ horse, careEvent, previousDetails }: CareFormProps) {
         control={form.control}
         name="note"
         label="Note"
-        placeholder="Optional. Everyone who shares this horse can read it."
+        placeholder="Seen by co-riders and trainers"
         multiline
       />
     </FormScreen>

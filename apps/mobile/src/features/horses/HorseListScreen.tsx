@@ -37,8 +37,8 @@ function HorseSections({ horses }: { horses: LockableHorse[] }) {
       {isActiveHorseChoicePending(horses, preferences.activeHorseId) && (
         <Banner
           icon={LockSimpleIcon}
-          title="Choose your active horse"
-          message="The free plan has one."
+          title="Who are you riding most?"
+          message="The free plan has one active horse."
           action={{ label: 'Choose', onPress: () => navigation.navigate('ActiveHorse') }}
         />
       )}

@@ -12,7 +12,7 @@ export function HorseSharingCard({ horse, shares }: { horse: LockableHorse; shar
     <Card variant="list" title="Sharing" accessory={<InviteLink horse={horse} />}>
       <ShareRows
         shares={shares.filter((share) => !isIncomingInvitation(share))}
-        emptyText={`Only you can see ${horse.name}’s profile, care and history.`}
+        emptyText="Only you can see this horse’s profile, care and history."
         onLeft={() => navigation.goBack()}
       />
     </Card>
