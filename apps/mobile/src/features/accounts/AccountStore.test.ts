@@ -1,5 +1,6 @@
 import { NetworkError } from '@ride/client/api/ApiClient';
 import { ApiError } from '@ride/core/api/ApiError';
+import { when } from 'mobx';
 import { buildCredentials } from '../../../test/buildCredentials';
 import { createSignedInDevice } from '../../../test/createTestDevice';
 import { AccountStore } from './AccountStore';
@@ -35,6 +36,21 @@ it('does not sign out when the keychain cannot be read', async () => {
   await store.refreshState();
 
   expect(store.state.status).toBe('signedIn');
+});
+
+it('fetches the account again on a return to the foreground', async () => {
+  const { device, store, signedInAccount } = await createSignedInStore();
+  const stopStore = store.start();
+  // Requests run in turn, so the request at start has failed once this one has.
+  await Promise.allSettled([signedInAccount.refreshAccount()]);
+  const premiumUntil = '2027-06-13T09:00:00.000Z';
+  device.networkMonitor.send = () => createResponse(200, { ...signedInAccount.account, premiumUntil });
+
+  device.appLifecycle.setInForeground(true);
+  await when(() => signedInAccount.account.premiumUntil !== null);
+  stopStore();
+
+  expect(signedInAccount.account.premiumUntil).toBe(premiumUntil);
 });
 
 it('refreshes once for concurrent and late rejections of one token', async () => {

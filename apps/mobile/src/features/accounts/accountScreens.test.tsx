@@ -1,9 +1,9 @@
 import { createHorse } from '@ride/client/horses/horseWrites';
 import { getPreferences } from '@ride/client/preferences/preferences';
-import type { Account } from '@ride/core/accounts/account';
 import { ApiError } from '@ride/core/api/ApiError';
+import { submitTransactionRoute } from '@ride/core/entitlements/subscriptionRoutes';
 import { buildHorseFields } from '@ride/core/test/factories';
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { EXPIRED_TRIAL } from '../../../test/buildCredentials';
 import { createSignedInDevice, createTestDevice } from '../../../test/createTestDevice';
 import { VALID_CODE, VALID_PASSWORD } from '../../../test/FakeAuthClient';
@@ -15,12 +15,6 @@ async function enterEmail(email = 'maya@example.com') {
   await pressControl('Continue with email');
   await fillField('Email', email);
   return device;
-}
-
-async function renderSignedInApp(accountOverrides?: Partial<Account>) {
-  const signedInDevice = await createSignedInDevice(accountOverrides);
-  renderApp(signedInDevice.device);
-  return signedInDevice;
 }
 
 describe('sign-in', () => {
@@ -92,7 +86,8 @@ describe('onboarding', () => {
   const NEW_ACCOUNT = { handle: null, displayName: null };
 
   it('suggests a handle from the name', async () => {
-    await renderSignedInApp(NEW_ACCOUNT);
+    const { device } = await createSignedInDevice(NEW_ACCOUNT);
+    renderApp(device);
 
     await fillField('Your name', 'Zoë Reed');
 
@@ -100,7 +95,8 @@ describe('onboarding', () => {
   });
 
   it('promises no trial to an account whose trial has ended', async () => {
-    await renderSignedInApp({ ...NEW_ACCOUNT, ...EXPIRED_TRIAL });
+    const { device } = await createSignedInDevice({ ...NEW_ACCOUNT, ...EXPIRED_TRIAL });
+    renderApp(device);
 
     await screen.findByLabelText('Your name');
 
@@ -121,7 +117,8 @@ describe('Settings', () => {
   });
 
   it.each(['Sign out', 'Delete account'])('refuses %s during a recording', async (actionName) => {
-    await renderSignedInApp();
+    const { device } = await createSignedInDevice();
+    renderApp(device);
     await pressControl('Record', 'tab');
     await pressControl('Start ride');
     await pressControl('Minimize');
@@ -133,7 +130,9 @@ describe('Settings', () => {
   });
 
   it('applies the account’s Private rides setting to this phone', async () => {
-    const { database } = await renderSignedInApp({ areNewRidesPrivate: true });
+    const { device, database } = await createSignedInDevice({ areNewRidesPrivate: true });
+
+    renderApp(device);
 
     await waitFor(async () =>
       expect(await getPreferences(database)).toMatchObject({ areNewRidesPrivate: true }),
@@ -141,14 +140,37 @@ describe('Settings', () => {
   });
 
   it('asks a subscriber to go online when the cached renewal date has passed', async () => {
-    await renderSignedInApp({
+    const { device } = await createSignedInDevice({
       ...EXPIRED_TRIAL,
       checkedAt: '2027-05-12T09:00:00.000Z',
       premiumUntil: '2027-05-13T09:00:00.000Z',
     });
+    renderApp(device);
 
     await pressControl('Settings');
 
     expect(await screen.findByText('Go online to confirm your subscription')).toBeOnTheScreen();
+  });
+});
+
+describe('Premium', () => {
+  it('sends an unconfirmed purchase to the server on reconnection', async () => {
+    const { device } = await createSignedInDevice(EXPIRED_TRIAL);
+    const account = {
+      ...(await device.tokenStorage.load())?.account,
+      premiumUntil: '2027-06-13T09:00:00.000Z',
+    };
+    device.entitlements.listTransactions = () =>
+      Promise.resolve([{ signedTransaction: 'jws', finish: () => Promise.resolve() }]);
+    device.networkMonitor.send = (url) =>
+      url.endsWith(submitTransactionRoute.url)
+        ? Promise.resolve(new Response(JSON.stringify(account)))
+        : Promise.reject(new TypeError(`${url} has no response`));
+    renderApp(device);
+    await pressControl('Settings');
+
+    act(() => device.networkMonitor.setOnline(true));
+
+    expect(await screen.findByText('Active until 13 Jun 2027')).toBeOnTheScreen();
   });
 });

@@ -166,3 +166,14 @@ describe('deletion', () => {
     expect(server.appleIdServer.activeRefreshTokens.size).toBe(0);
   });
 });
+
+describe('legal pages', () => {
+  it.each(['/terms', '/privacy'])(
+    'serves %s with the operator’s address and without a token',
+    async (url) => {
+      const response = await server.app.inject({ url });
+
+      expect(response.body).toContain('mailto:support@example.com');
+    },
+  );
+});

@@ -1,3 +1,4 @@
+import { inArray } from 'drizzle-orm';
 import { afterEach, expect, it, onTestFinished } from 'vitest';
 import { SmtpSink } from '../../../dev/SmtpSink';
 import { createRider } from '../../../test/factories';
@@ -10,6 +11,7 @@ import {
   signInWithEmail,
 } from '../../../test/signInRequests';
 import { createApp } from '../../app';
+import { enqueueJob } from '../../jobs/Job';
 import { createSmtpMailer } from '../../mail/Mailer';
 import { signInCodes } from './accountSchema';
 import { sendSignInCode } from './codeSignIn';
@@ -77,6 +79,27 @@ it('rejects a wrong code', async () => {
   await expect(authClient.signInWithCode(email, getDifferentCode(code))).rejects.toMatchObject({
     code: 'invalid_code',
   });
+});
+
+it('accepts a new code after the previous one has expired', async () => {
+  const email = createEmail();
+  await requestCode(server, email);
+  server.clock.setInstant('2027-05-14T09:10:00.000Z');
+
+  await expect(signInWithEmail(server, email)).resolves.toMatchObject({ account: { email } });
+});
+
+it('deletes only the expired codes in the hourly job', async () => {
+  const emails = [createEmail(), createEmail()] as const;
+  await requestCode(server, emails[0]);
+  server.clock.setInstant('2027-05-14T09:10:00.000Z');
+  await requestCode(server, emails[1]);
+
+  await enqueueJob(server.database, 'deleteExpiredSignInRows', {});
+  await server.runJobs();
+
+  const rows = await server.database.select().from(signInCodes).where(inArray(signInCodes.email, emails));
+  expect(rows).toMatchObject([{ email: emails[1] }]);
 });
 
 it('rejects a code after 10 minutes', async () => {

@@ -1,8 +1,11 @@
 import { setPasswordRoute } from '@ride/core/accounts/accountRoutes';
+import { eq } from 'drizzle-orm';
 import { expect, it, vi } from 'vitest';
 import { createRider, type TestRider } from '../../../test/factories';
 import { setUpTestServer } from '../../../test/setUpTestServer';
 import { createEmail, createTestAuthClient, signInWithEmail } from '../../../test/signInRequests';
+import { rateLimitCounters } from './accountSchema';
+import { computeKeyedHash } from './computeKeyedHash';
 import { setPassword } from './passwordSignIn';
 
 const server = await setUpTestServer();
@@ -43,6 +46,19 @@ it('returns 429 for the right password after 10 failures', async () => {
   );
 
   await expect(authClient.signInWithPassword(email, PASSWORD)).rejects.toMatchObject({ statusCode: 429 });
+});
+
+it('does not count a successful sign-in as a failure', async () => {
+  const { email } = await submitPassword(await createRider(server));
+
+  await authClient.signInWithPassword(email, PASSWORD);
+
+  const keyHash = computeKeyedHash(server.dependencies.tokenSecret, ['password failures per address', email]);
+  const counters = await server.database
+    .select()
+    .from(rateLimitCounters)
+    .where(eq(rateLimitCounters.keyHash, keyHash));
+  expect(counters).toMatchObject([{ attemptCount: 0 }]);
 });
 
 it('signs out only the other phones when the password is set', async () => {

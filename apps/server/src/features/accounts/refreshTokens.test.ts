@@ -1,3 +1,4 @@
+import { refreshAccountRoute } from '@ride/core/accounts/accountRoutes';
 import { decodeJwt } from 'jose';
 import { expect, it } from 'vitest';
 import { createDevAccount } from '../../../dev/createDevAccount';
@@ -18,6 +19,23 @@ it('issues a 15-minute access token whose subject is the user id', async () => {
   const { accessToken } = await authClient.refreshTokens(refreshToken);
 
   expect(decodeJwt(accessToken)).toEqual({ sub: account.id, exp: Date.parse('2027-05-14T09:15:00Z') / 1000 });
+});
+
+it.each([
+  ['2027-05-14T09:14:59.000Z', 200],
+  ['2027-05-14T09:15:00.000Z', 401],
+])('at %s answers an access token from 09:00 with status %i', async (instant, expectedStatusCode) => {
+  const { accessToken } = await createDevAccount(server.dependencies);
+  server.clock.setInstant(instant);
+
+  const response = await server.app.inject({
+    method: refreshAccountRoute.method,
+    url: refreshAccountRoute.url,
+    headers: { authorization: `Bearer ${accessToken}` },
+    body: { timeZone: 'UTC' },
+  });
+
+  expect(response.statusCode).toBe(expectedStatusCode);
 });
 
 it('accepts a token again after a lost response', async () => {
