@@ -56,6 +56,12 @@ it('starts the timer at the resume when the rider advances during a pause', () =
   expect(findCurrentStep(advancedGuide, buildClock(610, [350, 600]))).toMatchObject({ elapsedSec: 10 });
 });
 
+it('does not extend a step by the part of a pause that preceded it', () => {
+  const advancedGuide = advanceStep(guide, buildClock(400, [350, 400]));
+
+  expect(findCurrentStep(advancedGuide, buildClock(720, [350, 600]))).toBeNull();
+});
+
 it('has no current step after the last one ends', () => {
   expect(findCurrentStep(advanceStep(guide, buildClock(400)), buildClock(520))).toBeNull();
 });

@@ -115,6 +115,17 @@ it('does not attach an unrelated rider’s session to a plan', async () => {
   expect(await listPlanSessions(rider.database, planId)).toEqual([]);
 });
 
+it('does not attach a session that names the plan’s horse without access to it', async () => {
+  const rider = await createRider(server);
+  const horseId = await createSyncedHorse(rider);
+  const planId = await createSyncedPlan(rider, { horseId });
+  await createSyncedSession(await createRider(server), { planId, horseId });
+
+  await rider.sync();
+
+  expect(await listPlanSessions(rider.database, planId)).toEqual([]);
+});
+
 it('keeps a former co-rider’s own plan without the horse', async () => {
   const { coRider, planId } = await createPlanOfFormerCoRider();
 
