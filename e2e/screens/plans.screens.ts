@@ -80,6 +80,7 @@ test('calendar on the free tier', async ({ server, openPhone }) => {
   );
   await rider.sync();
   const phone = await openPhone(rider);
+  await phone.pressControl(/^Keep .* active$/);
   await phone.openTab('Plans');
   await phone.pressControl('Wednesday 12 May, 2 plans', 'radio');
   await captureScreen(phone, 'plans', 'missed');

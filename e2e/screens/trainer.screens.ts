@@ -65,7 +65,9 @@ test('the trainer of one horse, who then loses access', async ({ server, rider, 
   await phone.getText('Calendar not shared').waitFor();
   await captureScreen(phone, 'plan-form', 'not-shared');
 
-  await phone.pressControl('Go back');
+  await phone.goBack();
+  await phone.goBack();
+  await phone.goBack();
   await phone.getText('No riders yet').waitFor();
   await captureScreen(phone, 'trained-riders', 'empty');
 });

@@ -21,7 +21,7 @@ export function CalendarLoader({ ownerId, children }: CalendarLoaderProps) {
       <NotFoundState
         title="Calendar not shared"
         message="This rider no longer shares their calendar or a horse with you."
-        onBack={() => navigation.popTo('TrainedRiders')}
+        onBack={() => navigation.popToTop()}
       />
     </ScrollScreen>
   );

@@ -6,12 +6,14 @@ import { useRider } from '../../../state/RiderContext';
 import { Card } from '../../../ui/Card';
 import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
+import { useIsLargeText } from '../../../ui/theme';
 import { describePlanAuthor, describePlanSubject } from '../planLabels';
 import { OutcomePill, PlanAvatar } from '../PlanRow';
 import { StepProfile } from '../StepProfile';
 
 export function PlanHeaderCard({ plan }: { plan: PlanWithNames }) {
   const { account, formatter, today } = useRider();
+  const isLargeText = useIsLargeText();
   const author = describePlanAuthor(plan, account.id);
   const isForAnotherRider = plan.ownerId !== account.id && plan.ownerId !== plan.authorId;
   return (
@@ -28,7 +30,7 @@ export function PlanHeaderCard({ plan }: { plan: PlanWithNames }) {
         </Text>
       </Column>
       <Row gap="md">
-        <PlanAvatar plan={plan} />
+        {!isLargeText && <PlanAvatar plan={plan} />}
         <Column fill>
           <Text variant="label">
             {joinDetails([
