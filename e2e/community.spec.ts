@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { createTestEvent } from '@ride/server/test/challengeFactories';
 import { createRider, createSyncedHorse, createSyncedSession } from '@ride/server/test/factories';
 import { listFeedItems } from '@ride/server/test/feedRequests';
@@ -62,6 +63,20 @@ test('opens an event whose link arrived before sign-in', async ({ server, rider,
   await openLink(phone, `https://rides.example/events/${slug}`);
 
   await signInWithCode(phone, server, rider.credentials.account.email);
+
+  await expect(phone.getControl('Moorland Miles', 'heading')).toBeVisible();
+});
+
+test('opens an event link after a new account’s first-horse step', async ({ server, openPhone }) => {
+  const { slug } = await createTestEvent(server, { title: 'Moorland Miles' });
+  const phone = await openPhone();
+  await openLink(phone, `https://rides.example/events/${slug}`);
+  await phone.panel.getByLabel('Apple Account').fill(`${randomUUID()}@example.com`);
+  await phone.pressControl('Continue with Apple');
+  await phone.fillField('Handle', `alex_${randomUUID().slice(0, 8)}`);
+  await phone.pressControl('Continue');
+
+  await phone.pressControl('Skip');
 
   await expect(phone.getControl('Moorland Miles', 'heading')).toBeVisible();
 });
