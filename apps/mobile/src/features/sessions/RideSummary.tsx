@@ -3,6 +3,7 @@ import { formatDuration } from '@ride/core/formatting/text';
 import { isArenaRoute } from '@ride/core/map/routeShape';
 import { getTrimRange } from '@ride/core/sessions/buildTrack';
 import { hasRoute } from '@ride/core/sessions/sessionContent';
+import { SECONDS_PER_HOUR } from '@ride/core/time/durations';
 import { StyleSheet } from 'react-native';
 import { useRider } from '../../state/RiderContext';
 import { Figure } from '../../ui/Figure';
@@ -13,8 +14,14 @@ import { spacing } from '../../ui/tokens';
 import { ArenaThumbnail } from '../map/ArenaThumbnail';
 import { RouteThumbnail } from '../map/RouteThumbnail';
 
-/** Leaves a 375-point phone room for 11.7 km, 1:16:06 and the transitions in one row. */
+/** Leaves a 375-point phone room for three figures in one row. */
 const THUMBNAIL_SIZE = { width: 62, height: 62 };
+
+/** 52:10, or from one hour on 1:16 h, without the seconds. */
+function formatShortDuration(durationSec: number) {
+  if (durationSec < SECONDS_PER_HOUR) return { value: formatDuration(durationSec) };
+  return { value: formatDuration(durationSec).replace(/:\d\d$/, ''), unit: 'h' };
+}
 
 function RideThumbnail({ session: { routePreview, gaitSegments, pauses } }: { session: ListedSession }) {
   return isArenaRoute(routePreview) ? (
@@ -42,7 +49,7 @@ export function RideSummary({ session }: { session: ListedSession }) {
           <Figure
             variant="figureSmall"
             label={session.source === 'manual' ? 'Duration' : 'Moving'}
-            value={formatDuration(movingSec)}
+            {...formatShortDuration(movingSec)}
           />
           {hasGaits && (
             <Figure

@@ -22,10 +22,11 @@ export function EmptyScopeCard({ scope }: { scope: SessionScope }) {
   const openRecording = useOpenRecording();
   const { title, message } = TEXTS[scope.type];
   const isFitness = scope.type === 'fitness';
+  const kind = isFitness ? 'run' : 'ride';
   return (
     <Card>
       <Column align="center" gap="sm" style={{ paddingVertical: spacing.md }}>
-        <IconBadge icon={SESSION_KIND_ICONS[isFitness ? 'run' : 'ride']} size={56} />
+        <IconBadge icon={SESSION_KIND_ICONS[kind]} size={56} />
         <Text variant="title" role="heading" align="center">
           {title}
         </Text>
@@ -36,7 +37,7 @@ export function EmptyScopeCard({ scope }: { scope: SessionScope }) {
       <Button
         label={isFitness ? 'Record a session' : 'Record a ride'}
         variant="secondary"
-        onPress={() => openRecording(scope.type === 'horse' ? { horseId: scope.horseId } : {})}
+        onPress={() => openRecording(scope.type === 'horse' ? { horseId: scope.horseId } : { kind })}
       />
     </Card>
   );
