@@ -15,7 +15,8 @@ test('corrections of a hack', async ({ rider, openPhone }) => {
   await createSimulatedSession(rider, { hasWatch: true }, { horseId: await createSyncedHorse(rider) });
   const phone = await openPhone(rider);
   await phone.pressControl(/Morning hack/);
-  await phone.pressControl('Trim start or end');
+  await phone.pressControl('More');
+  await phone.pressDialogButton('Trim start or end');
   await dragControl(phone, 'End', 'slider', -70);
   await phone.page.mouse.up();
   await phone.getText(/Removes the last/).waitFor();
@@ -24,7 +25,7 @@ test('corrections of a hack', async ({ rider, openPhone }) => {
   await phone.pressControl('Save trim');
   await captureScreen(phone, 'session-trim', 'confirmation');
   await phone.pressDialogButton('Trim');
-  await phone.getText('Est. calories').scrollIntoViewIfNeeded();
+  await phone.getText('Est. calories').waitFor();
   await captureScreen(phone, 'session', 'trimmed');
 
   await phone.pressControl('Correct gaits');

@@ -25,6 +25,7 @@ export function BrowserRouteMap(props: RouteMapProps) {
   const { colorScheme, detailedStyleUrl, overlays, camera, isInteractive } = props;
   const containerRef = useRef<HTMLDivElement>(null);
   const mapRef = useRef<MapView>(null);
+  const appliedZoomRef = useRef(camera?.zoom);
   const getProps = useEffectEvent(() => props);
 
   useEffect(() => {
@@ -41,7 +42,7 @@ export function BrowserRouteMap(props: RouteMapProps) {
     map.on('moveend', ({ originalEvent }) => {
       // A single turn of a mouse wheel has no originalEvent, and shows only as a different zoom.
       const zoom = map.getZoom();
-      if (originalEvent || zoom !== getProps().camera?.zoom)
+      if (originalEvent || zoom !== appliedZoomRef.current)
         getProps().onCameraMove({ center: map.getCenter().toArray(), zoom });
     });
     map.on('error', ({ error }) => {
@@ -66,7 +67,9 @@ export function BrowserRouteMap(props: RouteMapProps) {
   }, [overlays]);
 
   useEffect(() => {
-    if (camera) mapRef.current?.jumpTo(camera);
+    if (!camera) return;
+    appliedZoomRef.current = camera.zoom;
+    mapRef.current?.jumpTo(camera);
   }, [camera]);
 
   return <div ref={containerRef} style={{ position: 'absolute', inset: 0 }} />;

@@ -70,8 +70,7 @@ export function SessionList({ scope, header, empty, ...listProps }: SessionListP
 
   return (
     <FlashList
-      // Each scope starts at the top of a new list. FlashList 2.3 throws when a row's layout event
-      // arrives after its data has shrunk.
+      // Each scope starts at the top of a new list.
       key={listedScope.type === 'horse' ? listedScope.horseId : listedScope.type}
       ref={listRef}
       data={rows}

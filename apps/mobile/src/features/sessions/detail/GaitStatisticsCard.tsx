@@ -45,7 +45,7 @@ export function GaitStatisticsCard({ track, hasSpeed, hasHeartRate }: GaitStatis
       {rows.map(({ gait, averageSpeedMps, averageHeartRateBpm }) => (
         <Row key={gait} accessible wrap justify="space-between">
           <GaitLabel gait={gait} />
-          <Row justify="space-between" style={isLargeText && styles.stackedCells}>
+          <Row justify="space-between" style={isLargeText && headings.length > 1 && styles.stackedCells}>
             {hasSpeed && (
               <Cell>
                 <QuantityText

@@ -1,5 +1,7 @@
 import { GAITS } from '@ride/core/sessions/gait';
 import type { Session } from '@ride/core/sessions/session';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { ScreenProps } from '../../../navigation/routes';
 import { Card } from '../../../ui/Card';
 import { GaitLegend } from '../../../ui/GaitBar';
@@ -10,25 +12,28 @@ import { SessionLoader } from '../SessionLoader';
 import { useTrack } from '../useTrack';
 import { SavedRouteMap } from './SavedRouteMap';
 
-const LEGEND_STYLE = { alignSelf: 'center', margin: spacing.md, paddingVertical: spacing.sm } as const;
-const LEGEND_HEIGHT = 60;
-
 function FullScreenRoute({ session }: { session: Session }) {
   const trackState = useTrack(session);
   const bottomInset = useBottomPadding();
+  const [legendHeight, setLegendHeight] = useState(0);
   const gaits = GAITS.filter((gait) => session[`${gait}Sec`] > 0);
   return (
     <Column fill>
       <SavedRouteMap
         session={session}
         track={trackState.status === 'loaded' ? trackState.track : null}
-        topInset={LEGEND_HEIGHT}
+        topInset={legendHeight}
         bottomInset={bottomInset}
       />
       {gaits.length > 0 && (
-        <Card style={LEGEND_STYLE}>
-          <GaitLegend gaits={gaits} />
-        </Card>
+        <View
+          style={styles.legend}
+          onLayout={({ nativeEvent }) => setLegendHeight(nativeEvent.layout.height)}
+        >
+          <Card variant="list">
+            <GaitLegend gaits={gaits} />
+          </Card>
+        </View>
       )}
     </Column>
   );
@@ -42,3 +47,5 @@ export function RouteScreen({ route }: ScreenProps<'SessionRoute'>) {
     </SessionLoader>
   );
 }
+
+const styles = StyleSheet.create({ legend: { alignSelf: 'center', padding: spacing.md } });

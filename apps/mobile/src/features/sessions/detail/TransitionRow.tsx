@@ -2,10 +2,11 @@ import type { Transition } from '@ride/core/analysis/gait/gaitSegments';
 import { formatDuration } from '@ride/core/formatting/text';
 import { GAIT_LABELS } from '@ride/core/sessions/gait';
 import { ArrowRightIcon } from 'phosphor-react-native/src/icons/ArrowRight';
+import { StyleSheet } from 'react-native';
 import { Icon } from '../../../ui/Icon';
 import { Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
-import { sizes } from '../../../ui/tokens';
+import { sizes, spacing } from '../../../ui/tokens';
 import { GaitLabel } from './GaitLabel';
 
 export function TransitionRow({
@@ -22,9 +23,10 @@ export function TransitionRow({
       accessible
       role="group"
       aria-label={`${GAIT_LABELS[fromGait]} to ${GAIT_LABELS[toGait]} at ${time}`}
-      gap="sm"
+      justify="space-between"
+      wrap
     >
-      <Row fill wrap gap="sm">
+      <Row gap="sm" style={styles.gaits}>
         <GaitLabel gait={fromGait} />
         <Icon source={ArrowRightIcon} color="textSecondary" size={sizes.smallIcon} />
         <GaitLabel gait={toGait} />
@@ -35,3 +37,5 @@ export function TransitionRow({
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ gaits: { paddingRight: spacing.sm } });
