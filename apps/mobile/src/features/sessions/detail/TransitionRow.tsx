@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { Icon } from '../../../ui/Icon';
 import { Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
-import { sizes, spacing } from '../../../ui/tokens';
+import { sizes } from '../../../ui/tokens';
 import { GaitLabel } from './GaitLabel';
 
 export function TransitionRow({
@@ -23,19 +23,19 @@ export function TransitionRow({
       accessible
       role="group"
       aria-label={`${GAIT_LABELS[fromGait]} to ${GAIT_LABELS[toGait]} at ${time}`}
-      justify="space-between"
+      gap="xxs"
       wrap
     >
-      <Row gap="sm" style={styles.gaits}>
+      <Row gap="sm">
         <GaitLabel gait={fromGait} />
         <Icon source={ArrowRightIcon} color="textSecondary" size={sizes.smallIcon} />
         <GaitLabel gait={toGait} />
       </Row>
-      <Text variant="detail" color="textSecondary" isTabular>
+      <Text variant="detail" color="textSecondary" isTabular style={styles.time}>
         {time}
       </Text>
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ gaits: { paddingRight: spacing.sm } });
+const styles = StyleSheet.create({ time: { marginLeft: 'auto' } });
