@@ -64,10 +64,18 @@ test('the trainer of one horse, who then loses access', async ({ server, rider, 
   await phone.returnToForeground();
   await phone.getText('Calendar not shared').waitFor();
   await captureScreen(phone, 'plan-form', 'not-shared');
+});
 
-  await phone.goBack();
-  await phone.goBack();
-  await phone.goBack();
+test('a trainer whose last rider leaves', async ({ server, rider, openPhone }) => {
+  const trainer = await createRider(server, { displayName: 'Ingrid Holm' });
+  const grantId = await grantAccess(server, rider, trainer);
+  const phone = await openPhone(trainer);
+  await phone.openTab('Plans');
+  await phone.pressControl(/^Your riders/);
+
+  await endShare(rider.database, grantId);
+  await rider.sync();
+  await phone.returnToForeground();
   await phone.getText('No riders yet').waitFor();
   await captureScreen(phone, 'trained-riders', 'empty');
 });

@@ -93,7 +93,7 @@ export function PlanForm({ initialDetails, rules, savePlan, onSaved }: PlanFormP
           control={control}
           name="title"
           label="Name"
-          placeholder="Such as Transitions on a circle"
+          placeholder="Such as Poles"
           returnKeyType="done"
         />
         <TargetFields form={form} rules={rules} />
