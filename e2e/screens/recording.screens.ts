@@ -134,6 +134,8 @@ test('a free rider with imperial units', async ({ server, openPhone }) => {
   await createSyncedSession(rider, { horseId: await createSyncedHorse(rider), localStartDate: '2027-05-02' });
   await createSyncedHorse(rider, { name: 'Atlas' });
   const phone = await openPhone({ ...rider, locale: 'en-US' });
+  await phone.pressControl('Keep Juniper active');
+  await phone.getControl('Keep Juniper active').waitFor({ state: 'detached' });
   await phone.openTab('Record');
   await phone.getControl('Atlas, Needs Premium', 'radio').waitFor();
   await captureScreen(phone, 'record-setup', 'locked');

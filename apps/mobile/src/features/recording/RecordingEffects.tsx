@@ -8,7 +8,7 @@ import { useLateDataProcessing } from './useLateDataProcessing';
 import { getRecordingRouteName } from './useOpenRecording';
 import { RECORDING_NOTIFICATION_PREFIX } from './useRecordingNotifications';
 
-/** Opens a recovered recording at launch, follows permission changes, and processes late data. */
+/** Opens a recovered recording at launch, follows changes made in Settings, and processes late data. */
 export function RecordingEffects() {
   const { appLifecycle, notifications } = useDependencies();
   const navigation = useRootNavigation();
@@ -34,6 +34,7 @@ export function RecordingEffects() {
     () => subscribeToForeground(appLifecycle, () => applyPermissionChanges()),
     [appLifecycle, applyPermissionChanges],
   );
+  useEffect(() => subscribeToForeground(appLifecycle, () => store.retryCheckpoint()), [appLifecycle, store]);
   useEffect(
     () => notifications.subscribeToTaps(RECORDING_NOTIFICATION_PREFIX, openRecording),
     [notifications, openRecording],

@@ -172,6 +172,11 @@ export class RecordingStore {
     void this.recorder?.updateSetup(changes);
   }
 
+  /** A finished recording has no batch that would retry a failed checkpoint. */
+  retryCheckpoint(): void {
+    if (this.hasStorageError) void this.recorder?.writeCheckpoint();
+  }
+
   setKeepAwakeRequested(isRequested: boolean): void {
     this.isKeepAwakeRequested = isRequested;
   }

@@ -107,6 +107,15 @@ it('tells the rider when a checkpoint fails', async () => {
   expect(await screen.findByText('Your phone can’t store this recording')).toBeOnTheScreen();
 });
 
+it('stores a finished ride when the rider returns from freeing up storage', async () => {
+  const { device, database, connection } = await startRide();
+  connection.isDiskFull = true;
+  await finishRide();
+  connection.isDiskFull = false;
+  await applyChange(() => device.appLifecycle.setInForeground(true));
+  expect(await findCheckpoint(database)).toMatchObject({ isFinished: true });
+});
+
 it('asks "Still riding?" after 2 minutes at vehicle speed', async () => {
   const { device, simulateMovement } = await startRide();
   await simulateMovement('driving', 125);
@@ -200,6 +209,13 @@ it('fills the gaits of a suspended ride from the motion log', async () => {
   device.clock.advanceMs(300_000);
   await saveRide();
   await waitFor(async () => expect(await listSessions()).toMatchObject([{ canterSec: 60 }]));
+});
+
+it('asks for Motion & Fitness when a ride from the watch waits for its gaits', async () => {
+  const { device, database } = await createSignedInDevice();
+  device.watchSession.receiveReport(buildWatchReport(0, { status: 'finished', userId: database.accountId }));
+  renderApp(device);
+  await waitFor(() => expect(device.permissions.readStatus('motion')).toBe('granted'));
 });
 
 describe('with a map that throws', () => {

@@ -3,6 +3,7 @@ import { formatQuantity, Formatter } from '@ride/core/formatting/Formatter';
 import { formatRoundedDuration, joinDetails } from '@ride/core/formatting/text';
 import { SESSION_KIND_LABELS } from '@ride/core/sessions/sessionLabels';
 import { MS_PER_SECOND, SECONDS_PER_MINUTE } from '@ride/core/time/durations';
+import { LandscapeImage } from '../../pages/sendPage';
 import { describeLiveStatus, formatClockTime, formatMinutes } from './describeLiveStatus';
 import { RouteImage } from './RouteImage';
 
@@ -44,9 +45,9 @@ function PositionCard({ snapshot, receivedMs, nowMs, formatter }: LivePageProps 
           {joinDetails([
             ageSec < SECONDS_PER_MINUTE ? 'Just now' : `${formatMinutes(ageSec)} ago`,
             `${formatClockTime(fixMs, snapshot)} their time`,
-            `within\u00a0${accuracy.value}\u00a0${accuracy.unit}`,
           ])}
         </p>
+        <p className="secondary">{`Accurate to ${formatQuantity(accuracy)}`}</p>
       </div>
       <div className="links">
         <a className="button" href={`https://maps.apple.com/?q=${coordinates.join()}`}>
@@ -72,8 +73,8 @@ export function LivePage(props: LivePageProps) {
         <p className="secondary">
           {joinDetails([
             SESSION_KIND_LABELS[snapshot.kind],
-            formatRoundedDuration(snapshot.elapsedSec),
-            formatQuantity(formatter.formatDistance(snapshot.distanceM)),
+            snapshot.elapsedSec >= SECONDS_PER_MINUTE && formatRoundedDuration(snapshot.elapsedSec),
+            snapshot.distanceM > 0 && formatQuantity(formatter.formatDistance(snapshot.distanceM)),
           ])}
         </p>
       </header>
@@ -81,7 +82,11 @@ export function LivePage(props: LivePageProps) {
         <strong>{status.title}</strong>
         {status.explanation}
       </p>
-      <RouteImage route={route} position={position} unitSystem={unitSystem} />
+      {position ? (
+        <RouteImage route={route} position={position} unitSystem={unitSystem} />
+      ) : (
+        <LandscapeImage />
+      )}
       <PositionCard {...props} formatter={formatter} />
       <p className="secondary">
         This is not an emergency service, and nobody is watching this page for you. If you’re worried, call

@@ -128,7 +128,7 @@ export function LiveFigures({ setup }: { setup: RecordingSetup }) {
 
 const styles = StyleSheet.create({
   badge: {
-    minWidth: 96,
+    minWidth: 104,
     minHeight: 52,
     alignItems: 'center',
     justifyContent: 'center',

@@ -27,7 +27,8 @@ export const LiveRecordingScreen = observer(function LiveRecordingScreen({
   const isFocused = useIsFocused();
   const styles = useStyles();
   const paddingBottom = useBottomPadding();
-  const [paneName, setPaneName] = useState<LivePaneName>('map');
+  const hasMap = setup?.kind !== 'strength';
+  const [paneName, setPaneName] = useState<LivePaneName>(hasMap ? 'map' : 'plan');
   const [isLocked, setIsLocked] = useState(false);
 
   // The watch and the 48-hour limit also finish a recording. `replace` acts on the focused screen,
@@ -50,7 +51,7 @@ export const LiveRecordingScreen = observer(function LiveRecordingScreen({
   if (!setup) return null;
   const topBar = (
     <LiveTopBar
-      paneName={setup.planGuide && paneName}
+      paneName={setup.planGuide && hasMap ? paneName : null}
       onPaneChange={setPaneName}
       isLocked={isLocked}
       onLock={() => changeLock(true)}

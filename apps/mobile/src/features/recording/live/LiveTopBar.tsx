@@ -17,7 +17,7 @@ const PANES = [
 ] as const;
 
 interface LiveTopBarProps {
-  /** Null without a plan. */
+  /** Null when there is only one pane. */
   paneName: LivePaneName | null;
   onPaneChange: (paneName: LivePaneName) => void;
   isLocked: boolean;

@@ -4,9 +4,13 @@ import { BarbellIcon } from 'phosphor-react-native/src/icons/Barbell';
 import { BarnIcon } from 'phosphor-react-native/src/icons/Barn';
 import { GpsIcon } from 'phosphor-react-native/src/icons/Gps';
 import { GpsSlashIcon } from 'phosphor-react-native/src/icons/GpsSlash';
+import { StyleSheet } from 'react-native';
 import { useDependencies } from '../../../platform/AppDependencies';
 import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
+import { Landscape } from '../../../ui/Landscape';
+import { SESSION_KIND_ICONS } from '../../../ui/sessionKindIcons';
+import { radius } from '../../../ui/tokens';
 import { GaitTimes } from '../GaitTimes';
 import { useRecordingStore } from '../RecordingContext';
 import { PaneMessage } from './PaneMessage';
@@ -61,8 +65,17 @@ export const NoRoutePane = observer(function NoRoutePane({ kind }: { kind: Sessi
   const { sensorAccess, interruption } = useRecordingStore();
   return (
     <>
-      {!interruption && <Explanation kind={kind} />}
+      {interruption ? (
+        <Landscape
+          subject={kind === 'ride' ? 'horseAndRider' : SESSION_KIND_ICONS[kind]}
+          style={styles.illustration}
+        />
+      ) : (
+        <Explanation kind={kind} />
+      )}
       {kind === 'ride' && sensorAccess?.isMotionEnabled !== false && <GaitCard />}
     </>
   );
 });
+
+const styles = StyleSheet.create({ illustration: { flex: 1, borderRadius: radius.card } });

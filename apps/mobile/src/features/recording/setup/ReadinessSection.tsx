@@ -22,7 +22,7 @@ const PERMISSION_ROWS = {
 const STATUS_LABELS: Record<PermissionStatus, string> = {
   granted: 'On',
   denied: 'Off',
-  undetermined: 'Not set up yet',
+  undetermined: 'Needs your OK',
 };
 
 const DENIED_NOTICES: Record<Permission, { title: string; message: string }> = {

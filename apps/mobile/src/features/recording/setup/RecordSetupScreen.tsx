@@ -8,7 +8,7 @@ import { QueryView } from '../../../ui/QueryView';
 import { ScrollScreen } from '../../../ui/screens';
 import { RecordSetupForm } from './RecordSetupForm';
 
-const LOADING_HEIGHTS = [44, 180, 160];
+const LOADING_HEIGHTS = [232, 188];
 
 export function RecordSetupScreen({ route: { params } }: ScreenProps<'RecordSetup'>) {
   const { hasPremium, preferences } = useRider();
