@@ -1,4 +1,5 @@
 import { expect, it } from 'vitest';
+import { buildFix } from '../../test/sensorSamples';
 import { buildStep, buildSteps, type SimulatedStep } from '../../test/simulator/movements';
 import { simulateBatches } from '../../test/simulator/SensorSimulator';
 import { PositionTracker } from './PositionTracker';
@@ -17,4 +18,10 @@ it('counts the seconds since the last movement', () => {
 it('does not report a 20 m circle as stationary', () => {
   const circle = Array.from({ length: 300 }, () => buildStep('trot', { turnRateDegPerSec: 19 }));
   expect(getStationarySec(circle)).toBe(1);
+});
+
+it.each([-1, 5001])('ignores a fix with an accuracy of %i m', (horizontalAccuracyM) => {
+  const tracker = new PositionTracker();
+  tracker.addFix(buildFix(1, 0, { horizontalAccuracyM }));
+  expect(tracker.getPosition(1)).toBeNull();
 });

@@ -97,7 +97,7 @@ export const LocationShareScreen = observer(function LocationShareScreen({
       footer={
         <>
           <Button
-            label={shareId ? 'Send the link again' : 'Share a live link'}
+            label={shareId ? 'Send it again' : 'Share a live link'}
             icon={ExportIcon}
             isLoading={sendLink.isPending}
             onPress={() => sendLink.mutate(setup.id)}
@@ -126,5 +126,5 @@ export const LocationShareScreen = observer(function LocationShareScreen({
 });
 
 const styles = StyleSheet.create({
-  illustration: { width: '100%', aspectRatio: 2, borderRadius: radius.sheet },
+  illustration: { width: '100%', aspectRatio: 1.8, borderRadius: radius.sheet },
 });

@@ -1,8 +1,10 @@
+import { updatePreferences } from '@ride/client/preferences/preferences';
 import { findCheckpoint } from '@ride/client/recording/checkpoints';
 import type { ClientDatabase } from '@ride/client/database/ClientDatabase';
 import { createHorse } from '@ride/client/horses/horseWrites';
 import { sessions } from '@ride/client/sessions/sessionSchema';
 import { createTestSession } from '@ride/client/test/createTestSession';
+import type { Account } from '@ride/core/accounts/account';
 import { buildWatchReport } from '@ride/core/test/buildWatchReport';
 import { buildHorseFields } from '@ride/core/test/factories';
 import type { Movement } from '@ride/core/test/simulator/movements';
@@ -19,8 +21,11 @@ function applyChange(change: () => void) {
   });
 }
 
-async function startRide(arrange?: (device: TestDevice, database: ClientDatabase) => unknown) {
-  const { device, database, connection } = await createSignedInDevice();
+async function startRide(
+  arrange?: (device: TestDevice, database: ClientDatabase) => unknown,
+  account: Partial<Account> = {},
+) {
+  const { device, database, connection } = await createSignedInDevice(account);
   const horseId = await createHorse(database, buildHorseFields());
   await arrange?.(device, database);
   renderApp(device);
@@ -78,6 +83,21 @@ it('saves the horse and the details that the rider entered', async () => {
       { horseId, notes: 'Forward today', rideType: 'hack', title: null },
     ]),
   );
+});
+
+it('starts as a private ride when that is the rider’s default', async () => {
+  const privacy = { areNewRidesPrivate: true };
+  const { database } = await startRide((_device, handle) => updatePreferences(handle, privacy), privacy);
+  expect((await findCheckpoint(database))?.setup.isPrivate).toBe(true);
+});
+
+it('saves the ride without the drive home', async () => {
+  const { simulateMovement, listSessions } = await startRide();
+  await simulateMovement('trot', 30);
+  await simulateMovement('driving', 130);
+  await finishRide();
+  await saveRide();
+  expect(await listSessions()).toMatchObject([{ durationSec: 160, elapsedSec: expect.closeTo(30, -1) }]);
 });
 
 it('does not finish on a tap of the slider', async () => {
@@ -171,8 +191,8 @@ it('stays locked when the watch ends the ride', async () => {
 it('keeps the recording when the rider declines to discard it', async () => {
   const { database } = await startRide();
   await finishRide();
-  await applyChange(() => fireEvent.press(screen.getByRole('button', { name: 'Discard ride' })));
-  await applyChange(() => fireEvent.press(screen.getByRole('button', { name: 'Keep it' })));
+  await pressControl('Discard ride');
+  await pressControl('Keep it');
   expect(await findCheckpoint(database)).not.toBeNull();
 });
 

@@ -14,6 +14,9 @@ import { TONES, type Tone } from '../../../ui/tones';
 import { useRecordingStore } from '../RecordingContext';
 import { useRecordingSubject } from '../useRecordingSubject';
 
+/** A longer time leaves no room for the badge at the timer's size. */
+const MAX_TIMER_LENGTHS = { regular: '9:59:59'.length, largeText: '59:59'.length };
+
 function Badge({
   label,
   tone,
@@ -43,8 +46,10 @@ function Badge({
 
 const ElapsedTime = observer(function ElapsedTime() {
   const elapsedTime = formatDuration(useRecordingStore().figures.elapsedSec);
+  const maxLength = useIsLargeText() ? MAX_TIMER_LENGTHS.largeText : MAX_TIMER_LENGTHS.regular;
+  const variant = elapsedTime.length > maxLength ? 'figureLarge' : 'timer';
   return (
-    <Text variant="timer" role="timer" aria-label={`Elapsed time ${elapsedTime}`} isTabular>
+    <Text variant={variant} role="timer" aria-label={`Elapsed time ${elapsedTime}`} isTabular>
       {elapsedTime}
     </Text>
   );

@@ -32,7 +32,7 @@ export const LiveNotices = observer(function LiveNotices({ kind }: { kind: Sessi
         <Banner
           icon={GpsSlashIcon}
           title="Location is off"
-          message="Your route has stopped, and the screen stays on so that the rest keeps recording."
+          message="Your route has stopped. Leave the screen on to record the rest."
           action={settingsAction}
         />
       )}

@@ -21,6 +21,12 @@ interface RecordingSummaryProps {
   pauses: OffsetRange[];
 }
 
+/** Without a value its column stays empty, which aligns the figures with the gait times below. */
+function HeartRateFigure({ heartRateBpm }: { heartRateBpm: number | null }) {
+  if (heartRateBpm === null) return null;
+  return <Figure variant="figureSmall" label="Heart rate" value={String(heartRateBpm)} unit="bpm" />;
+}
+
 /** Memoized, because drawing the route is too slow to repeat for each keystroke in the form. */
 export const RecordingSummary = memo(function RecordingSummary({
   analysis,
@@ -58,14 +64,7 @@ export const RecordingSummary = memo(function RecordingSummary({
           />
         )}
         <Figure variant="figureSmall" label="Moving" value={formatDuration(movingSec)} />
-        {!hasRoute && (
-          <Figure
-            variant="figureSmall"
-            label="Heart rate"
-            value={averageHeartRateBpm?.toString() ?? null}
-            unit="bpm"
-          />
-        )}
+        {!hasRoute && <HeartRateFigure heartRateBpm={averageHeartRateBpm} />}
       </FigureRow>
       {gaitSegments.length > 0 && (
         <>
