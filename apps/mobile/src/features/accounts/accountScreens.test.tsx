@@ -80,6 +80,25 @@ describe('sign-in', () => {
 
     expect(await screen.findByLabelText('New password')).toBeOnTheScreen();
   });
+
+  it('keeps a recording on screen when the token refresh is refused', async () => {
+    const { device } = await createSignedInDevice();
+    const unauthorizedBody = JSON.stringify({
+      error: { code: 'unauthorized', message: 'token has expired' },
+    });
+    device.networkMonitor.send = () => Promise.resolve(new Response(unauthorizedBody, { status: 401 }));
+    device.authClient.error = new ApiError(401, 'invalid_refresh_token', 'refreshToken is revoked');
+    const refreshTokens = jest.spyOn(device.authClient, 'refreshTokens');
+    renderApp(device);
+    await pressControl('Record', 'tab');
+    await pressControl('Start ride');
+    await screen.findByRole('button', { name: 'Pause' });
+
+    act(() => device.networkMonitor.setOnline(true));
+    await waitFor(() => expect(refreshTokens).toHaveBeenCalled());
+
+    expect(screen.getByRole('button', { name: 'Pause' })).toBeOnTheScreen();
+  });
 });
 
 describe('onboarding', () => {
