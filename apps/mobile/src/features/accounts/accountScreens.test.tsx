@@ -1,5 +1,6 @@
 import { createHorse } from '@ride/client/horses/horseWrites';
 import { getPreferences } from '@ride/client/preferences/preferences';
+import { createTestConnection } from '@ride/client/test/createTestDatabase';
 import { ApiError } from '@ride/core/api/ApiError';
 import { submitTransactionRoute } from '@ride/core/entitlements/subscriptionRoutes';
 import { buildHorseFields } from '@ride/core/test/factories';
@@ -8,6 +9,11 @@ import { EXPIRED_TRIAL } from '../../../test/buildCredentials';
 import { createSignedInDevice, createTestDevice } from '../../../test/createTestDevice';
 import { VALID_CODE, VALID_PASSWORD } from '../../../test/FakeAuthClient';
 import { fillField, pressControl, renderApp } from '../../../test/renderApp';
+
+// With real timers, the tab bar's transition timeout can fire between two steps, outside act().
+jest.useFakeTimers();
+// SQLite's WebAssembly loads in real time, which a query on fake timers would not wait for.
+beforeAll(() => createTestConnection());
 
 async function enterEmail(email = 'maya@example.com') {
   const device = createTestDevice();
