@@ -36,3 +36,15 @@ test('loads older sessions as the Timeline scrolls', async ({ rider, openPhone }
     await expect(phone.getControl(/Ride 1 of April/)).toBeVisible({ timeout: 1000 });
   }).toPass();
 });
+
+test('returns to the remaining rides after a deletion', async ({ rider, openPhone }) => {
+  await createSyncedSession(rider, { title: 'Beacon Hill', startedAt: '2027-05-14T08:00:00.000Z' });
+  await createSyncedSession(rider, { title: 'River loop' });
+  const phone = await openPhone(rider);
+  await phone.pressControl(/Beacon Hill/);
+  await phone.pressControl('Delete ride');
+
+  await phone.pressDialogButton('Delete');
+
+  await expect(phone.getControl(/Beacon Hill|River loop/)).toHaveText([/River loop/]);
+});

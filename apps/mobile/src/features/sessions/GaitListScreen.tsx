@@ -1,10 +1,10 @@
 import { getTrimRange } from '@ride/core/sessions/buildTrack';
 import type { Session } from '@ride/core/sessions/session';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card } from '../../ui/Card';
 import { Column } from '../../ui/layout';
+import { List } from '../../ui/List';
 import { useBottomPadding } from '../../ui/screens';
 import { Text } from '../../ui/Text';
 import { createThemedStyles } from '../../ui/theme';
@@ -40,7 +40,7 @@ export function GaitListScreen<Item>({
           <TimeAxis range={range} />
         </Column>
       </Card>
-      <FlashList
+      <List
         data={items}
         renderItem={({ item }) => <View style={styles.row}>{renderItem(item)}</View>}
         ListHeaderComponent={

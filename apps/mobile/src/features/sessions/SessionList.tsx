@@ -1,11 +1,12 @@
 import type { ListedSession } from '@ride/client/sessions/listSessionPage';
 import type { SessionScope } from '@ride/client/sessions/sessionScope';
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { useMemo, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRider } from '../../state/RiderContext';
 import { Column } from '../../ui/layout';
+import { List } from '../../ui/List';
 import { QueryView } from '../../ui/QueryView';
 import { Section } from '../../ui/Section';
 import { ErrorState, Skeleton } from '../../ui/states';
@@ -69,7 +70,7 @@ export function SessionList({ scope, header, empty, ...listProps }: SessionListP
   }
 
   return (
-    <FlashList
+    <List
       // Each scope starts at the top of a new list.
       key={listedScope.type === 'horse' ? listedScope.horseId : listedScope.type}
       ref={listRef}
