@@ -1,9 +1,15 @@
-import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { createContext, useContext, useRef, type ReactNode, type RefObject } from 'react';
+import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
 import { Text } from './Text';
 import { createThemedStyles } from './theme';
 import { radius, sizes, spacing } from './tokens';
 import { Touchable } from './Touchable';
+
+/** Null in a group that wraps. */
+const ChipScrollContext = createContext<RefObject<ScrollView | null> | null>(null);
+
+/** A selected chip that ends beyond this offset may be off the screen of the smallest phone. */
+const VISIBLE_WIDTH = 335;
 
 interface ChipProps {
   label: string;
@@ -15,13 +21,21 @@ interface ChipProps {
 /** One choice of several. */
 export function Chip({ label, isSelected, onPress, leading }: ChipProps) {
   const styles = useStyles();
+  const scrollRef = useContext(ChipScrollContext);
+
+  function revealSelection({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    const overflowWidth = layout.x + layout.width - VISIBLE_WIDTH;
+    if (isSelected && overflowWidth > 0) scrollRef?.current?.scrollTo({ x: overflowWidth, animated: false });
+  }
+
   return (
     <Touchable
       role="radio"
       aria-label={label}
       aria-checked={isSelected}
       onPress={() => onPress()}
-      style={styles.target}
+      onLayout={revealSelection}
+      style={[styles.target, scrollRef && styles.scrollingTarget]}
     >
       <View style={[styles.chip, leading !== undefined && styles.withLeading, isSelected && styles.selected]}>
         {leading}
@@ -47,6 +61,7 @@ interface ChipGroupProps {
 
 export function ChipGroup({ label, layout = 'wrap', children }: ChipGroupProps) {
   const styles = useStyles();
+  const scrollRef = useRef<ScrollView>(null);
   const group = (
     <View role="radiogroup" aria-label={label} style={[styles.group, layout === 'wrap' && styles.wrap]}>
       {children}
@@ -55,13 +70,14 @@ export function ChipGroup({ label, layout = 'wrap', children }: ChipGroupProps) 
   if (layout === 'wrap') return group;
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.scroll}
       contentContainerStyle={styles.scrollContent}
     >
-      {group}
+      <ChipScrollContext value={scrollRef}>{group}</ChipScrollContext>
     </ScrollView>
   );
 }
@@ -75,6 +91,8 @@ const useStyles = createThemedStyles((colors) => ({
     paddingVertical: spacing.xs,
     justifyContent: 'center',
   },
+  // Leaves a part of the next chip in view, which shows that the group scrolls.
+  scrollingTarget: { maxWidth: 220 },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

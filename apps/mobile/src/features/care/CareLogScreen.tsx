@@ -1,7 +1,6 @@
 import type { LockableHorse } from '@ride/client/horses/activeHorse';
 import { CARE_TYPE_LABELS, type CareEvent } from '@ride/core/care/careEvent';
 import { joinDetails } from '@ride/core/formatting/text';
-import { FlashList } from '@shopify/flash-list';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { StyleSheet } from 'react-native';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
@@ -12,6 +11,7 @@ import { Card } from '../../ui/Card';
 import { HorseshoeGlyph } from '../../ui/Icon';
 import { IconButton } from '../../ui/IconButton';
 import { ListRow } from '../../ui/ListRow';
+import { List } from '../../ui/List';
 import { QueryView } from '../../ui/QueryView';
 import { useBottomPadding } from '../../ui/screens';
 import { EmptyState } from '../../ui/states';
@@ -52,7 +52,7 @@ function CareLog({ horse }: { horse: LockableHorse }) {
   const isEditable = canLogCare(horse);
   const openNewEntry = () => navigation.navigate('CareForm', { horseId: horse.id });
   return (
-    <FlashList
+    <List
       data={query.data}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <CareEventCard careEvent={item} isEditable={isEditable} />}

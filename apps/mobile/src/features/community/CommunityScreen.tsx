@@ -1,7 +1,7 @@
 import { useScrollToTop } from '@react-navigation/native';
 import type { FeedItem } from '@ride/core/feed/feedItem';
 import { formatCount } from '@ride/core/formatting/text';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { UserPlusIcon } from 'phosphor-react-native/src/icons/UserPlus';
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -10,6 +10,7 @@ import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
 import { Column } from '../../ui/layout';
+import { List } from '../../ui/List';
 import { TAB_CONTENT_STYLE, TabScreen } from '../../ui/screens';
 import { Section } from '../../ui/Section';
 import { EmptyState, Skeleton } from '../../ui/states';
@@ -72,7 +73,7 @@ export function CommunityScreen() {
       actions={<IconButton icon={UserPlusIcon} label="Friends" onPress={openFriends} />}
       header={!isLargeText && cacheBanner}
     >
-      <FlashList
+      <List
         ref={listRef}
         data={feed.data}
         keyExtractor={(item) => item.id}
