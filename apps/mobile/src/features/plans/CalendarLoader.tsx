@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useAppNavigation } from '../../navigation/routes';
+import { PendingScreen } from '../../ui/PendingScreen';
 import { ScrollScreen } from '../../ui/screens';
 import { NotFoundState } from '../../ui/states';
-import { PendingScreen } from './PendingScreen';
 import { usePlanningRules, type PlanningRules } from './usePlanningRules';
 
 interface CalendarLoaderProps {

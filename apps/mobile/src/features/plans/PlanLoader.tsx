@@ -4,9 +4,9 @@ import type { PlanViewer } from '@ride/core/plans/planAccess';
 import type { ReactNode } from 'react';
 import { useAppNavigation } from '../../navigation/routes';
 import { useDatabaseQuery } from '../../state/queries';
+import { PendingScreen } from '../../ui/PendingScreen';
 import { ScrollScreen } from '../../ui/screens';
 import { NotFoundState } from '../../ui/states';
-import { PendingScreen } from './PendingScreen';
 import { usePlanningRules, type PlanningRules } from './usePlanningRules';
 
 export interface LoadedPlan {

@@ -9,10 +9,10 @@ import { useRider } from '../../../state/RiderContext';
 import { IconBadge } from '../../../ui/badges';
 import { Card } from '../../../ui/Card';
 import { ListRow } from '../../../ui/ListRow';
+import { PendingScreen } from '../../../ui/PendingScreen';
 import { ScrollScreen } from '../../../ui/screens';
 import { Section } from '../../../ui/Section';
 import { CalendarLoader } from '../CalendarLoader';
-import { PendingScreen } from '../PendingScreen';
 import type { PlanningRules } from '../usePlanningRules';
 import { SavedTemplateRow, TemplateRow } from './TemplateRow';
 

@@ -13,8 +13,8 @@ import { useAccountServices } from '../../../state/AccountServices';
 import { useAction } from '../../../state/queries';
 import { useRider } from '../../../state/RiderContext';
 import { Button } from '../../../ui/Button';
-import { QueryView } from '../../../ui/QueryView';
-import { FormScreen, ScrollScreen } from '../../../ui/screens';
+import { PendingScreen } from '../../../ui/PendingScreen';
+import { FormScreen } from '../../../ui/screens';
 import { useRideableHorses } from '../../horses/useRideableHorses';
 import { ActivityFields } from './ActivityFields';
 import { DetailFields } from './DetailFields';
@@ -90,9 +90,5 @@ export function ManualSessionScreen() {
   const query = useRideableHorses();
   if (query.data)
     return <ManualSessionForm defaultHorseId={query.data.find(({ isLocked }) => !isLocked)?.id ?? null} />;
-  return (
-    <ScrollScreen>
-      <QueryView query={query}>{() => null}</QueryView>
-    </ScrollScreen>
-  );
+  return <PendingScreen query={query} />;
 }
