@@ -10,11 +10,11 @@ import { useAccountServices } from '../../state/AccountServices';
 import { useAction } from '../../state/queries';
 import { useRider } from '../../state/RiderContext';
 import { Button } from '../../ui/Button';
+import { ChoiceField } from '../../ui/ChoiceField';
 import { DateField } from '../../ui/DateField';
 import { Field, FormTextField } from '../../ui/fields';
 import { Column } from '../../ui/layout';
 import { FormScreen } from '../../ui/screens';
-import { ChoiceField } from '../community/ChoiceField';
 import { useRefreshCommunity } from '../community/useCommunityRefresh';
 import {
   buildDefaultValues,

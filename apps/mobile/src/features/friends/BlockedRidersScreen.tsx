@@ -1,10 +1,10 @@
 import { ShieldCheckIcon } from 'phosphor-react-native/src/icons/ShieldCheck';
 import { Card } from '../../ui/Card';
+import { PagedList } from '../../ui/PagedList';
 import { ScrollScreen } from '../../ui/screens';
 import { EmptyState } from '../../ui/states';
 import { Text } from '../../ui/Text';
 import { CacheBanner } from '../community/CacheBanner';
-import { PagedList } from '../community/PagedList';
 import { RequestView } from '../community/RequestView';
 import { RiderRow } from './RiderRow';
 import { useRelationships } from './useRelationships';

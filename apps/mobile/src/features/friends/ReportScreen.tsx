@@ -10,10 +10,10 @@ import { useAction } from '../../state/queries';
 import { RiderAvatar } from '../../ui/badges';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
+import { ChoiceField } from '../../ui/ChoiceField';
 import { FormTextField } from '../../ui/fields';
 import { ListRow } from '../../ui/ListRow';
 import { FormScreen } from '../../ui/screens';
-import { ChoiceField } from '../community/ChoiceField';
 
 const REASON_LABELS: Record<ReportReason, string> = {
   welfare: 'Horse welfare',

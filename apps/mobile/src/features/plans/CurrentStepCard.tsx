@@ -6,6 +6,7 @@ import { useContext } from 'react';
 import { Pill } from '../../ui/badges';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
+import { FontScaleLimit } from '../../ui/FontScaleLimit';
 import { Icon } from '../../ui/Icon';
 import { Column, Row } from '../../ui/layout';
 import { ProgressBar } from '../../ui/ProgressBar';
@@ -13,7 +14,6 @@ import { Text } from '../../ui/Text';
 import { createThemedStyles, FontScaleContext } from '../../ui/theme';
 import { radius, sizes } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
-import { FontScaleLimit } from './FontScaleLimit';
 
 /** Longer text takes the smaller title size, so that the timer stays in view. */
 const MAX_HEADING_TEXT_LENGTH = 48;

@@ -11,11 +11,11 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useDependencies } from '../../platform/AppDependencies';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
+import { FontScaleLimit } from '../../ui/FontScaleLimit';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
 import { CurrentStepCard } from './CurrentStepCard';
-import { FontScaleLimit } from './FontScaleLimit';
 import { LaterSteps, NextStepCard } from './UpcomingSteps';
 
 /** Any larger, and the following steps would outweigh the current one. */

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 import { useRider } from '../../../state/RiderContext';
+import { FontScaleLimit } from '../../../ui/FontScaleLimit';
 import { Text } from '../../../ui/Text';
 import { createThemedStyles } from '../../../ui/theme';
 import { radius } from '../../../ui/tokens';
-import { FontScaleLimit } from '../FontScaleLimit';
 
 /** Seven discs share the screen's width, so their digits cannot grow further. */
 export const MAX_CALENDAR_FONT_SCALE = 1.3;

@@ -4,11 +4,11 @@ import { getMonthGridRange, getWeekRange, listDates } from '@ride/core/plans/pla
 import { getMonthStart, getWeekdayIndex } from '@ride/core/time/localDates';
 import { StyleSheet, View } from 'react-native';
 import { useRider } from '../../../state/RiderContext';
+import { FontScaleLimit } from '../../../ui/FontScaleLimit';
 import { Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { sizes, spacing } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/Touchable';
-import { FontScaleLimit } from '../FontScaleLimit';
 import { DayNumber, MAX_CALENDAR_FONT_SCALE } from './DayNumber';
 import { PlanDots } from './PlanDots';
 

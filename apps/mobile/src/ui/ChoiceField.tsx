@@ -1,5 +1,5 @@
-import { Chip, ChipGroup } from '../../ui/Chip';
-import { Field } from '../../ui/fields';
+import { Chip, ChipGroup } from './Chip';
+import { Field } from './fields';
 
 interface ChoiceFieldProps<Value extends string> {
   label: string;

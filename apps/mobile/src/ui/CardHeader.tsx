@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { Column, Row } from '../../ui/layout';
-import { useIsLargeText } from '../../ui/theme';
+import { Column, Row } from './layout';
+import { useIsLargeText } from './theme';
 
 interface CardHeaderProps {
   /** An avatar, an icon or a rosette. */

@@ -1,5 +1,5 @@
 import { useContext, type ReactNode } from 'react';
-import { FontScaleContext } from '../../ui/theme';
+import { FontScaleContext } from './theme';
 
 /** Limits the Dynamic Type factor of its children, for a layout that cannot grow. */
 export function FontScaleLimit({ maxScale, children }: { maxScale: number; children: ReactNode }) {
