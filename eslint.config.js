@@ -26,14 +26,23 @@ const DEVICE_LIBRARIES = {
 };
 
 const RESTRICTED_COMPONENTS = [
-  { name: 'react-native', importNames: ['StatusBar'], message: 'It throws on iOS. Use the screen option statusBarStyle.' },
+  {
+    name: 'react-native',
+    importNames: ['StatusBar'],
+    message: 'It throws on iOS. Use the screen option statusBarStyle.',
+  },
 ];
 
 function restrictImports(files, patterns) {
   return {
     files,
     ignores: TEST_FILES,
-    rules: { 'no-restricted-imports': ['error', { paths: RESTRICTED_COMPONENTS, patterns: [DEV_CODE, APPS, ...patterns] }] },
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { paths: RESTRICTED_COMPONENTS, patterns: [DEV_CODE, APPS, ...patterns] },
+      ],
+    },
   };
 }
 

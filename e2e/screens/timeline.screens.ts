@@ -9,19 +9,6 @@ import {
 import { captureScreen } from '../support/captureScreen';
 import { createSimulatedSession } from '../support/createSimulatedSession';
 import { expect, test } from '../support/fixtures';
-import type { Phone } from '../support/Phone';
-
-/** Restarts the app, and stalls its reads from the moment that the tabs appear, after the account has loaded. */
-async function restartWithStalledTimeline(phone: Phone) {
-  await phone.page.addInitScript(() => {
-    new MutationObserver((_records, observer) => {
-      if (!document.querySelector('#phone [role=tablist]')) return;
-      observer.disconnect();
-      window.device.databaseStorage.setReadMode('stalled');
-    }).observe(document, { childList: true, subtree: true });
-  });
-  await phone.restartApp();
-}
 
 test('timeline of a new rider', async ({ rider, openPhone }) => {
   const phone = await openPhone(rider);
@@ -90,10 +77,6 @@ test('timeline on the free tier', async ({ server, openPhone }) => {
   await phone.pressControl(/^Ballyhooly/, 'radio');
   await phone.getControl('Try again').waitFor();
   await captureScreen(phone, 'timeline', 'error');
-
-  await restartWithStalledTimeline(phone);
-  await phone.getControl('Loading', 'progressbar').waitFor();
-  await captureScreen(phone, 'timeline', 'loading');
 });
 
 test('timeline with 1,000 sessions, in imperial units', async ({ rider, openPhone }) => {

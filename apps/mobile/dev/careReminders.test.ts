@@ -24,11 +24,11 @@ async function createPhoneWithReminder() {
   const clock = new FakeDeviceClock(storage, () => Date.parse(TEST_INSTANT), 'Europe/London');
   const scheduler = new FakeNotificationScheduler(storage, clock);
   scheduler.setPermissionStatus('granted');
-  async function reconcile() {
+  async function updateReminders() {
     await reconcileReminders(scheduler, buildReminders(await listScheduledCare(database), clock, formatter));
   }
-  await reconcile();
-  return { database, careEventId, clock, scheduler, reconcile };
+  await updateReminders();
+  return { database, careEventId, clock, scheduler, updateReminders };
 }
 
 it('names the care, the horse and the due date', async () => {
@@ -40,19 +40,19 @@ it('names the care, the horse and the due date', async () => {
 });
 
 it('moves the reminder of a changed due date', async () => {
-  const { database, careEventId, scheduler, reconcile } = await createPhoneWithReminder();
+  const { database, careEventId, scheduler, updateReminders } = await createPhoneWithReminder();
   await updateCareEvent(database, careEventId, { nextDueDate: '2027-05-28' });
 
-  await reconcile();
+  await updateReminders();
 
   expect(scheduler.listScheduled()).toMatchObject([{ fireAtMs: Date.parse('2027-05-25T09:00:00+01:00') }]);
 });
 
 it('delivers no reminder whose time has passed', async () => {
-  const { database, careEventId, scheduler, reconcile } = await createPhoneWithReminder();
+  const { database, careEventId, scheduler, updateReminders } = await createPhoneWithReminder();
   await updateCareEvent(database, careEventId, { nextDueDate: '2027-05-16' });
 
-  await reconcile();
+  await updateReminders();
 
   expect([...scheduler.listScheduled(), ...scheduler.listDelivered()]).toEqual([]);
 });
@@ -67,7 +67,7 @@ it('cancels obsolete reminders but not the notifications of other features', asy
 });
 
 it('schedules the soonest 60 reminders', async () => {
-  const { database, scheduler, reconcile } = await createPhoneWithReminder();
+  const { database, scheduler, updateReminders } = await createPhoneWithReminder();
   for (let dayCount = 1; dayCount <= 60; dayCount++) {
     const horseId = await createHorse(database, buildHorseFields());
     await createCareEvent(
@@ -76,7 +76,7 @@ it('schedules the soonest 60 reminders', async () => {
     );
   }
 
-  await reconcile();
+  await updateReminders();
 
   const latestTimeMs = Math.max(...scheduler.listScheduled().map(({ fireAtMs }) => fireAtMs));
   expect(latestTimeMs).toBe(Date.parse('2027-07-16T09:00:00+01:00'));
@@ -87,20 +87,20 @@ it.each([
   ['Asia/Kolkata', '2027-05-18T09:00:00+05:30'],
   ['Pacific/Auckland', '2027-05-18T09:00:00+12:00'],
 ])('moves a reminder to 09:00 after a change to %s', async (timeZone, expectedInstant) => {
-  const { clock, scheduler, reconcile } = await createPhoneWithReminder();
+  const { clock, scheduler, updateReminders } = await createPhoneWithReminder();
   clock.timeZone = timeZone;
 
-  await reconcile();
+  await updateReminders();
 
   expect(scheduler.listScheduled()).toMatchObject([{ fireAtMs: Date.parse(expectedInstant) }]);
 });
 
 it('cancels a reminder when 09:00 has already passed in the new time zone', async () => {
-  const { clock, scheduler, reconcile } = await createPhoneWithReminder();
+  const { clock, scheduler, updateReminders } = await createPhoneWithReminder();
   clock.setInstant('2027-05-18T10:00:00+12:00');
   clock.timeZone = 'Pacific/Auckland';
 
-  await reconcile();
+  await updateReminders();
 
   expect(scheduler.listScheduled()).toEqual([]);
 });

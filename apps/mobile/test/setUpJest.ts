@@ -1,5 +1,6 @@
 import { format } from 'node:util';
 import { configure } from '@testing-library/react-native';
+import { clearTimers } from 'mobx-react-lite';
 import { configureReanimatedLogger, ReanimatedLogLevel, setUpTests } from 'react-native-reanimated';
 
 setUpTests();
@@ -12,6 +13,9 @@ configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 beforeEach(() => {
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
 });
+
+// The timer that disposes of unmounted observers would keep Jest running.
+afterAll(clearTimers);
 
 // A warning or an error fails its test. A test that expects one spies on the console.
 const consoleMessages: string[] = [];

@@ -10,7 +10,7 @@ import { FakeAppleIdServer } from './FakeAppleIdServer';
 import { FakeAppStore } from './FakeAppStore';
 import { SmtpSink } from './SmtpSink';
 
-const APPLE = { teamId: 'DEVTEAM123', bundleId: 'com.example.horseridingtracker' };
+const APPLE = { teamId: 'DEVTEAM123', bundleId: 'com.example.horseridingtracker', appId: 1 };
 
 interface DevOptions {
   database: Database;
@@ -40,7 +40,7 @@ export async function createDevDependencies(options: DevOptions) {
     appStoreVerifier: new AppStoreVerifier({
       rootCertificates: [ca.rootCertificate],
       bundleId: APPLE.bundleId,
-      appAppleId: 1,
+      appAppleId: APPLE.appId,
       isRevocationCheckEnabled: false,
     }),
     tokenSecret: new TextEncoder().encode('development secret for signing access tokens'),

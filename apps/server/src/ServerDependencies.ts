@@ -17,7 +17,7 @@ export interface ServerDependencies {
   /** Holds photos and uploaded files. Every instance mounts the same directory. */
   storageDirectory: string;
   /** Identifies the iPhone app to Apple's services. */
-  apple: { teamId: string; bundleId: string };
+  apple: { teamId: string; bundleId: string; appId: number };
   /** Who runs this server, as the terms and the privacy policy name them. */
   operator: { name: string; email: string };
   /** The addresses or CIDR ranges of reverse proxies whose X-Forwarded-For header names the client. */

@@ -4,12 +4,13 @@ import { Field } from './fields';
 interface ChoiceFieldProps<Value extends string> {
   label: string;
   options: readonly { value: Value; label: string }[];
-  value: Value | undefined;
+  value: Value | null | undefined;
   onChange: (value: Value) => void;
   hint?: string;
   error?: string;
 }
 
+/** A labelled group of chips, of which one is selected at most. */
 export function ChoiceField<Value extends string>({
   options,
   value,

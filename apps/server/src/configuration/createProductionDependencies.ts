@@ -10,7 +10,11 @@ export function createProductionDependencies(
   database: Database,
 ): ServerDependencies {
   const clock = { getNowMs: Date.now };
-  const apple = { teamId: configuration.APPLE_TEAM_ID, bundleId: configuration.APPLE_BUNDLE_ID };
+  const apple = {
+    teamId: configuration.APPLE_TEAM_ID,
+    bundleId: configuration.APPLE_BUNDLE_ID,
+    appId: configuration.APPLE_APP_ID,
+  };
   return {
     database,
     clock,
@@ -25,7 +29,7 @@ export function createProductionDependencies(
     appStoreVerifier: new AppStoreVerifier({
       rootCertificates: configuration.APPLE_ROOT_CERTIFICATE_FILES,
       bundleId: apple.bundleId,
-      appAppleId: configuration.APPLE_APP_ID,
+      appAppleId: apple.appId,
       isRevocationCheckEnabled: true,
     }),
     tokenSecret: new TextEncoder().encode(configuration.TOKEN_SECRET),

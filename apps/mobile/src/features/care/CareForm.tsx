@@ -20,9 +20,9 @@ import { useAccountServices } from '../../state/AccountServices';
 import { useAction } from '../../state/queries';
 import { useRider } from '../../state/RiderContext';
 import { Button } from '../../ui/Button';
-import { Chip, ChipGroup } from '../../ui/Chip';
+import { ChoiceField } from '../../ui/ChoiceField';
 import { DateField } from '../../ui/DateField';
-import { Field, FormTextField } from '../../ui/fields';
+import { FormTextField } from '../../ui/fields';
 import { FormScreen } from '../../ui/screens';
 import {
   buildNewCareDetails,
@@ -130,18 +130,12 @@ export function CareForm({ horse, careEvent, previousDetails }: CareFormProps) {
   );
   return (
     <FormScreen footer={footer}>
-      <Field label={`What was done for ${horse.name}`}>
-        <ChipGroup label="What was done">
-          {CARE_TYPES.map((type) => (
-            <Chip
-              key={type}
-              label={CARE_TYPE_LABELS[type]}
-              isSelected={type === values.type}
-              onPress={() => setType(type)}
-            />
-          ))}
-        </ChipGroup>
-      </Field>
+      <ChoiceField
+        label={`What was done for ${horse.name}`}
+        options={CARE_TYPES.map((value) => ({ value, label: CARE_TYPE_LABELS[value] }))}
+        value={values.type}
+        onChange={setType}
+      />
       <DateField
         label="Done on"
         value={values.doneOn}

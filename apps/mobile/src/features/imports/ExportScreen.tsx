@@ -9,6 +9,7 @@ import { ImageIcon } from 'phosphor-react-native/src/icons/Image';
 import { PathIcon } from 'phosphor-react-native/src/icons/Path';
 import { TableIcon } from 'phosphor-react-native/src/icons/Table';
 import { useDependencies } from '../../platform/AppDependencies';
+import { useKeepAwake } from '../../platform/useKeepAwake';
 import { useAccountServices } from '../../state/AccountServices';
 import { useAction, useDatabaseQuery } from '../../state/queries';
 import { useRider } from '../../state/RiderContext';
@@ -21,7 +22,6 @@ import { ScrollScreen } from '../../ui/screens';
 import { Section } from '../../ui/Section';
 import { OfflineBanner } from '../sync/OfflineBanner';
 import { TransferIntro } from './TransferIntro';
-import { useKeepAwake } from './useKeepAwake';
 
 const CONTENTS = [
   { icon: PathIcon, title: 'Routes', subtitle: 'GPX files that other apps can open' },
@@ -44,6 +44,7 @@ export const ExportScreen = observer(function ExportScreen() {
       await shareFile(file).finally(() => fileStorage.deleteFile(file));
     },
   });
+  // iOS suspends the app when the phone locks itself, which would abort the download.
   useKeepAwake(exportAccount.isPending);
 
   return (

@@ -1,5 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
+import { useKeepAwake } from '../../platform/useKeepAwake';
 import { useAccountServices } from '../../state/AccountServices';
 import { describeError } from '../../state/queries';
 import { ScrollScreen } from '../../ui/screens';
@@ -9,7 +10,6 @@ import { ServerProgress, UploadProgress } from './ImportProgress';
 import { ImportResults } from './ImportResults';
 import { ImportSetup } from './ImportSetup';
 import { useImportStatus } from './useImportStatus';
-import { useKeepAwake } from './useKeepAwake';
 import { useUploadImports, type ImportChoices } from './useUploadImports';
 
 const SKELETON_HEIGHTS = [172, 96, 148];
@@ -22,6 +22,7 @@ export const ImportScreen = observer(function ImportScreen() {
   const defaultHorseId = useRideableHorses().data?.find((horse) => !horse.isLocked)?.id;
   // The choices outlive the form, so that a retry after a failed upload goes to the same horse.
   const [choices, setChoices] = useState<ImportChoices | null>(null);
+  // iOS suspends the app when the phone locks itself, which would abort the upload.
   useKeepAwake(upload.progress !== null);
 
   if (upload.progress) return <UploadProgress {...upload.progress} />;

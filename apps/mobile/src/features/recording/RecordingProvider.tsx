@@ -1,19 +1,20 @@
+import { observer } from 'mobx-react-lite';
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { useDependencies } from '../../platform/AppDependencies';
+import { useKeepAwake } from '../../platform/useKeepAwake';
 import { useAccountServices } from '../../state/AccountServices';
 import { LocationShareProvider } from '../location-share/LocationShareProvider';
 import { usePlanAnnouncements } from '../plans/usePlanAnnouncements';
 import { RecordingContext } from './RecordingContext';
 import { RecordingStore } from './RecordingStore';
-import { useKeepAwake } from './useKeepAwake';
 import { useRecordingNotifications } from './useRecordingNotifications';
 
-export function RecordingProvider({ children }: { children: ReactNode }) {
+export const RecordingProvider = observer(function RecordingProvider({ children }: { children: ReactNode }) {
   const dependencies = useDependencies();
   const { database } = useAccountServices();
   const [store] = useState(() => new RecordingStore(database, dependencies));
   useEffect(() => () => store.close(), [store]);
-  useKeepAwake(store);
+  useKeepAwake(store.shouldKeepAwake);
   useRecordingNotifications(store);
   usePlanAnnouncements(
     useCallback(() => {
@@ -26,4 +27,4 @@ export function RecordingProvider({ children }: { children: ReactNode }) {
       <LocationShareProvider>{children}</LocationShareProvider>
     </RecordingContext>
   );
-}
+});

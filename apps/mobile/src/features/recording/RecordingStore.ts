@@ -53,8 +53,6 @@ export class RecordingStore {
   interruption: { wasPaused: boolean } | null = null;
   inactivityCause: InactivityEpisode['cause'] | null = null;
   hasStorageError = false;
-  /** True while the live view has to stay visible. */
-  isKeepAwakeRequested = false;
   /** Not observable. */
   recorder: Recorder | null = null;
 
@@ -85,7 +83,7 @@ export class RecordingStore {
 
   /** Without location updates, iOS suspends the app when the screen turns off. */
   get shouldKeepAwake(): boolean {
-    return this.isActive && (this.isKeepAwakeRequested || this.sensorAccess?.isLocationEnabled === false);
+    return this.isActive && this.sensorAccess?.isLocationEnabled === false;
   }
 
   get guideClock(): GuideClock {
@@ -175,10 +173,6 @@ export class RecordingStore {
   /** A finished recording has no batch that would retry a failed checkpoint. */
   retryCheckpoint(): void {
     if (this.hasStorageError) void this.recorder?.writeCheckpoint();
-  }
-
-  setKeepAwakeRequested(isRequested: boolean): void {
-    this.isKeepAwakeRequested = isRequested;
   }
 
   /** The watch's samples join the next batch. */

@@ -149,6 +149,14 @@ it('keeps the screen on when location is denied, also with the live view minimiz
   expect(device.sensorRecorder.isKeptAwake).toBe(true);
 });
 
+it('keeps the screen on after an unlock when location is denied', async () => {
+  const { device } = await startRide(({ permissions }) => permissions.setStatus('location', 'denied'));
+  await pressControl('Lock the screen');
+  fireEvent(await screen.findByRole('button', { name: 'Slide to unlock' }), 'accessibilityTap');
+  await screen.findByRole('button', { name: 'Lock the screen' });
+  expect(device.sensorRecorder.isKeptAwake).toBe(true);
+});
+
 it('starts the route when location is allowed during the ride', async () => {
   const { device, simulateMovement } = await startRide(({ permissions }) =>
     permissions.setStatus('location', 'denied'),

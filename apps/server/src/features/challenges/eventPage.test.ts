@@ -25,6 +25,12 @@ it('links to the app', async () => {
   expect((await getPath(`/events/${slug}`)).body).toContain(`href="ridetracker://events/${slug}"`);
 });
 
+it('links to the app’s page in the App Store', async () => {
+  const { slug } = await createTestEvent(server);
+
+  expect((await getPath(`/events/${slug}`)).body).toContain('href="https://apps.apple.com/app/id1"');
+});
+
 it('escapes the title and the description', async () => {
   const { slug } = await createTestEvent(server, { title: '<script>"&', description: '<script>' });
 

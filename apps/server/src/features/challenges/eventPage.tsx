@@ -43,11 +43,13 @@ interface EventPageInput {
   slug: string;
   participantCount: number;
   publicUrl: string;
+  /** The app's numeric Apple ID. */
+  appId: number;
   nowMs: number;
 }
 
 /** The page shows nothing about any rider but their number. */
-export function buildEventPage({ event, slug, participantCount, publicUrl, nowMs }: EventPageInput) {
+export function buildEventPage({ event, slug, participantCount, publicUrl, appId, nowMs }: EventPageInput) {
   const pageUrl = buildEventPageUrl(publicUrl, slug);
   const distanceText = formatEventDistance(event);
   const goalText = describeSharedTarget(formatter, event, event.targetValue ?? 0);
@@ -97,7 +99,8 @@ export function buildEventPage({ event, slug, participantCount, publicUrl, nowMs
         {canJoin ? 'Join in the app' : 'Open in the app'}
       </a>
       <p className="secondary">
-        Events are free. Ride wherever you like, and record your rides with Horse Riding Tracker for iPhone.
+        Events are free. Ride wherever you like, and record your rides with{' '}
+        <a href={`https://apps.apple.com/app/id${appId}`}>Horse Riding Tracker for iPhone</a>.
       </p>
     </>
   );

@@ -44,7 +44,14 @@ export function registerEventPageRoutes(
     );
     return sendPage(
       reply,
-      buildEventPage({ event, slug, participantCount, publicUrl, nowMs: clock.getNowMs() }),
+      buildEventPage({
+        event,
+        slug,
+        participantCount,
+        publicUrl,
+        appId: apple.appId,
+        nowMs: clock.getNowMs(),
+      }),
     );
   });
 

@@ -1,7 +1,7 @@
 import { GAIT_LABELS, GAITS } from '@ride/core/sessions/gait';
 import type { FieldErrors } from 'react-hook-form';
-import { Chip, ChipGroup } from '../../../ui/Chip';
-import { Field, TextField } from '../../../ui/fields';
+import { ChoiceField } from '../../../ui/ChoiceField';
+import { TextField } from '../../../ui/fields';
 import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import type { StepDraft } from './planFormSchema';
@@ -58,18 +58,12 @@ export function StepFields({ draft, errors, hasGait, onChange }: StepFieldsProps
         </Text>
       </Column>
       {hasGait && (
-        <Field label="Gait (optional)">
-          <ChipGroup label="Gait">
-            {GAITS.map((gait) => (
-              <Chip
-                key={gait}
-                label={GAIT_LABELS[gait]}
-                isSelected={draft.gait === gait}
-                onPress={() => onChange({ gait: draft.gait === gait ? null : gait })}
-              />
-            ))}
-          </ChipGroup>
-        </Field>
+        <ChoiceField
+          label="Gait (optional)"
+          options={GAITS.map((value) => ({ value, label: GAIT_LABELS[value] }))}
+          value={draft.gait}
+          onChange={(gait) => onChange({ gait: draft.gait === gait ? null : gait })}
+        />
       )}
     </Column>
   );

@@ -10,6 +10,7 @@ import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useAppNavigation } from '../../../navigation/routes';
 import { IconBadge } from '../../../ui/badges';
 import { Chip, ChipGroup } from '../../../ui/Chip';
+import { ChoiceField } from '../../../ui/ChoiceField';
 import { Field } from '../../../ui/fields';
 import { HorseAvatar } from '../../horses/HorseAvatar';
 import type { PlanningRules } from '../usePlanningRules';
@@ -76,18 +77,15 @@ export function TargetFields({ form: { control, setValue }, rules }: TargetField
           )}
         </ChipGroup>
       </Field>
-      <Field label="Type">
-        <ChipGroup label="Type">
-          {ACTIVITY_TYPES.filter((type) => getPlanTarget(type) === target).map((type) => (
-            <Chip
-              key={type}
-              label={ACTIVITY_TYPE_LABELS[type]}
-              isSelected={type === activityType}
-              onPress={() => selectActivityType(type)}
-            />
-          ))}
-        </ChipGroup>
-      </Field>
+      <ChoiceField
+        label="Type"
+        options={ACTIVITY_TYPES.filter((type) => getPlanTarget(type) === target).map((value) => ({
+          value,
+          label: ACTIVITY_TYPE_LABELS[value],
+        }))}
+        value={activityType}
+        onChange={selectActivityType}
+      />
     </>
   );
 }

@@ -6,6 +6,7 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { View } from 'react-native';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useDependencies } from '../../../platform/AppDependencies';
+import { useKeepAwake } from '../../../platform/useKeepAwake';
 import { Row } from '../../../ui/layout';
 import { useBottomPadding } from '../../../ui/screens';
 import { createThemedStyles } from '../../../ui/theme';
@@ -38,10 +39,7 @@ export const LiveRecordingScreen = observer(function LiveRecordingScreen({
     if (shouldOpenSave) navigation.replace('SaveRecording');
   }, [shouldOpenSave, navigation]);
 
-  useEffect(() => {
-    store.setKeepAwakeRequested(isLocked || paneName === 'plan');
-    return () => store.setKeepAwakeRequested(false);
-  }, [store, isLocked, paneName]);
+  useKeepAwake(store.isActive && (isLocked || paneName === 'plan'));
 
   function changeLock(shouldLock: boolean) {
     triggerHaptic('selection');

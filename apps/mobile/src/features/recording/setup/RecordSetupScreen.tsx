@@ -4,8 +4,7 @@ import { getPlanSessionKind } from '@ride/core/plans/plan';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useDatabaseQuery } from '../../../state/queries';
 import { useRider } from '../../../state/RiderContext';
-import { QueryView } from '../../../ui/QueryView';
-import { ScrollScreen } from '../../../ui/screens';
+import { PendingScreen } from '../../../ui/PendingScreen';
 import { RecordSetupForm } from './RecordSetupForm';
 
 const LOADING_HEIGHTS = [232, 188];
@@ -21,11 +20,5 @@ export function RecordSetupScreen({ route: { params } }: ScreenProps<'RecordSetu
     return { offeredPlan, offeredHorseId, offeredKind, horses };
   });
   if (query.data) return <RecordSetupForm {...query.data} />;
-  return (
-    <ScrollScreen>
-      <QueryView query={query} loadingHeights={LOADING_HEIGHTS}>
-        {() => null}
-      </QueryView>
-    </ScrollScreen>
-  );
+  return <PendingScreen query={query} loadingHeights={LOADING_HEIGHTS} />;
 }

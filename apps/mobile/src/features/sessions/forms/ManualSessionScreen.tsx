@@ -64,7 +64,7 @@ function ManualSessionForm({ defaultHorseId }: { defaultHorseId: string | null }
       navigation.replace('SessionDetail', { sessionId: id });
     },
   });
-  const submit = () =>
+  const submitForm = () =>
     form.handleSubmit(
       (fields) => save.mutate({ ...fields, id: createUuid(), isPrivate: preferences.areNewRidesPrivate }),
       (errors) => {
@@ -77,7 +77,7 @@ function ManualSessionForm({ defaultHorseId }: { defaultHorseId: string | null }
     <FormProvider {...form}>
       <FormScreen
         scrollRef={scrollRef}
-        footer={<Button label="Save session" isLoading={save.isPending} onPress={() => void submit()} />}
+        footer={<Button label="Save session" isLoading={save.isPending} onPress={() => void submitForm()} />}
       >
         <ActivityFields />
         <DetailFields isRide={values.kind === 'ride'} titlePlaceholder="Optional" />

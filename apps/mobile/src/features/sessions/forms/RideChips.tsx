@@ -4,6 +4,7 @@ import { LockSimpleIcon } from 'phosphor-react-native/src/icons/LockSimple';
 import { useAppNavigation } from '../../../navigation/routes';
 import { IconBadge } from '../../../ui/badges';
 import { Chip, ChipGroup } from '../../../ui/Chip';
+import { ChoiceField } from '../../../ui/ChoiceField';
 import { Field } from '../../../ui/fields';
 import { HorseAvatar } from '../../horses/HorseAvatar';
 import { useRideableHorses } from '../../horses/useRideableHorses';
@@ -63,17 +64,11 @@ interface RideTypeChipsProps {
 /** Pressing the selected type clears it. */
 export function RideTypeChips({ rideType, onChange }: RideTypeChipsProps) {
   return (
-    <Field label="Type of ride">
-      <ChipGroup label="Type of ride">
-        {RIDE_TYPES.map((type) => (
-          <Chip
-            key={type}
-            label={RIDE_TYPE_LABELS[type]}
-            isSelected={type === rideType}
-            onPress={() => onChange(type === rideType ? null : type)}
-          />
-        ))}
-      </ChipGroup>
-    </Field>
+    <ChoiceField
+      label="Type of ride"
+      options={RIDE_TYPES.map((value) => ({ value, label: RIDE_TYPE_LABELS[value] }))}
+      value={rideType}
+      onChange={(type) => onChange(type === rideType ? null : type)}
+    />
   );
 }
