@@ -34,6 +34,7 @@ test('screens right after the launch', async ({ rider, openPhone }) => {
   await captureScreen(phone, 'sharing', 'loading');
 
   await phone.page.evaluate(() => window.device.databaseStorage.setReadMode('failing'));
+  await phone.pressDialogButton('OK');
   await phone.getControl('Try again').waitFor();
   await captureScreen(phone, 'sharing', 'error');
 

@@ -70,8 +70,12 @@ body {
   cursor: pointer;
 }
 
-/* The iPhone's navigation bar has side margins, and React Navigation's web header has none. */
+/* These rules give React Navigation's web header the height and margins of the iPhone's navigation bar. */
+#phone div:has(> div > div > h1[aria-level='1']) {
+  height: auto !important;
+}
 #phone div:has(> div > h1[aria-level='1']) {
+  flex: 0 0 48px;
   padding: 0 8px;
 }
 

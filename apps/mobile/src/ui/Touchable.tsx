@@ -7,7 +7,7 @@ interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
   children: ReactNode;
 }
 
-/** The base of every control: a button by default, with pressed and disabled states. */
+/** The base of every control: a button by default, with pressed and disabled states. A busy control is not dimmed. */
 export function Touchable({ style, role = 'button', disabled, ...props }: TouchableProps) {
   return (
     <Pressable
@@ -16,7 +16,7 @@ export function Touchable({ style, role = 'button', disabled, ...props }: Toucha
       style={({ pressed }) => [
         style,
         pressed && { opacity: PRESSED_OPACITY },
-        disabled && { opacity: DISABLED_OPACITY },
+        disabled && !props['aria-busy'] && { opacity: DISABLED_OPACITY },
       ]}
       {...props}
     />

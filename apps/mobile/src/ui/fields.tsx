@@ -126,5 +126,5 @@ const useStyles = createThemedStyles((colors) => ({
     paddingVertical: spacing.md,
     color: colors.text,
   },
-  multiline: { minHeight: 112, paddingTop: spacing.md, textAlignVertical: 'top' },
+  multiline: { minHeight: 96, paddingTop: spacing.md, textAlignVertical: 'top' },
 }));

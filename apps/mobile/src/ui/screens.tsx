@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { ScrollView, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Row } from './layout';
@@ -22,10 +22,15 @@ export function useBottomPadding(): number {
 export function ScrollScreen({ children, footer, refreshControl, scrollRef }: ScreenProps) {
   const styles = useStyles();
   const paddingBottom = useBottomPadding();
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isFooterOverContent = contentHeight - spacing.lg > viewportHeight;
   return (
     <View style={styles.screen}>
       <ScrollView
         ref={scrollRef}
+        onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+        onContentSizeChange={(_width, height) => setContentHeight(height)}
         refreshControl={refreshControl}
         automaticallyAdjustKeyboardInsets
         keyboardDismissMode="interactive"
@@ -34,7 +39,11 @@ export function ScrollScreen({ children, footer, refreshControl, scrollRef }: Sc
       >
         {children}
       </ScrollView>
-      {footer ? <View style={[styles.pinnedFooter, { paddingBottom }]}>{footer}</View> : null}
+      {footer ? (
+        <View style={[styles.pinnedFooter, isFooterOverContent && styles.footerDivider, { paddingBottom }]}>
+          {footer}
+        </View>
+      ) : null}
     </View>
   );
 }
@@ -101,7 +110,14 @@ export function TabScrollView({
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.screen, paddingTop: spacing.sm },
-  pinnedFooter: { gap: spacing.xs, paddingHorizontal: spacing.screen, paddingTop: spacing.sm },
+  pinnedFooter: {
+    gap: spacing.xs,
+    paddingHorizontal: spacing.screen,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: 'transparent',
+  },
+  footerDivider: { borderTopColor: colors.border },
   fields: { gap: spacing.lg },
   scrollingFooter: { marginTop: 'auto', gap: spacing.xs, paddingTop: spacing.md },
   tabHeader: { gap: spacing.sm, paddingHorizontal: spacing.screen, paddingBottom: spacing.sm },

@@ -93,7 +93,7 @@ export function PlanForm({ initialDetails, rules, savePlan, onSaved }: PlanFormP
           control={control}
           name="title"
           label="Name"
-          placeholder="Such as Poles"
+          placeholder="For example, Pole work"
           returnKeyType="done"
         />
         <TargetFields form={form} rules={rules} />

@@ -19,7 +19,7 @@ export function StepFields({ draft, errors, hasGait, onChange }: StepFieldsProps
     <Column gap="md">
       <TextField
         label="What to do"
-        placeholder={hasGait ? 'Such as 20 m circle at B' : 'Such as 12 squats'}
+        placeholder={hasGait ? 'For example, 20 m circle at B' : 'For example, 12 squats'}
         defaultValue={draft.text}
         onChangeText={(text) => onChange({ text })}
         error={errors?.text?.message}

@@ -22,7 +22,7 @@ const PERMISSION_ROWS = {
 const STATUS_LABELS: Record<PermissionStatus, string> = {
   granted: 'On',
   denied: 'Off',
-  undetermined: 'Needs your OK',
+  undetermined: 'Asks at start',
 };
 
 const DENIED_NOTICES: Record<Permission, { title: string; message: string }> = {

@@ -20,7 +20,7 @@ import { SessionIllustration } from './SessionIllustration';
 const NAVIGATION_BAR_HEIGHT = 56;
 // The heights below the navigation bar.
 const MAP_HEIGHT = 260;
-const ILLUSTRATION_HEIGHT = 110;
+const ILLUSTRATION_HEIGHT = 160;
 
 /** Gives the navigation bar its buttons and, once content has scrolled under it, a background and the title. */
 function useSessionHeader(session: SessionWithRelations, isScrolled: boolean) {
