@@ -66,7 +66,12 @@ async function setModelAndToggleLargeText(phone: Phone, model: string) {
 function extendToContentHeight(phone: Phone) {
   return phone.screen.evaluateHandle((screen, maxExtraHeightPx) => {
     const scrollViews = [...screen.querySelectorAll('div')]
-      .filter((element) => element.clientHeight > 0 && getComputedStyle(element).overflowY === 'auto')
+      .filter(
+        (element) =>
+          element.clientHeight > 0 &&
+          !element.closest('[aria-hidden=true]') &&
+          getComputedStyle(element).overflowY === 'auto',
+      )
       .map((element) => ({ element, hiddenHeight: element.scrollHeight - element.clientHeight }));
     const extraHeight = Math.max(0, ...scrollViews.map(({ hiddenHeight }) => hiddenHeight));
     screen.style.minHeight = `${screen.clientHeight + Math.min(extraHeight, maxExtraHeightPx)}px`;

@@ -57,6 +57,10 @@ body {
 #phone :is(input, textarea):focus {
   outline: none;
 }
+/* A multiline field grows with its text on the iPhone. */
+#phone textarea {
+  field-sizing: content;
+}
 #phone .date-picker {
   position: relative;
   padding: 6px 12px;

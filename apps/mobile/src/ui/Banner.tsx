@@ -34,7 +34,7 @@ export function Banner({ message, title, tone = 'warning', icon, action }: Banne
       role={tone === 'danger' ? 'alert' : 'status'}
       style={[styles.banner, { backgroundColor: colors[background] }]}
     >
-      {icon && <Icon source={icon} color={foreground} size={20} />}
+      {icon && !isLargeText && <Icon source={icon} color={foreground} size={20} />}
       <Column fill gap={isLargeText ? 'sm' : 'xxs'}>
         {title !== undefined && (
           <Text variant="label" color={foreground}>

@@ -1,8 +1,9 @@
 import type { ColorName } from '@ride/core/design/colors';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { FontScaleLimit } from './FontScaleLimit';
 import { Icon, type IconSource } from './Icon';
 import { Text } from './Text';
-import { useColors } from './theme';
+import { useColors, useIsLargeText } from './theme';
 import { radius, sizes, spacing } from './tokens';
 import { Touchable } from './Touchable';
 
@@ -18,6 +19,7 @@ const VARIANTS = {
 } as const satisfies Record<string, { background: ColorName | null; foreground: ColorName }>;
 
 const HEIGHTS = { compact: sizes.touchTarget, regular: sizes.button, riding: sizes.ridingButton };
+const MAX_HEADER_FONT_SCALE = 1.2;
 
 interface ButtonProps {
   label: string;
@@ -45,6 +47,7 @@ export function Button({
   style,
 }: ButtonProps) {
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   const { background, foreground } = VARIANTS[variant];
   return (
     <Touchable
@@ -60,7 +63,7 @@ export function Button({
       ]}
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[foreground]} />}
-      {icon && !isLoading && (
+      {icon && !isLoading && !isLargeText && (
         <Icon source={icon} color={foreground} size={20} weight={variant === 'primary' ? 'fill' : 'bold'} />
       )}
       <Text
@@ -75,7 +78,16 @@ export function Button({
   );
 }
 
-/** A text-only action at the end of a heading row or in the navigation bar. */
+/** A text action in the navigation bar, whose height does not follow Dynamic Type. */
+export function HeaderButton({ label, onPress }: Pick<ButtonProps, 'label' | 'onPress'>) {
+  return (
+    <FontScaleLimit maxScale={MAX_HEADER_FONT_SCALE}>
+      <Button label={label} variant="plain" size="compact" onPress={onPress} />
+    </FontScaleLimit>
+  );
+}
+
+/** A text action at the end of a heading row. */
 export function LinkButton({
   label,
   onPress,

@@ -33,7 +33,7 @@ export function Card({
   const content = (
     <>
       {title !== undefined && (
-        <Row justify="space-between" gap="sm" wrap style={variant === 'list' && styles.listHeader}>
+        <Row justify="space-between" gap="md" wrap style={variant === 'list' && styles.listHeader}>
           <Text
             variant="headline"
             role="heading"

@@ -11,7 +11,7 @@ import { Touchable } from './Touchable';
 interface ListRowProps {
   title: string;
   subtitle?: string;
-  /** An avatar, an IconBadge or an Icon. */
+  /** An avatar, an IconBadge or an Icon. Large text takes its space. */
   leading?: ReactNode;
   /** Secondary text at the end, such as a setting's current value. */
   value?: string;
@@ -43,7 +43,7 @@ export function ListRow({
   );
   const content = (
     <>
-      {leading}
+      {!isLargeText && leading}
       <Column fill gap="xxs">
         <Text variant={subtitle ? 'headline' : 'body'} color={isDestructive ? 'danger' : 'text'}>
           {title}

@@ -9,7 +9,7 @@ import { Card } from './Card';
 import { Landscape } from './Landscape';
 import { Column, Row } from './layout';
 import { Text } from './Text';
-import { createThemedStyles } from './theme';
+import { createThemedStyles, useIsLargeText } from './theme';
 import { radius, spacing } from './tokens';
 
 interface EmptyStateProps {
@@ -83,10 +83,11 @@ export function LockedCard({
   message: string;
   onUpgrade: () => void;
 }) {
+  const isLargeText = useIsLargeText();
   return (
     <Card>
       <Row gap="md" align="flex-start">
-        <IconBadge icon={LockSimpleIcon} tone="warning" />
+        {!isLargeText && <IconBadge icon={LockSimpleIcon} tone="warning" />}
         <Column fill gap="xxs">
           <Text variant="headline">{title}</Text>
           <Text variant="detail" color="textSecondary">

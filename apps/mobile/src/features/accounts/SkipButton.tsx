@@ -1,7 +1,7 @@
-import { Button } from '../../ui/Button';
+import { HeaderButton } from '../../ui/Button';
 import { useFinishSetup } from './useFinishSetup';
 
 /** Leaves a setup screen from its navigation bar. */
 export function SkipButton() {
-  return <Button label="Skip" variant="plain" size="compact" onPress={useFinishSetup()} />;
+  return <HeaderButton label="Skip" onPress={useFinishSetup()} />;
 }

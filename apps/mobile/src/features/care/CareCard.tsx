@@ -20,8 +20,6 @@ import { canLogCare } from './canLogCare';
 import { CARE_ICONS } from './careIcons';
 import { ReminderPermissionBanner } from './ReminderPermissionBanner';
 
-const BADGE_SIZE = 40;
-
 /** Null unless the entry is due or overdue. */
 function getDueStatus({ nextDueDate, remindDaysBefore }: CareEvent, today: string) {
   if (nextDueDate === null) return null;
@@ -63,7 +61,7 @@ function CareRow({ careEvent, horse }: { careEvent: CareEvent; horse: LockableHo
       <ListRow
         title={CARE_TYPE_LABELS[type]}
         subtitle={`${nextDueDate === null ? 'Done' : 'Due'} ${dateText}`}
-        leading={<IconBadge icon={CARE_ICONS[type]} size={BADGE_SIZE} />}
+        leading={<IconBadge icon={CARE_ICONS[type]} />}
         trailing={isLargeText ? null : pill}
         onPress={canLogCare(horse) ? showMenu : undefined}
       />
@@ -121,5 +119,5 @@ export function CareCard({ horse, careEvents }: CareCardProps) {
 
 const styles = StyleSheet.create({
   hint: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
-  stackedPill: { paddingLeft: BADGE_SIZE + spacing.md, paddingBottom: spacing.sm },
+  stackedPill: { paddingBottom: spacing.sm },
 });

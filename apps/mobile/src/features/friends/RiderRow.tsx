@@ -60,7 +60,7 @@ export function RiderRow({ rider, relationship, hasStatusText = false }: RiderRo
       <ListRow
         title={rider.displayName}
         subtitle={statusText ? `@${rider.handle}\n${statusText}` : `@${rider.handle}`}
-        leading={!isLargeText && <RiderAvatar displayName={rider.displayName} />}
+        leading={<RiderAvatar displayName={rider.displayName} />}
         trailing={
           <Row gap="sm">
             {!areButtonsBelow && buttons}

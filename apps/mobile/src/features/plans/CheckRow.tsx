@@ -3,7 +3,6 @@ import { CircleIcon } from 'phosphor-react-native/src/icons/Circle';
 import type { ReactNode } from 'react';
 import { Icon } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
-import { useIsLargeText } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 
 interface CheckRowProps {
@@ -14,13 +13,11 @@ interface CheckRowProps {
   onChange: (isChecked: boolean) => void;
 }
 
-export function CheckRow({ leading, isChecked, onChange, ...rowProps }: CheckRowProps) {
-  const isLargeText = useIsLargeText();
+export function CheckRow({ isChecked, onChange, ...rowProps }: CheckRowProps) {
   return (
     <Touchable role="checkbox" aria-checked={isChecked} onPress={() => onChange(!isChecked)}>
       <ListRow
         {...rowProps}
-        leading={!isLargeText && leading}
         trailing={
           isChecked ? (
             <Icon source={CheckCircleIcon} color="primary" weight="fill" size={26} />

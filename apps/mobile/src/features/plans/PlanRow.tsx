@@ -46,7 +46,7 @@ export function PlanRow({ plan, isCompact = false }: { plan: PlanWithNames; isCo
         formatPlanDuration(plan.steps),
         !isCompact && describePlanAuthor(plan, account.id),
       ])}
-      leading={!isCompact && !isLargeText && <PlanAvatar plan={plan} />}
+      leading={!isCompact && <PlanAvatar plan={plan} />}
       trailing={hasOutcome && !isLargeText ? <OutcomePill outcome={outcome} /> : undefined}
       onPress={() => navigation.navigate('PlanDetail', { planId: plan.id })}
     />

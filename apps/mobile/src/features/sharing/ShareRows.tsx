@@ -8,7 +8,6 @@ import { RiderAvatar } from '../../ui/badges';
 import { IconButton } from '../../ui/IconButton';
 import { ListRow } from '../../ui/ListRow';
 import { Text } from '../../ui/Text';
-import { useIsLargeText } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
 import { buildEndDialog, describeShare } from './shareText';
 
@@ -38,7 +37,6 @@ interface ShareRowProps extends Pick<ShareRowsProps, 'onLeft'> {
 function ShareRow({ share, otherRoleShare, onLeft }: ShareRowProps) {
   const { dialogs } = useDependencies();
   const { database } = useAccountServices();
-  const isLargeText = useIsLargeText();
   const dialog = buildEndDialog(share, otherRoleShare?.role);
   const end = useAction({
     errorTitle: 'Couldn’t stop sharing',
@@ -53,7 +51,7 @@ function ShareRow({ share, otherRoleShare, onLeft }: ShareRowProps) {
     <ListRow
       title={displayName}
       subtitle={describeShare(share)}
-      leading={!isLargeText && <RiderAvatar displayName={displayName} />}
+      leading={<RiderAvatar displayName={displayName} />}
       trailing={
         <IconButton
           icon={XCircleIcon}

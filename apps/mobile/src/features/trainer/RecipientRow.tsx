@@ -22,7 +22,7 @@ interface RecipientRowProps {
 export function RecipientRow({ recipient, horseId, onChange }: RecipientRowProps) {
   const { rider, horseIdOptions, unavailableReason } = recipient;
   const isLargeText = useIsLargeText();
-  const avatar = !isLargeText && <RiderAvatar displayName={rider.displayName} size={AVATAR_SIZE} />;
+  const avatar = <RiderAvatar displayName={rider.displayName} size={AVATAR_SIZE} />;
   if (unavailableReason !== null) {
     return <ListRow title={rider.displayName} subtitle={unavailableReason} leading={avatar} />;
   }

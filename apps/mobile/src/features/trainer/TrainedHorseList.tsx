@@ -4,20 +4,18 @@ import { useAppNavigation } from '../../navigation/routes';
 import { Card } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
 import { Section } from '../../ui/Section';
-import { useIsLargeText } from '../../ui/theme';
 import { HorseAvatar } from '../horses/HorseAvatar';
 
 /** The horses that these riders share with the trainer. It renders nothing when there are none. */
 export function TrainedHorseList({ riders }: { riders: TrainedRider[] }) {
   const navigation = useAppNavigation();
-  const isLargeText = useIsLargeText();
   const rows = riders.flatMap((rider) =>
     rider.trainedHorses.map((horse) => (
       <ListRow
         key={horse.id}
         title={horse.name}
         subtitle={joinDetails([rider.displayName, horse.breed])}
-        leading={!isLargeText && <HorseAvatar horse={horse} />}
+        leading={<HorseAvatar horse={horse} />}
         onPress={() => navigation.navigate('HorseDetail', { horseId: horse.id })}
       />
     )),

@@ -12,7 +12,6 @@ import { Icon } from '../../../ui/Icon';
 import { ListRow } from '../../../ui/ListRow';
 import { QueryView } from '../../../ui/QueryView';
 import { SESSION_KIND_ICONS } from '../../../ui/sessionKindIcons';
-import { useIsLargeText } from '../../../ui/theme';
 import { sizes } from '../../../ui/tokens';
 import { PlanResultCard } from '../PlanResultCard';
 import { StepSummary } from '../StepSummary';
@@ -20,7 +19,6 @@ import { StepSummary } from '../StepSummary';
 function SessionRow({ session }: { session: PlanSession }) {
   const navigation = useAppNavigation();
   const { account, formatter, historyStartDate, today } = useRider();
-  const isLargeText = useIsLargeText();
   const canOpen = session.projection !== 'plan_result';
   const isLocked = canOpen && historyStartDate !== null && session.localStartDate < historyStartDate;
 
@@ -39,7 +37,7 @@ function SessionRow({ session }: { session: PlanSession }) {
       trailing={
         isLocked ? <Icon source={LockSimpleIcon} color="textSecondary" size={sizes.smallIcon} /> : undefined
       }
-      leading={!isLargeText && <IconBadge icon={SESSION_KIND_ICONS[session.kind]} />}
+      leading={<IconBadge icon={SESSION_KIND_ICONS[session.kind]} />}
       onPress={canOpen ? openSession : undefined}
     />
   );

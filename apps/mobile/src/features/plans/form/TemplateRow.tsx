@@ -9,7 +9,6 @@ import { IconButton } from '../../../ui/IconButton';
 import { Column, Row } from '../../../ui/layout';
 import { ListRow } from '../../../ui/ListRow';
 import { SESSION_KIND_ICONS } from '../../../ui/sessionKindIcons';
-import { useIsLargeText } from '../../../ui/theme';
 import { describePlanContent } from '../planLabels';
 import { StepThumbnail } from '../StepProfile';
 
@@ -21,7 +20,6 @@ interface TemplateRowProps {
 
 export function TemplateRow({ template, hasCaret = true, onPress }: TemplateRowProps) {
   const { title, activityType, steps } = template;
-  const isLargeText = useIsLargeText();
   const thumbnail = steps.some((step) => step.gait !== null) ? (
     <StepThumbnail steps={steps} />
   ) : (
@@ -31,7 +29,7 @@ export function TemplateRow({ template, hasCaret = true, onPress }: TemplateRowP
     <ListRow
       title={title}
       subtitle={describePlanContent(template)}
-      leading={!isLargeText && thumbnail}
+      leading={thumbnail}
       trailing={hasCaret ? undefined : false}
       onPress={onPress}
     />

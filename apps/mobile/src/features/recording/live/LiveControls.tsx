@@ -9,7 +9,6 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../../ui/Button';
 import { IconButton } from '../../../ui/IconButton';
 import { Row } from '../../../ui/layout';
-import { useIsLargeText } from '../../../ui/theme';
 import { useRecordingStore } from '../RecordingContext';
 import { useRecordingCommand } from '../useRecordingCommand';
 import { ConfirmSlider } from './ConfirmSlider';
@@ -20,7 +19,6 @@ const FINISH_CONFIRMATION_TIMEOUT_MS = 20_000;
 export const LiveControls = observer(function LiveControls() {
   const store = useRecordingStore();
   const runCommand = useRecordingCommand();
-  const isLargeText = useIsLargeText();
   const [isConfirmingFinish, setIsConfirmingFinish] = useState(false);
 
   useEffect(() => {
@@ -48,14 +46,14 @@ export const LiveControls = observer(function LiveControls() {
     <Row gap="md" align="stretch">
       <Button
         label={isPaused ? 'Resume' : 'Pause'}
-        icon={isLargeText ? undefined : playbackIcon}
+        icon={playbackIcon}
         size="riding"
         onPress={() => runCommand(() => (isPaused ? store.resume() : store.pause()))}
         style={styles.mainButton}
       />
       <Button
         label="Finish"
-        icon={isLargeText ? undefined : FlagCheckeredIcon}
+        icon={FlagCheckeredIcon}
         variant="secondary"
         size="riding"
         onPress={() => setIsConfirmingFinish(true)}

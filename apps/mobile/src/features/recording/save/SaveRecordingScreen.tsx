@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import { useEffect, useLayoutEffect } from 'react';
 import type { ScreenProps } from '../../../navigation/routes';
-import { Button } from '../../../ui/Button';
+import { HeaderButton } from '../../../ui/Button';
 import { useRecordingStore } from '../RecordingContext';
 import { useRecordingCommand } from '../useRecordingCommand';
 import { SaveRecordingForm } from './SaveRecordingForm';
@@ -10,9 +10,7 @@ import { SaveRecordingForm } from './SaveRecordingForm';
 function ResumeButton() {
   const store = useRecordingStore();
   const runCommand = useRecordingCommand();
-  return (
-    <Button label="Resume" variant="plain" size="compact" onPress={() => runCommand(() => store.resume())} />
-  );
+  return <HeaderButton label="Resume" onPress={() => runCommand(() => store.resume())} />;
 }
 
 export const SaveRecordingScreen = observer(function SaveRecordingScreen({

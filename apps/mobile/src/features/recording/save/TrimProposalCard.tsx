@@ -5,7 +5,6 @@ import { ScissorsIcon } from 'phosphor-react-native/src/icons/Scissors';
 import { IconBadge } from '../../../ui/badges';
 import { Card } from '../../../ui/Card';
 import { SwitchRow } from '../../../ui/ListRow';
-import { useIsLargeText } from '../../../ui/theme';
 
 interface TrimProposalCardProps {
   proposal: TrimProposal;
@@ -23,7 +22,6 @@ function describeRemovedTime({ startOffsetSec, endOffsetSec }: TrimProposal, dur
 }
 
 export function TrimProposalCard({ proposal, durationSec, isApplied, onChange }: TrimProposalCardProps) {
-  const isLargeText = useIsLargeText();
   const isDrive = proposal.cause === 'vehicle';
   const observation = isDrive ? 'It looks like you drove.' : 'It looks like you forgot to finish.';
   return (
@@ -31,7 +29,7 @@ export function TrimProposalCard({ proposal, durationSec, isApplied, onChange }:
       <SwitchRow
         title={isDrive ? 'Leave out the drive' : 'Leave out the long stop'}
         subtitle={`${observation} This removes ${describeRemovedTime(proposal, durationSec)}. You can bring it back later.`}
-        leading={!isLargeText && <IconBadge icon={isDrive ? CarIcon : ScissorsIcon} tone="warning" />}
+        leading={<IconBadge icon={isDrive ? CarIcon : ScissorsIcon} tone="warning" />}
         isOn={isApplied}
         onChange={onChange}
       />
