@@ -47,11 +47,10 @@ export function startJobRunner(pool: pg.Pool, dependencies: ServerDependencies, 
       // Without batching, a failure to record a result is an unhandled rejection, which ends the process.
       preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     });
-    const isStopRequested = await Promise.race([
-      runner.promise.then(() => false),
-      stopRequest.then(() => true),
-    ]);
-    if (isStopRequested) await runner.stop();
+    // runner.promise can stay pending after several results failed to be recorded, so the event ends this run too.
+    await Promise.race([runner.promise, once(events, 'pool:gracefulShutdown'), stopRequest]);
+    // stop() rejects when the runner has stopped by itself.
+    await Promise.allSettled([runner.stop()]);
   }
 
   async function superviseRunner(): Promise<void> {

@@ -20,6 +20,8 @@ import { getPhotoDirectory } from './photoPaths';
 const FULL_DEVICE_PATH = '/dev/full';
 
 const server = await setUpTestServer();
+// The server would log the full disk.
+server.app.log.level = 'silent';
 const toUri = (bytes: Buffer | string) => URL.createObjectURL(new Blob([Buffer.from(bytes)]));
 const createImage = (width: number, height: number) =>
   sharp({ create: { width, height, channels: 3, background: 'brown' } });
