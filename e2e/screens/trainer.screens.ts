@@ -21,8 +21,10 @@ test('a trainer with twelve riders', async ({ server, rider, openPhone }) => {
     await grantAccess(server, await createRider(server, { displayName }), trainer);
   }
   const phone = await openPhone(trainer);
+  await phone.getControl(/12 riders/).waitFor();
+  await captureScreen(phone, 'timeline', 'trainer');
+
   await phone.openTab('Plans');
-  await phone.getText(/^12 riders/).waitFor();
   await captureScreen(phone, 'plans', 'trainer');
 
   await phone.pressControl(/^Your riders/);

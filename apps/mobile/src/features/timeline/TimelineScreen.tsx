@@ -15,6 +15,7 @@ import { TrialWarning } from '../premium/TrialWarning';
 import { RIDE_CARD_HEIGHT, SessionList } from '../sessions/SessionList';
 import { InvitationCards } from '../sharing/InvitationCards';
 import { SyncBanner } from '../sync/SyncBanner';
+import { TrainedRidersCard } from '../trainer/TrainedRidersCard';
 import { EmptyScopeCard } from './EmptyScopeCard';
 import { TimelineActions } from './TimelineActions';
 import { TimelineEmptyState } from './TimelineEmptyState';
@@ -73,6 +74,8 @@ export function TimelineScreen() {
       ) : (
         <TabScrollView refreshControl={refreshControl}>
           {notices}
+          {/* A trainer may never record a session. */}
+          <TrainedRidersCard />
           <TimelinePlans scope={scope} />
           <QueryView query={query} loadingHeights={[WEEK_CARD_HEIGHT, RIDE_CARD_HEIGHT, RIDE_CARD_HEIGHT]}>
             {() => <TimelineEmptyState />}
