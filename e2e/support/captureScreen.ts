@@ -30,12 +30,19 @@ async function listSeriousViolations(page: Page, selector: string): Promise<stri
     );
 }
 
+/** A new size or color scheme reaches React in the next frames, and the map then draws itself again. */
+async function waitForRendering(page: Page) {
+  await page.evaluate(async () => {
+    for (let frameIndex = 0; frameIndex < 3; frameIndex++) await new Promise(requestAnimationFrame);
+  });
+  await expect(page.locator('[data-loading]')).toHaveCount(0);
+}
+
 async function captureElement(page: Page, selector: string, name: string) {
   await page.evaluate(() => document.fonts.ready);
   for (const colorScheme of ['light', 'dark'] as const) {
     await page.emulateMedia({ colorScheme });
-    // The map redraws after a change of color scheme.
-    await expect(page.locator('[data-loading]')).toHaveCount(0);
+    await waitForRendering(page);
     expect
       .soft(await listSeriousViolations(page, selector), `accessibility of ${name} in ${colorScheme}`)
       .toEqual([]);
@@ -47,19 +54,11 @@ async function captureElement(page: Page, selector: string, name: string) {
   await page.emulateMedia({ colorScheme: 'light' });
 }
 
-/** Layout reaches React through a ResizeObserver, and what React then renders is laid out a frame later. */
-async function waitForLayout(page: Page) {
-  await page.evaluate(async () => {
-    for (let frameIndex = 0; frameIndex < 3; frameIndex++) await new Promise(requestAnimationFrame);
-  });
-  await expect(page.locator('[data-loading]')).toHaveCount(0);
-}
-
 /** Dispatched clicks leave the focus in the screen's text field. */
 async function setModelAndToggleLargeText(phone: Phone, model: string) {
   await phone.panel.getByLabel(model, { exact: true }).dispatchEvent('click');
   await phone.panel.getByLabel('200% text').dispatchEvent('click');
-  await waitForLayout(phone.page);
+  await waitForRendering(phone.page);
 }
 
 /** Lengthens the phone by what its visible scroll view hides. Returns the function that restores the phone. */
@@ -90,7 +89,7 @@ async function captureLargeText(phone: Phone, name: string) {
   });
   await setModelAndToggleLargeText(phone, 'small');
   const restoreHeight = await extendToContentHeight(phone);
-  await waitForLayout(phone.page);
+  await waitForRendering(phone.page);
   await phone.screen.screenshot({
     path: `${OUTPUT_DIRECTORY}/large-text/${name}.png`,
     style: SQUARE_CORNERS_STYLE,

@@ -5,8 +5,9 @@ import { createRider, type TestRider } from '@ride/server/test/factories';
 import { startTestServer, type TestServer } from '@ride/server/test/startTestServer';
 import { Phone, PHONE_MODEL } from './Phone';
 
-// The browser reports failed requests and its software renderer's speed. Neither is the app's own output.
-const BROWSER_MESSAGE_PATTERN = /Failed to load resource|GL Driver Message|GPU stall/;
+// The browser's own output: failed requests, its software renderer's speed, and a test's init script in a sandboxed frame.
+const BROWSER_MESSAGE_PATTERN =
+  /Failed to load resource|GL Driver Message|GPU stall|Blocked script execution in 'about:srcdoc'/;
 
 interface PhoneOptions {
   /** Without credentials the phone is signed out. */
