@@ -66,6 +66,15 @@ it('gives both riders the other’s total after acceptance', async () => {
   expect(await listStandings(friend)).toMatchObject([{ opponentProgress: 5 }]);
 });
 
+it('gives no standing to a third rider who tries to join', async () => {
+  const { challengeId } = await createInvitation();
+  const other = await createRider(server);
+
+  await joinSyncedChallenge(other, challengeId);
+
+  expect(await listStandings(other)).toEqual([]);
+});
+
 it('stays hidden from a third rider who tries to join', async () => {
   const { challengeId } = await createInvitation();
   const other = await createRider(server);
